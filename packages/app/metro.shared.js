@@ -1,0 +1,24 @@
+const path = require('node:path')
+const { getDefaultConfig } = require('expo/metro-config')
+const { withNativeWind } = require('nativewind/metro')
+
+// The dev server calls this, and Node 20 lacks it.
+Promise.withResolvers ??= () => {
+  const resolvers = {}
+  resolvers.promise = new Promise((resolve, reject) => {
+    Object.assign(resolvers, { resolve, reject })
+  })
+  return resolvers
+}
+
+/** The Metro settings of an entry point that runs the app's routes. */
+module.exports = (projectRoot) => {
+  const config = getDefaultConfig(projectRoot)
+  config.watchFolders = [path.resolve(__dirname, '../..')]
+  return withNativeWind(config, {
+    input: path.join(__dirname, 'src/theme/global.css'),
+    configPath: path.join(__dirname, 'tailwind.config.ts'),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  })
+}

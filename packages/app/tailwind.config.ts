@@ -1,0 +1,41 @@
+import { join } from 'node:path'
+import plugin from 'tailwindcss/plugin'
+import { COLUMN_WIDTH, FONTS, PALETTES } from './src/theme/tokens'
+
+const mapEntries = (object, map) =>
+  Object.fromEntries(Object.entries(object).map(map))
+
+const variables = (palette) =>
+  mapEntries(palette, ([name, value]) => [`--${name}`, value])
+
+export default {
+  content: [join(__dirname, '{app,src}/**/*.{ts,tsx}').replaceAll('\\', '/')],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  // Each weight is a font of its own, so `font-bold` names a family.
+  corePlugins: { fontWeight: false },
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      ...mapEntries(PALETTES.light, ([name]) => [name, `var(--${name})`]),
+    },
+    extend: {
+      fontFamily: mapEntries(FONTS, ([weight, family]) => [weight, [family]]),
+      borderRadius: {
+        field: '24px',
+        card: '28px',
+        sheet: '32px',
+        dialog: '40px',
+      },
+      maxWidth: { column: `${COLUMN_WIDTH}px` },
+    },
+  },
+  plugins: [
+    plugin(({ addBase }) =>
+      addBase({
+        ':root': variables(PALETTES.light),
+        '.dark:root': variables(PALETTES.dark),
+      })
+    ),
+  ],
+}
