@@ -1,0 +1,7 @@
+import type { DiaryRepository } from '@/services/diary/repository'
+import type { FileExchange } from '@/services/files/file-exchange'
+import type { FileStore } from '@/services/files/file-store'
+import type { Ids } from '@/services/ids/ids'
+
+/** The ports that an entry point hands in. */
+export type AppServices = DiaryRepository | FileExchange | FileStore | Ids
