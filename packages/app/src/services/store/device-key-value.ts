@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import * as Effect from 'effect/Effect'
+import * as Layer from 'effect/Layer'
+import { tryRead, tryWrite } from '@/services/store/attempts'
+import { KeyValue } from '@/services/store/key-value'
+
+// AsyncStorage throws on an empty list of pairs or keys to write.
+export const DeviceKeyValue = Layer.succeed(KeyValue, {
+  get: (key) =>
+    tryRead(async () => (await AsyncStorage.getItem(key)) ?? undefined),
+  getMany: (keys) =>
+    tryRead(async () => {
+      const pairs = keys.length ? await AsyncStorage.multiGet(keys) : []
+      return pairs.map(([, text]) => text ?? undefined)
+    }),
+  keys: tryRead(() => AsyncStorage.getAllKeys()),
+  set: (key, text) => tryWrite(() => AsyncStorage.setItem(key, text)),
+  setMany: (pairs) =>
+    pairs.length ? tryWrite(() => AsyncStorage.multiSet(pairs)) : Effect.void,
+  remove: (keys) =>
+    keys.length ? tryWrite(() => AsyncStorage.multiRemove(keys)) : Effect.void,
+  // A phone runs one copy of the app.
+  acquire: Effect.void,
+  takeOver: Effect.void,
+  onLost: () => () => {},
+})
