@@ -1,0 +1,143 @@
+import { refused } from '../errors'
+import type { Channel } from './channels'
+import type { Layout } from './layout'
+import { Skips } from './skips'
+import { isBlank, type Row, rowsOf } from './slices'
+import { Timeline } from './timeline'
+import { type CellValue, converted, type Series, valueIn } from './values'
+import { folded, meaningOf } from './words'
+
+/** Leads two of a row's cells into a series. */
+type Route = Pick<Channel, 'temp' | 'rh'> & { readonly series: Series }
+
+const MAX_SENSORS = 200
+const MAX_NAMES = 5000
+const MAX_REMEMBERED_VALUES = 50_000
+const NONE = Number.NaN
+
+/** Sorts the rows of a file into one series per sensor. */
+export class Collector {
+  readonly skips = new Skips()
+  readonly timeline: Timeline
+  private readonly series = new Map<string, Series>()
+  private readonly routes = new Map<string, Route[]>()
+  private readonly values = new Map<string, CellValue>()
+  private linesSeen = 0
+  private lastUnreadableLine = 0
+
+  constructor(readonly layout: Layout) {
+    this.timeline = new Timeline(layout.zone)
+  }
+
+  take(text: string) {
+    const { delimiter, headerLines, columns, date, clock, names } = this.layout
+    const { timeline, skips, linesSeen } = this
+    const rows = rowsOf(text, delimiter)
+    const width = columns.length
+    const only = names.length === 0 ? this.routesFor([]) : undefined
+    for (let i = Math.max(0, headerLines - linesSeen); i < rows.length; i++) {
+      const row = rows[i] as Row
+      const line = linesSeen + i + 1
+      const time =
+        clock < 0 ? row[date] : `${row[date]} ${row[clock]?.trim() || '?'}`
+      const stamp = time ? timeline.stampOf(time, line) : -1
+      if (stamp < 0) {
+        if (!isBlank(row))
+          skips.add('unreadableTime', line, row.join(delimiter))
+      } else if (row.length > width && /^\s*-?\d/.test(row[width] ?? '')) {
+        // A decimal comma without quotes has pushed the values aside.
+        skips.add('extraCells', line, row.join(delimiter))
+      } else this.takeRow(row, line, stamp, only ?? this.routesFor(row))
+    }
+    this.linesSeen += rows.length
+  }
+
+  /** The series that hold a value, in the file's order. */
+  filled() {
+    return [...this.series.values()].filter(({ lines }) => lines.length > 0)
+  }
+
+  private takeRow(row: Row, line: number, stamp: number, routes: Route[]) {
+    let taken = false
+    for (let i = 0; i < routes.length; i++) {
+      const route = routes[i] as Route
+      const { series } = route
+      const temp =
+        route.temp < 0 ? NONE : this.numberIn(row[route.temp], line, series)
+      const rh = route.rh < 0 ? NONE : this.numberIn(row[route.rh], line)
+      if (!temp && Number.isNaN(temp) && Number.isNaN(rh)) continue
+      series.lines.push(line)
+      series.stamps.push(stamp)
+      series.temps.push(temp)
+      series.rhs.push(rh)
+      taken = true
+    }
+    if (taken || this.lastUnreadableLine === line) return
+    const reason = routes.length > 0 ? 'noReading' : 'otherMeasure'
+    this.skips.add(reason, line, row.join(this.layout.delimiter))
+  }
+
+  /** A temperature comes out in the unit of its series. */
+  private numberIn(cell: string | undefined, line: number, series?: Series) {
+    if (!cell) return NONE
+    let found = this.values.get(cell)
+    if (!found) {
+      found = valueIn(cell)
+      if (this.values.size < MAX_REMEMBERED_VALUES) this.values.set(cell, found)
+    }
+    if (found.unreadable) {
+      this.skips.add('unreadableValue', line, cell)
+      this.lastUnreadableLine = line
+    }
+    if (!found.unit || !series || found.unit === series.unit) return found.value
+    series.unit ??= found.unit
+    return converted(found.value, found.unit, series.unit)
+  }
+
+  private routesFor(row: Row) {
+    const { names, channels, value, columns } = this.layout
+    const name = names.map((index) => row[index]?.trim() ?? '').join(' ')
+    const known = this.routes.get(name)
+    if (known) return known
+    const routes = channels.map((channel, index) =>
+      this.route(`${index} ${name}`, {
+        ...channel,
+        label: `${name} ${channel.label}`,
+      })
+    )
+    const { role, label, unit } = meaningOf(name)
+    if (value >= 0 && role === 'temp')
+      routes.push(
+        this.route(`- ${label}`, { label, unit, temp: value, rh: -1 })
+      )
+    if (value >= 0 && role === 'rh')
+      routes.push(
+        this.route(`- ${label}`, {
+          label,
+          unit: undefined,
+          temp: -1,
+          rh: value,
+        })
+      )
+    this.routes.set(name, routes)
+    if (this.series.size > MAX_SENSORS || this.routes.size > MAX_NAMES)
+      throw refused({ code: 'tooManySensors', columns })
+    return routes
+  }
+
+  private route(key: string, { label, unit, temp, rh }: Channel): Route {
+    const { value } = this.layout
+    const series = this.series.get(folded(key)) ?? {
+      label,
+      logsChanges: value >= 0 && (temp === value || rh === value),
+      unit: this.layout.unit,
+      lines: [],
+      stamps: [],
+      temps: [],
+      rhs: [],
+    }
+    if (unit) series.unit = unit
+    this.series.set(folded(key), series)
+    return { series, temp, rh }
+  }
+}

@@ -1,0 +1,164 @@
+import { refused } from '../errors'
+import type {
+  Answers,
+  Column,
+  ColumnRole,
+  DayOrder,
+  TempUnit,
+} from '../preview'
+import { type Channel, channelsOf, type Field } from './channels'
+import { clockIn, countedTime, dateIn, orderShownBy, zoneIn } from './dates'
+import type { Head } from './header'
+import {
+  dayOrderIn,
+  folded,
+  isDecoy,
+  meaningOf,
+  namesKind,
+  unitIn,
+} from './words'
+
+/** Where a file keeps what. Column numbers are -1 where there is none. */
+export interface Layout {
+  readonly delimiter: string
+  readonly headerLines: number
+  readonly columns: readonly Column[]
+  readonly date: number
+  readonly clock: number
+  readonly value: number
+  readonly names: readonly number[]
+  readonly channels: readonly Channel[]
+  readonly device: string
+  readonly unit: TempUnit | undefined
+  readonly dayOrder: DayOrder | undefined
+  readonly zone: number | undefined
+}
+
+function fieldsOf({ header, sample }: Head, roles: Answers['roles']): Field[] {
+  const meanings = header.map(meaningOf)
+  const has = (role: ColumnRole) =>
+    meanings.some((meaning, index) => (roles?.[index] ?? meaning.role) === role)
+  return meanings.map((meaning, index) => {
+    const text = (header[index] ?? '').trim()
+    const cells = sample.map((row) => row[index]?.trim() ?? '').filter(Boolean)
+    const unit = meaning.unit ?? unitIn(cells[0] ?? '')
+    let { role } = meaning
+    if (role === 'ignored' && has('value') && namesKind(text)) role = 'sensor'
+    else if (
+      role === 'ignored' &&
+      meaning.unit &&
+      !has('temp') &&
+      !isDecoy(text)
+    )
+      role = 'temp'
+    const chosen = roles?.[index]
+    return {
+      ...meaning,
+      index,
+      header: text,
+      cells,
+      unit,
+      role: chosen ?? role,
+      chosen: chosen !== undefined,
+    }
+  })
+}
+
+function hasTimeOfDay(cell: string) {
+  const date = dateIn(cell)
+  const clock = date
+    ? clockIn(cell.slice(date.text.length))
+    : countedTime(cell)?.clock
+  return clock !== undefined && clock.seconds > 0
+}
+
+/** Headers say where to look first, and the cells decide. */
+function timeFieldsOf(fields: readonly Field[]) {
+  const named = fields
+    .filter((field) => field.role === 'time')
+    .sort((a, b) => +b.chosen - +a.chosen)
+  const candidates = [
+    ...named,
+    ...fields.filter((field) => field.role !== 'time' && !field.chosen),
+  ]
+  const dated = candidates.filter(({ role, cells }) =>
+    cells.some((cell) => dateIn(cell) ?? (role === 'time' && countedTime(cell)))
+  )
+  const [date = named[0]] = dated
+  if (date?.cells.some(hasTimeOfDay)) return { date }
+  const clock = candidates.find(({ role, cells }) =>
+    cells.some(
+      (cell) => (role === 'time' || cell.includes(':')) && clockIn(` ${cell}`)
+    )
+  )
+  if (clock) return clock === date ? {} : { date, clock }
+  const full = dated.find(({ cells }) => cells.some(hasTimeOfDay))
+  if (full) return { date: full }
+  // An unreadable time of day has to be reported, not taken for midnight.
+  return {
+    date,
+    clock: named.find((field) => field !== date && !dated.includes(field)),
+  }
+}
+
+function statedAbove({ preamble }: Head) {
+  const lines = preamble.map((row) => row.join(' ').trim())
+  const units = new Set(
+    lines
+      .filter((line) => /temp|unit|unidad|einheit|eenheid|°/.test(folded(line)))
+      .flatMap((line) => unitIn(line) ?? [])
+  )
+  const shown = orderShownBy(
+    preamble.flat().flatMap((cell) => dateIn(cell) ?? [])
+  )
+  const device = preamble.find(([key = '']) => meaningOf(key).role === 'sensor')
+  return {
+    unit: units.size === 1 ? [...units][0] : undefined,
+    dayOrder:
+      dayOrderIn(lines.join(' ')) ?? (shown === 'mixed' ? undefined : shown),
+    device: device?.[1]?.trim() ?? '',
+  }
+}
+
+export function layoutOf(head: Head, roles: Answers['roles']): Layout {
+  const fields = fieldsOf(head, roles)
+  const { date, clock } = timeFieldsOf(fields)
+  const others = fields.filter((field) => field !== date && field !== clock)
+  const channels = channelsOf(others)
+  const names = others.filter((field) => field.role === 'sensor')
+  const value = names[0] && others.find((field) => field.role === 'value')
+
+  const roleOf = (field: Field): ColumnRole => {
+    if (!others.includes(field)) return 'time'
+    const isRead =
+      field === value ||
+      names.includes(field) ||
+      channels.some(
+        ({ temp, rh }) => temp === field.index || rh === field.index
+      )
+    return isRead ? field.role : 'ignored'
+  }
+  const columns = fields.map((field) => ({
+    header: field.header,
+    role: roleOf(field),
+    example: field.cells[0] ?? '',
+  }))
+  if (channels.length === 0 && !value)
+    throw refused({ code: date ? 'noMeasureColumn' : 'notSensorFile', columns })
+  if (!date) throw refused({ code: 'noTimeColumn', columns })
+
+  const above = statedAbove(head)
+  return {
+    ...above,
+    delimiter: head.delimiter,
+    headerLines: head.lines,
+    columns,
+    date: date.index,
+    clock: clock?.index ?? -1,
+    value: value?.index ?? -1,
+    names: names.map((field) => field.index),
+    channels,
+    dayOrder: dayOrderIn(date.header) ?? above.dayOrder,
+    zone: zoneIn(`${date.header} ${clock?.header ?? ''}`),
+  }
+}

@@ -1,0 +1,76 @@
+import { QUANTITIES, scaleOf } from '../../units/quantities'
+import { STORED_UNITS } from '../../units/schema'
+import type { PreviewSensor, Question, TempUnit } from '../preview'
+import { unitIn } from './words'
+
+/** One sensor's rows in the file's order. A missing value is NaN. */
+export interface Series {
+  readonly label: string
+  /** Each row holds one measure, which stands until its next row. */
+  readonly logsChanges: boolean
+  unit: TempUnit | undefined
+  readonly lines: number[]
+  readonly stamps: number[]
+  readonly temps: number[]
+  readonly rhs: number[]
+}
+
+export interface CellValue {
+  readonly value: number
+  readonly unit?: TempUnit
+  /** Neither a number nor a way to say that there is none. */
+  readonly unreadable?: boolean
+}
+
+const NUMBER =
+  /^'?([+-]?(?:\d+[.,]?\d*|[.,]\d+)(?:e[+-]?\d+)?)\s*(%\s?(?:r[hf])?|Â?[°o\ufffd]?\s?[cf])?$/i
+const MISSING = /^(?:[-–—.]*|n\/?a|nan|null|none|unavailable|unknown)$/i
+const MAX_NUMBER_LENGTH = 40
+
+export function valueIn(cell: string): CellValue {
+  const text = cell.normalize('NFKC').replace('−', '-').trim()
+  const match = text.length <= MAX_NUMBER_LENGTH && NUMBER.exec(text)
+  if (!match) return { value: Number.NaN, unreadable: !MISSING.test(text) }
+  return {
+    value: Number(match[1]?.replace(',', '.')),
+    unit: match[2] ? unitIn(match[2]) : undefined,
+  }
+}
+
+export const tempScale = (tempUnit: TempUnit) =>
+  scaleOf('temp', { ...STORED_UNITS, tempUnit })
+
+export function converted(value: number, from: TempUnit, to: TempUnit) {
+  const source = tempScale(from)
+  const target = tempScale(to)
+  return (
+    ((value - source.offset) / source.factor) * target.factor + target.offset
+  )
+}
+
+const FREEZING_F = tempScale('F').offset
+const HOTTEST_C = QUANTITIES.temp.max
+
+/** Nothing grows mostly below 32 °F, or mostly above 50 °C. */
+function unitShownBy(temps: readonly number[]): TempUnit | undefined {
+  const low = temps.filter((temp) => temp < FREEZING_F).length / temps.length
+  const high = temps.filter((temp) => temp > HOTTEST_C).length / temps.length
+  if (low > 0.5 && high < 0.05) return 'C'
+  return high > 0.5 && low < 0.05 ? 'F' : undefined
+}
+
+export type SettledUnit = Pick<PreviewSensor, 'unit' | 'unitFrom'>
+
+/** A series' unit, or the question if the file leaves it open. */
+export function unitOf(
+  { unit, temps, lines }: Series,
+  answer: TempUnit | undefined
+): SettledUnit | Question {
+  const first = temps.findIndex(Number.isFinite)
+  if (first < 0) return {}
+  if (unit) return { unit, unitFrom: 'file' }
+  if (answer) return { unit: answer, unitFrom: 'answer' }
+  const shown = unitShownBy(temps.filter(Number.isFinite))
+  if (shown) return { unit: shown, unitFrom: 'values' }
+  return { code: 'tempUnit', line: lines[first] ?? 0, text: `${temps[first]}` }
+}

@@ -1,0 +1,117 @@
+import type { FileSource } from '../common/file-source'
+import { refused, SensorFileRefused } from './errors'
+import { Collector } from './file/collector'
+import { headOf } from './file/header'
+import { hoursOf } from './file/hours'
+import { layoutOf } from './file/layout'
+import { sensorName } from './file/names'
+import { between, type Pause, pacer } from './file/pacer'
+import { eachSlice } from './file/slices'
+import { summariesOf, vpdPerChange, vpdPerRow } from './file/summarise'
+import { writtenText } from './file/timeline'
+import { type Series, type SettledUnit, unitOf } from './file/values'
+import type {
+  Answers,
+  PreviewSensor,
+  Question,
+  SensorPreview,
+  SensorQuestions,
+} from './preview'
+
+const MAX_MEGABYTES = 64
+
+export interface ReadOptions extends Answers {
+  /** The grow's, for each row's VPD. */
+  readonly leafOffsetC?: number
+  /** Called with the share done, rising to 1. */
+  readonly onProgress?: (share: number) => void
+  readonly signal?: AbortSignal
+}
+
+export type ReadOutcome = SensorPreview | SensorQuestions | SensorFileRefused
+
+async function collect(file: FileSource, { roles }: Answers, pause: Pause) {
+  if (file.size > MAX_MEGABYTES * 1024 * 1024)
+    throw refused({ code: 'tooLarge', maxMegabytes: MAX_MEGABYTES })
+  let collector = undefined as Collector | undefined
+  await eachSlice(file, (text, share) => {
+    if (!collector && text.trim() === '') throw refused({ code: 'empty' })
+    collector ??= new Collector(layoutOf(headOf(text), roles))
+    collector.take(text)
+    return pause(share)
+  })
+  if (!collector) throw refused({ code: 'empty' })
+  return collector
+}
+
+async function read(
+  file: FileSource,
+  options: ReadOptions
+): Promise<ReadOutcome> {
+  const { leafOffsetC = 0 } = options
+  const pause = pacer(options.onProgress, options.signal)
+  const collector = await collect(file, options, between(pause, 0, 0.5))
+  const { columns, device, dayOrder } = collector.layout
+
+  const order = options.dayOrder ?? collector.timeline.order(dayOrder)
+  const settled: { series: Series; unit: SettledUnit }[] = []
+  let aboutUnit: Question[] = []
+  for (const series of collector.filled()) {
+    const unit = unitOf(series, options.tempUnit)
+    if ('code' in unit) aboutUnit = [unit]
+    else settled.push({ series, unit })
+  }
+  const noReadings = () =>
+    refused({ code: 'noReadings', columns, skipped: collector.skips.list() })
+  if (settled.length + aboutUnit.length === 0) return noReadings()
+  if (typeof order !== 'string')
+    return { _tag: 'SensorQuestions', questions: [order, ...aboutUnit] }
+  if (aboutUnit.length > 0)
+    return { _tag: 'SensorQuestions', questions: aboutUnit }
+
+  const sensors: PreviewSensor[] = []
+  const times: number[] = []
+  const step = (index: number) =>
+    between(
+      pause,
+      0.5 + index / settled.length / 4,
+      0.5 + (index + 1) / settled.length / 4
+    )
+  for (const [index, { series, unit }] of settled.entries()) {
+    const hours = await hoursOf(
+      series,
+      unit.unit ?? 'C',
+      order,
+      collector,
+      step(index * 2)
+    )
+    const addVpd = (series.logsChanges ? vpdPerChange : vpdPerRow)(leafOffsetC)
+    const summaries = await summariesOf(hours, addVpd, step(index * 2 + 1))
+    await step(index * 2 + 1)(1)
+    if (!summaries) continue
+    const name = sensorName(`${device} ${series.label}`, file.name, sensors)
+    sensors.push({ name, ...unit, ...summaries })
+    times.push(hours.first, hours.last)
+  }
+  if (sensors.length === 0) return noReadings()
+  return {
+    _tag: 'SensorPreview',
+    fileName: file.name,
+    leafOffsetC,
+    columns,
+    sensors,
+    first: writtenText(Math.min(...times)),
+    last: writtenText(Math.max(...times)),
+    skipped: collector.skips.list(),
+  }
+}
+
+/**
+ * Reads a hygrometer's export in slices, between which the screen can draw.
+ * It rejects only when the signal aborts it.
+ */
+export const readSensorFile = (file: FileSource, options: ReadOptions = {}) =>
+  read(file, options).catch((error: unknown): ReadOutcome => {
+    if (error instanceof SensorFileRefused) return error
+    throw error
+  })
