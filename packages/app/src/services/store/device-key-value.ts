@@ -4,7 +4,7 @@ import * as Layer from 'effect/Layer'
 import { tryRead, tryWrite } from '@/services/store/attempts'
 import { KeyValue } from '@/services/store/key-value'
 
-// AsyncStorage throws on an empty list of pairs or keys to write.
+// AsyncStorage refuses some empty lists, so it is handed none.
 export const DeviceKeyValue = Layer.succeed(KeyValue, {
   get: (key) =>
     tryRead(async () => (await AsyncStorage.getItem(key)) ?? undefined),

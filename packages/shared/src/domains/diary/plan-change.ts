@@ -20,7 +20,10 @@ export type SeriesEdits<K extends SeriesName> = ReadonlyMap<
   SeriesEdit<RecordOf<K>>
 >
 
-/** What a commit comes to. Parts that it leaves alone keep their identity. */
+/**
+ * What a commit comes to. Parts that it leaves alone keep their identity. The
+ * series' records have yet to pass `asStored`, which a store does bit by bit.
+ */
 export type Plan = { readonly core: Core } & {
   readonly [K in SeriesName]: SeriesEdits<K>
 }
@@ -61,7 +64,7 @@ function editCollection<K extends CollectionName>(
 function seriesEdits<K extends SeriesName>(
   name: K,
   core: Core,
-  put: readonly RecordOf<K>[],
+  put: readonly RecordOf<K>[] = [],
   remove: Removals = {}
 ): SeriesEdits<K> {
   const edits = new Map<
@@ -111,19 +114,14 @@ export function planChange(before: Core, change: Change): Plan {
     core = { ...core, settings: asStored('settings', settings) }
   }
 
-  const editsOf = <K extends SeriesName>(name: K) =>
-    seriesEdits(name, core, put[name] ? asStored(name, put[name]) : [], remove)
   return {
     core,
-    entries: editsOf('entries'),
-    sensorHours: editsOf('sensorHours'),
+    entries: seriesEdits('entries', core, put.entries, remove),
+    sensorHours: seriesEdits('sensorHours', core, put.sensorHours, remove),
   }
 }
 
-/**
- * The plan that builds a diary from nothing. Throws as `planChange` does, but
- * leaves it to the caller to pass the series through `asStored` bit by bit.
- */
+/** The plan that builds a diary from nothing. A repeated key throws too. */
 export function planDiary(diary: Diary): Plan {
   const error = integrityErrorOf(diary)
   if (error) throw error

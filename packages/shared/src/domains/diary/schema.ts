@@ -83,5 +83,5 @@ export const EMPTY_DIARY: Diary = {
 export interface Outline extends Collections {
   readonly settings: Settings
   /** By plant id. A plant without entries may have none. */
-  readonly digests: ReadonlyMap<string, Digest>
+  readonly digests: Pick<ReadonlyMap<string, Digest>, 'get'>
 }

@@ -1,0 +1,120 @@
+import { instantOf } from '@fanleaf/shared/calendar/moment'
+import type { RecordOf } from '@fanleaf/shared/diary/integrity'
+import { joinDigests } from '@fanleaf/shared/diary/join-digests'
+import { KEY_OF } from '@fanleaf/shared/diary/schema'
+import type {
+  SeriesEdit,
+  SeriesName,
+  Timed,
+} from '@fanleaf/shared/diary/series'
+import { asStored } from '@fanleaf/shared/diary/stored-form'
+import { digestOf } from '@fanleaf/shared/entry/digest'
+import type { Entry } from '@fanleaf/shared/entry/schema'
+import { chunksOf } from 'effect/Array'
+import * as Effect from 'effect/Effect'
+import { memoize } from 'effect/Function'
+import { tryPlan } from '@/services/store/attempts'
+import { type Batch, refsOf } from '@/services/store/batch'
+import { editChunks } from '@/services/store/edit-chunks'
+import {
+  MAX_CHUNK_RECORDS,
+  type Row,
+  seriesFolder,
+} from '@/services/store/format'
+import {
+  type Chunk,
+  photosIn,
+  type SeriesReader,
+} from '@/services/store/read-series'
+
+interface Rewrite<R> {
+  readonly batch: Batch
+  readonly folder: string
+  readonly before: Row | undefined
+  readonly chunks: readonly Chunk<R>[]
+  readonly replaced: readonly Chunk<R>[]
+  readonly written: readonly Chunk<R>[]
+}
+
+const digestIn = memoize(({ records }: Chunk<Entry>) =>
+  digestOf([...records].reverse())
+)
+
+function photoList({ batch, folder, before, ...lists }: Rewrite<Entry>) {
+  const refs = before?.photos ?? []
+  const photosOf = (chunks: readonly Chunk<Entry>[]) => chunks.flatMap(photosIn)
+  if (photosOf(lists.replaced).join() === photosOf(lists.written).join())
+    return refs
+  batch.retire(folder, refs)
+  return refsOf(batch.addList(folder, photosOf(lists.chunks)))
+}
+
+/** What a row keeps, so that no chunk need be read for it. */
+const SUMMARIES: {
+  readonly [K in SeriesName]: (
+    rewrite: Rewrite<RecordOf<K>>
+  ) => Pick<Row, 'photos' | 'digest'>
+} = {
+  entries: (rewrite) => ({
+    photos: photoList(rewrite),
+    digest: JSON.parse(
+      JSON.stringify(rewrite.chunks.map(digestIn).reduceRight(joinDigests))
+    ),
+  }),
+  sensorHours: () => ({ photos: [] }),
+}
+
+const addChunks = <R extends Timed>(batch: Batch, folder: string, run: R[]) =>
+  batch.addList(folder, run).map(({ ref, records }) => ({
+    ref,
+    from: instantOf((records[0] as R).at),
+    records,
+  }))
+
+/** Adds one owner's changed values to the batch. No row is left of no records. */
+export const writeSeries = Effect.fnUntraced(function* <K extends SeriesName>(
+  { batch, reader }: { batch: Batch; reader: SeriesReader },
+  name: K,
+  owner: string,
+  before: Row | undefined,
+  edit: SeriesEdit<RecordOf<K>>
+) {
+  const put: RecordOf<K>[] = []
+  for (const run of chunksOf(edit.put, MAX_CHUNK_RECORDS)) {
+    yield* batch.breathe
+    put.push(...(yield* tryPlan(() => asStored(name, run))))
+  }
+  const old = yield* reader.chunksOf(name, before)
+  const edited = editChunks<RecordOf<K>>(old, { ...edit, put }, KEY_OF[name])
+  if (!edited) return before
+
+  const folder = seriesFolder(name, owner)
+  const { after, replaced } = edited
+  const chunks: Chunk<RecordOf<K>>[] = []
+  const written: Chunk<RecordOf<K>>[] = []
+  for (const part of after) {
+    if (Array.isArray(part)) {
+      const added = yield* tryPlan(() => addChunks(batch, folder, part))
+      chunks.push(...added)
+      written.push(...added)
+      yield* batch.breathe
+    } else chunks.push(part)
+  }
+  if (before) batch.retire(folder, [before.index, ...refsOf(replaced)])
+  if (chunks.length === 0) {
+    batch.retire(folder, before?.photos ?? [])
+    return undefined
+  }
+
+  const row: Row = {
+    owner,
+    index: batch.add(
+      folder,
+      chunks.map(({ ref, from }) => ({ ref, from }))
+    ),
+    chunkCount: chunks.length,
+    ...SUMMARIES[name]({ batch, folder, before, chunks, replaced, written }),
+  }
+  reader.remember(name, row, chunks)
+  return row
+})
