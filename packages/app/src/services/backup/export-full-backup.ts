@@ -1,0 +1,56 @@
+import {
+  backupFileName,
+  type PhotoFile,
+  photoNamesOf,
+} from '@fanleaf/shared/backup/format'
+import { momentAt } from '@fanleaf/shared/calendar/moment'
+import * as Effect from 'effect/Effect'
+import { attempt } from '@/services/backup/attempt'
+import { listPhotoFiles } from '@/services/backup/list-photo-files'
+import { type OnProgress, trackProgress } from '@/services/backup/progress'
+import { DiaryRepository } from '@/services/diary/repository'
+import { FileExchange } from '@/services/files/file-exchange'
+import { FileStore } from '@/services/files/file-store'
+
+/** Sends one zip of the diary and its photos. Interrupt it to cancel. */
+export const exportFullBackup = Effect.fnUntraced(function* (
+  onProgress: OnProgress
+) {
+  const repository = yield* DiaryRepository
+  const store = yield* FileStore
+  const exchange = yield* FileExchange
+
+  const now = momentAt(new Date())
+  const diary = yield* repository.readAll
+  const names = photoNamesOf(diary.entries)
+  const missing = new Set(names)
+  const files = (yield* listPhotoFiles).filter(({ name }) => missing.has(name))
+  const advance = trackProgress(files, onProgress)
+
+  // One unreadable photo must not keep all the others out of a backup.
+  const read = async (file: PhotoFile) => {
+    const bytes = await Effect.runPromise(
+      Effect.orElseSucceed(store.read(file.folder, file.name), () => undefined)
+    )
+    if (bytes && file.folder === 'photos') missing.delete(file.name)
+    advance(file)
+    return bytes
+  }
+  const pieces = yield* attempt(async () => {
+    const archive = await import('@fanleaf/shared/backup/write-archive')
+    return archive.writeArchive(diary, now, files, read)
+  })
+  yield* exchange.send({
+    name: backupFileName(now, 'zip'),
+    mimeType: 'application/zip',
+    pieces,
+  })
+  // The backup is made, even if it took the last room on the disk.
+  yield* Effect.ignore(
+    repository.commit({ settings: { lastFullBackupAt: now } })
+  )
+  return {
+    photoCount: names.length - missing.size,
+    missingPhotoCount: missing.size,
+  }
+})

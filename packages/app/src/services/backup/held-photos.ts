@@ -1,0 +1,31 @@
+import * as Effect from 'effect/Effect'
+import { listPendingUndos, readUndoPhotos } from '@/services/backup/undo-files'
+
+const holds = new Set<ReadonlySet<string>>()
+
+/** Keeps the names that `use` adds from the sweep, until it ends. */
+export const holdPhotos = <A, E, R>(
+  use: (held: Set<string>) => Effect.Effect<A, E, R>
+) =>
+  Effect.acquireUseRelease(
+    Effect.sync(() => {
+      const held = new Set<string>()
+      holds.add(held)
+      return held
+    }),
+    use,
+    (held) => Effect.sync(() => holds.delete(held))
+  )
+
+/**
+ * The photos that a sweep must leave: those of a restore under way and of
+ * every pending undo. A commit moves names between this and the photos in use,
+ * so ask both before and after those. If it fails, sweep nothing.
+ */
+export const listHeldPhotos = Effect.gen(function* () {
+  const names = new Set([...holds].flatMap((held) => [...held]))
+  for (const { replacedAt } of yield* listPendingUndos) {
+    for (const name of yield* readUndoPhotos(replacedAt)) names.add(name)
+  }
+  return names
+})
