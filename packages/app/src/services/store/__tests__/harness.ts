@@ -1,5 +1,6 @@
 import { aDiary, aGrow, anEntry, aPlant } from '@test/fixtures/records'
 import * as Effect from 'effect/Effect'
+import { ROOT_KEY } from '@/services/store/format'
 
 export const run = Effect.runPromise
 export const failureOf = (effect) => run(Effect.flip(effect))
@@ -57,3 +58,11 @@ export const twoGrows = (hazeEntries = 450) =>
     ],
     sensorHours: [anHour('march', 0), anHour('march', 1)],
   })
+
+/** The keys that no stored value mentions, the root aside. */
+export function unnamedKeys(values) {
+  const stored = [...values.values()].join()
+  return [...values.keys()].filter(
+    (key) => key !== ROOT_KEY && !stored.includes(`"${key.split('/').at(-1)}"`)
+  )
+}
