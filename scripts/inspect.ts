@@ -60,7 +60,7 @@ function wordRefusal(refusal: Refusal): string {
 function wordQuestion(question: Question) {
   const found = `Line ${question.line} has ${JSON.stringify(question.text)}`
   if (question.code === 'tempUnit')
-    return `°C or °F? ${found} and no unit. Add --celsius or --fahrenheit.`
+    return `°C or °F? ${found}, and the file leaves its unit in doubt. Add --celsius or --fahrenheit.`
   const { dayFirst, monthFirst } = question
   const doubt =
     dayFirst && monthFirst

@@ -21,7 +21,7 @@ export interface Column {
 /** What the grower settled. Read the file again with each new answer. */
 export interface Answers {
   readonly dayOrder?: DayOrder
-  /** For temperatures whose unit the file doesn't state. */
+  /** For temperatures whose unit the file doesn't state, or states against its values. */
   readonly tempUnit?: TempUnit
   /** Reassigned columns, by their place in `columns`. */
   readonly roles?: Readonly<Record<number, ColumnRole>>

@@ -2,14 +2,15 @@ import type { FileSource } from '../common/file-source'
 import { refused, SensorFileRefused } from './errors'
 import { Collector } from './file/collector'
 import { headOf } from './file/header'
-import { hoursOf } from './file/hours'
+import { hoursOf, samplerOf } from './file/hours'
 import { layoutOf } from './file/layout'
 import { sensorName } from './file/names'
 import { between, type Pause, pacer } from './file/pacer'
 import { eachSlice } from './file/slices'
-import { summariesOf, vpdPerChange, vpdPerRow } from './file/summarise'
+import { summarise } from './file/summarise'
 import { writtenText } from './file/timeline'
 import { type Series, type SettledUnit, unitOf } from './file/values'
+import { vpdPerChange, vpdPerRow } from './file/vpd'
 import type {
   Answers,
   PreviewSensor,
@@ -71,27 +72,20 @@ async function read(
 
   const sensors: PreviewSensor[] = []
   const times: number[] = []
-  const step = (index: number) =>
-    between(
-      pause,
-      0.5 + index / settled.length / 4,
-      0.5 + (index + 1) / settled.length / 4
-    )
+  const each = 0.5 / settled.length
   for (const [index, { series, unit }] of settled.entries()) {
-    const hours = await hoursOf(
-      series,
-      unit.unit ?? 'C',
-      order,
-      collector,
-      step(index * 2)
+    const step = between(pause, 0.5 + index * each, 0.5 + (index + 1) * each)
+    const sampler = samplerOf(series, unit.unit ?? 'C', collector.skips)
+    const withVpd = (series.logsChanges ? vpdPerChange : vpdPerRow)(leafOffsetC)
+    const result = await summarise(
+      await hoursOf(series, order, collector, between(step, 0, 0.2)),
+      (runs) => withVpd(sampler(runs)),
+      between(step, 0.2, 1)
     )
-    const addVpd = (series.logsChanges ? vpdPerChange : vpdPerRow)(leafOffsetC)
-    const summaries = await summariesOf(hours, addVpd, step(index * 2 + 1))
-    await step(index * 2 + 1)(1)
-    if (!summaries) continue
+    if (!result) continue
     const name = sensorName(`${device} ${series.label}`, file.name, sensors)
-    sensors.push({ name, ...unit, ...summaries })
-    times.push(hours.first, hours.last)
+    sensors.push({ name, ...unit, ...result.summaries })
+    times.push(result.span.min, result.span.max)
   }
   if (sensors.length === 0) return noReadings()
   return {

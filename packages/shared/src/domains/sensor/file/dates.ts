@@ -87,7 +87,7 @@ const CLOCK = new RegExp(
   '^(?:t|[\\s,_-]+(?:(?:at|um|à|om) )?)' +
     '(\\d\\d?)[:.h](\\d\\d?)(?:[:.](\\d\\d?)(?:[.,]\\d+)?)?' +
     '\\s*(?:([ap])\\.?\\s?m\\.?|uhr)?' +
-    `\\s*(z|utc|gmt)?(${OFFSET})?(?: utc)?\\s*$`,
+    `\\s*(z|utc|gmt)?(${OFFSET})?(?: ?[a-z]{1,3}[sde]t| utc)?\\s*$`,
   'i'
 )
 

@@ -1,6 +1,6 @@
 import { countedTime, dateIn } from './dates'
 import { isBlank, type Row, rowsOf } from './slices'
-import { meaningOf } from './words'
+import { meaningOf, unitIn } from './words'
 
 /** The top of a file, split at its row of column names. */
 export interface Head {
@@ -32,6 +32,21 @@ function scoreOf(row: Row, next: Row | undefined) {
   return 1 + roles.size * 2 + (next && holdsTime(next) ? 1 : 0)
 }
 
+/** Names that repeat are told apart by a row of group names above them. */
+function grouped(header: Row, above: Row = []) {
+  const names = header.filter((cell) => cell.trim() !== '')
+  if (new Set(names).size === names.length) return header
+  let group = ''
+  return header.map((cell, index) => {
+    group = above[index] || group
+    return `${group} ${cell}`
+  })
+}
+
+const isUnitsRow = (row: Row) =>
+  !row.some((cell) => /^\W*\d/.test(cell)) &&
+  row.some((cell) => cell.includes('%') || unitIn(cell))
+
 function headWith(text: string, delimiter: string) {
   const rows = rowsOf(text, delimiter)
     .map((row, index) => ({ row: row.slice(0, MAX_COLUMNS), line: index + 1 }))
@@ -49,12 +64,19 @@ function headWith(text: string, delimiter: string) {
     if (score > best.score) best = { place, score }
   }
   const cells = rows.map(({ row }) => row)
+  const { place } = best
+  const names = cells[place] ?? (cells[0] ?? []).map(() => '')
+  const next = cells[place + 1] ?? []
+  const units = place >= 0 && isUnitsRow(next) ? next : undefined
+  const end = units ? place + 1 : place
   const head: Head = {
     delimiter,
-    preamble: cells.slice(0, Math.max(0, best.place)),
-    header: cells[best.place] ?? (cells[0] ?? []).map(() => ''),
-    sample: cells.slice(best.place + 1, best.place + 1 + SAMPLE_ROWS),
-    lines: rows[best.place]?.line ?? 0,
+    preamble: cells.slice(0, Math.max(0, place)),
+    header: grouped(names, cells[place - 1]).map((name, index) =>
+      units?.[index] ? `${name} (${units[index]})` : name
+    ),
+    sample: cells.slice(end + 1, end + 1 + SAMPLE_ROWS),
+    lines: rows[end]?.line ?? 0,
   }
   return { head, score: best.score }
 }

@@ -1,77 +1,94 @@
 import type { DayOrder, TempUnit } from '../preview'
 import type { Collector } from './collector'
 import type { Pause } from './pacer'
+import type { Skips } from './skips'
+import type { Stretch } from './timeline'
 import { type Series, tempScale } from './values'
+
+/** Neighbouring rows of a series that lie in one stretch. */
+interface Run {
+  readonly stretch: Stretch
+  readonly start: number
+  readonly end: number
+}
+
+/** A series' rows, by the Unix second at which their clock hour starts. */
+export type Hours = ReadonlyMap<number, readonly Run[]>
+
+const ROWS_PER_PAUSE = 4096
+
+export async function hoursOf(
+  { lines, stamps }: Series,
+  order: DayOrder,
+  { timeline, skips }: Collector,
+  pause: Pause
+): Promise<Hours> {
+  const hours = new Map<number, Run[]>()
+  const count = stamps.length
+  let nextPause = ROWS_PER_PAUSE
+  for (let start = 0, end = 0; start < count; start = end) {
+    const stretch = timeline.stretchAt(stamps[start] as number, order)
+    const { from, to, hour } = stretch
+    while (++end < count) {
+      const stamp = stamps[end] as number
+      if (stamp < from || stamp >= to) break
+    }
+    const run = { stretch, start, end }
+    if (Number.isNaN(hour))
+      for (const line of lines.slice(start, end))
+        skips.add('unreadableTime', line, stretch.dateText)
+    else if (!hours.get(hour)?.push(run)) hours.set(hour, [run])
+    if (end < nextPause) continue
+    nextPause = end + ROWS_PER_PAUSE
+    await pause(end / count)
+  }
+  return hours
+}
 
 /** One row of one sensor, in Unix seconds and °C. */
 export interface Sample {
   readonly at: number
+  readonly stretch: Stretch
   readonly temp: number | undefined
   readonly rh: number | undefined
   vpd: number | undefined
 }
 
-export interface Hours {
-  /** By the Unix second at which the clock hour starts. */
-  readonly samples: Map<number, Sample[]>
-  /** The span on the file's own clock. */
-  readonly first: number
-  readonly last: number
-}
-
 /** Beyond these lie error codes such as -99.9, not weather. */
 const COLDEST_C = -50
 const HOTTEST_C = 70
-const ROWS_PER_PAUSE = 4096
 
-/** Sorts a series into clock hours, leaving out what can't be true. */
-export async function hoursOf(
+export type Sampler = (runs: readonly Run[]) => Sample[]
+
+/** Turns an hour's runs into samples, leaving out what can't be true. */
+export function samplerOf(
   { lines, stamps, temps, rhs }: Series,
   unit: TempUnit,
-  order: DayOrder,
-  { timeline, skips }: Collector,
-  pause: Pause
-): Promise<Hours> {
+  skips: Skips
+): Sampler {
   const { factor, offset } = tempScale(unit)
-  const samples = new Map<number, Sample[]>()
   const drop = (values: number[], index: number) => {
     if (!Number.isNaN(values[index]))
       skips.add('impossibleValue', lines[index] as number, `${values[index]}`)
     return undefined
   }
-  let first = Infinity
-  let last = -Infinity
-  let nextPause = ROWS_PER_PAUSE
-  for (let i = 0; i < stamps.length;) {
-    let stamp = stamps[i] as number
-    const { from, to, hour, toInstant, toWritten, dateText } =
-      timeline.stretchAt(stamp, order)
-    const inHour = samples.get(hour) ?? []
-    let earliest = to
-    let latest = -1
-    for (; stamp >= from && stamp < to; stamp = stamps[++i] ?? -1) {
-      if (!hour) {
-        skips.add('unreadableTime', lines[i] as number, dateText)
-        continue
+  return (runs) => {
+    const samples: Sample[] = []
+    for (const { stretch, start, end } of runs) {
+      const { toInstant } = stretch
+      for (let i = start; i < end; i++) {
+        const celsius = ((temps[i] as number) - offset) / factor
+        const percent = rhs[i] as number
+        const temp =
+          celsius >= COLDEST_C && celsius <= HOTTEST_C
+            ? celsius
+            : drop(temps, i)
+        const rh = percent >= 0 && percent <= 100 ? percent : drop(rhs, i)
+        if (temp === undefined && rh === undefined) continue
+        const at = (stamps[i] as number) + toInstant
+        samples.push({ at, stretch, temp, rh, vpd: undefined })
       }
-      const celsius = ((temps[i] as number) - offset) / factor
-      const percent = rhs[i] as number
-      const temp =
-        celsius >= COLDEST_C && celsius <= HOTTEST_C ? celsius : drop(temps, i)
-      const rh = percent >= 0 && percent <= 100 ? percent : drop(rhs, i)
-      if (temp === undefined && rh === undefined) continue
-      inHour.push({ at: stamp + toInstant, temp, rh, vpd: undefined })
-      if (stamp < earliest) earliest = stamp
-      if (stamp > latest) latest = stamp
     }
-    if (latest >= 0) {
-      samples.set(hour, inHour)
-      first = Math.min(first, earliest + toWritten)
-      last = Math.max(last, latest + toWritten)
-    }
-    if (i < nextPause) continue
-    nextPause = i + ROWS_PER_PAUSE
-    await pause(i / stamps.length)
+    return samples
   }
-  return { samples, first, last }
 }

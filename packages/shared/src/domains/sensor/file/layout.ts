@@ -101,11 +101,13 @@ function timeFieldsOf(fields: readonly Field[]) {
   }
 }
 
+const STATES_UNIT = /\bunit[sea]?\b|unidad|einheit|eenheid|°|celsius/
+
 function statedAbove({ preamble }: Head) {
   const lines = preamble.map((row) => row.join(' ').trim())
   const units = new Set(
     lines
-      .filter((line) => /temp|unit|unidad|einheit|eenheid|°/.test(folded(line)))
+      .filter((line) => STATES_UNIT.test(folded(line)))
       .flatMap((line) => unitIn(line) ?? [])
   )
   const shown = orderShownBy(

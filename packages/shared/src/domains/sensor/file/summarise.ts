@@ -1,6 +1,5 @@
 import { instantOf, type Moment, momentAt } from '../../calendar/moment'
 import { round } from '../../common/round'
-import { vpdOf } from '../../reading/formulas'
 import type { PreviewSensor } from '../preview'
 import {
   type HourSummary,
@@ -11,11 +10,9 @@ import {
   spreadsOver,
 } from '../summary'
 import { DAY_SECONDS } from './dates'
-import type { Hours, Sample } from './hours'
+import type { Hours, Sample, Sampler } from './hours'
 import type { Pause } from './pacer'
 
-/** How long a logged change stands in for the other measure's rows. */
-const HOLD_SECONDS = 3 * 3600
 const HOURS_PER_PAUSE = 128
 
 const momentOf = (seconds: number) => momentAt(new Date(seconds * 1000))
@@ -76,61 +73,42 @@ function spreadOf(values: readonly number[]) {
   }
 }
 
-/** Gives each row with both measures its VPD. */
-export const vpdPerRow = (leafOffsetC: number) => (samples: Sample[]) => {
-  for (let i = 0; i < samples.length; i++) {
-    const sample = samples[i] as Sample
-    const { temp, rh } = sample
-    if (temp !== undefined && rh !== undefined)
-      sample.vpd = vpdOf(temp, rh, leafOffsetC)
-  }
-}
+const onFileClock = ({ at, stretch }: Sample) =>
+  at - stretch.toInstant + stretch.toWritten
 
-/** Gives each change its VPD with the other measure as it then stood. */
-export function vpdPerChange(leafOffsetC: number) {
-  let warmth: Sample | undefined
-  let damp: Sample | undefined
-  return (samples: Sample[]) => {
-    samples.sort((a, b) => a.at - b.at)
-    samples.forEach((sample, index) => {
-      if (sample.temp !== undefined) warmth = sample
-      if (sample.rh !== undefined) damp = sample
-      if (warmth?.temp === undefined || damp?.rh === undefined) return
-      if (samples[index + 1]?.at === sample.at) return
-      if (Math.abs(warmth.at - damp.at) <= HOLD_SECONDS)
-        sample.vpd = vpdOf(warmth.temp, damp.rh, leafOffsetC)
-    })
-  }
-}
+/** Enough to hold the last 24 hours, whichever minute they start at. */
+const TAIL_HOURS = 26
 
-/** A sensor's summaries, or nothing if no row is left. */
-export async function summariesOf(
-  { samples }: Hours,
-  addVpd: (samples: Sample[]) => void,
-  pause: Pause
-): Promise<Pick<PreviewSensor, 'total' | 'recent' | 'hours'> | undefined> {
-  const starts = Float64Array.from(samples.keys()).sort()
+type Summaries = Pick<PreviewSensor, 'total' | 'recent' | 'hours'>
+
+/** A sensor's summaries and its span on the file's own clock, if a row is left. */
+export async function summarise(runs: Hours, sampler: Sampler, pause: Pause) {
+  const starts = Float64Array.from(runs.keys()).sort()
   const hours: HourSummary[] = []
+  const tail: Sample[][] = []
+  let opening: Sample[] | undefined
   let rows = 0
-  for (const start of starts) {
-    const inHour = samples.get(start) ?? []
+  for (let index = 0; index < starts.length; index++) {
+    if (index % HOURS_PER_PAUSE === 0) await pause(index / starts.length)
+    const start = starts[index] as number
+    const samples = sampler(runs.get(start) ?? [])
+    if (samples.length === 0) continue
     const at = momentOf(start)
-    addVpd(inHour)
-    hours.push({ at, ...summaryOf(inHour, momentsWithin(at, start)) })
-    rows += inHour.length
-    if (hours.length % HOURS_PER_PAUSE === 0)
-      await pause(hours.length / starts.length)
+    hours.push({ at, ...summaryOf(samples, momentsWithin(at, start)) })
+    rows += samples.length
+    opening ??= samples
+    tail[hours.length % TAIL_HOURS] = samples
   }
+  await pause(1)
   const first = hours[0]?.first
   const last = hours[hours.length - 1]?.last
-  if (!first || !last) return undefined
+  if (!opening || !first || !last) return undefined
   const since = instantOf(last) / 1000 - DAY_SECONDS
-  const lastDay = [...starts.slice(-26)]
-    .flatMap((start) => samples.get(start) ?? [])
-    .filter(({ at }) => at > since)
-  return {
+  const lastDay = tail.flat().filter(({ at }) => at > since)
+  const summaries: Summaries = {
     total: { rows, first, last, ...spreadsOver(hours) },
     recent: summaryOf(lastDay, momentOf),
     hours,
   }
+  return { summaries, span: spreadOf(opening.concat(lastDay).map(onFileClock)) }
 }

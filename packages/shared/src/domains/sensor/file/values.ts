@@ -51,10 +51,17 @@ export function converted(value: number, from: TempUnit, to: TempUnit) {
 const FREEZING_F = tempScale('F').offset
 const HOTTEST_C = QUANTITIES.temp.max
 
+const MAX_PROBES = 2000
+
 /** Nothing grows mostly below 32 °F, or mostly above 50 °C. */
-function unitShownBy(temps: readonly number[]): TempUnit | undefined {
-  const low = temps.filter((temp) => temp < FREEZING_F).length / temps.length
-  const high = temps.filter((temp) => temp > HOTTEST_C).length / temps.length
+function unitShownBy(temps: readonly number[], first: number) {
+  // An odd step also meets the temperatures where measures take turns.
+  const step = Math.floor((temps.length - first) / MAX_PROBES) | 1
+  const probes: number[] = []
+  for (let i = first; i < temps.length; i += step)
+    if (Number.isFinite(temps[i])) probes.push(temps[i] as number)
+  const low = probes.filter((temp) => temp < FREEZING_F).length / probes.length
+  const high = probes.filter((temp) => temp > HOTTEST_C).length / probes.length
   if (low > 0.5 && high < 0.05) return 'C'
   return high > 0.5 && low < 0.05 ? 'F' : undefined
 }
@@ -68,9 +75,10 @@ export function unitOf(
 ): SettledUnit | Question {
   const first = temps.findIndex(Number.isFinite)
   if (first < 0) return {}
-  if (unit) return { unit, unitFrom: 'file' }
+  const shown = unitShownBy(temps, first)
+  const contradicted = unit === 'C' && shown === 'F'
+  if (unit && !contradicted) return { unit, unitFrom: 'file' }
   if (answer) return { unit: answer, unitFrom: 'answer' }
-  const shown = unitShownBy(temps.filter(Number.isFinite))
-  if (shown) return { unit: shown, unitFrom: 'values' }
+  if (shown && !unit) return { unit: shown, unitFrom: 'values' }
   return { code: 'tempUnit', line: lines[first] ?? 0, text: `${temps[first]}` }
 }

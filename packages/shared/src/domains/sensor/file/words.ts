@@ -23,10 +23,11 @@ const DECOY = anyOf(
   'dew|dpt|taupunkt|roci?o\\b|rose?e\\b|rugiada|dauw|frost|露点',
   'absol|assolut|\\bg m ?3|\\bg kg|[绝絶][对対]',
   'soil|moisture|substra|sustrato|\\bboden|suelo|suolo|terreno|bodem|土壤',
-  'water|wasser|reservoir|nutrient|leaf|blatt|feuille|foglia|\\bblad',
+  'water(?!proof)|wasser(?!dicht)|reservoir|nutrient|leaf|blatt|feuille|foglia|\\bblad',
   'index|indice|feel|gefu?hl|apparent|ressenti|percepit|gevoel|chill|wet ?bulb',
   'target|set ?point|\\bsoll|\\bziel|consign|objetivo|trigger|threshold',
-  'alarm|alert|offset|calib|kalib|limit|batt|status',
+  'alarm|alert|offset|calib|kalib|limit|status|comfort|trend',
+  'batt|volt|signal|rssi|quality|pressure|illuminance',
   word('abs|dp|vpd|kpa|sol|erde|grond|agua|eau|acqua|hoja|root|cpu|set|units?'),
   word('(?:min|max)(?:im[a-z]+)?|massim[ao]')
 )
@@ -84,21 +85,27 @@ export interface Meaning {
 
 const MAX_HEADER_LENGTH = 200
 
+const measureIn = (each: string) => TEMP.exec(each) ?? RH.exec(each)
+
+/** The words without the unit. "Temp2" is two words, and "H5075" is one. */
+const wordsOf = (text: string) =>
+  text
+    .replace(/\bin (?=[°%])|\d+ ?min\b/gi, ' ')
+    .replace(new RegExp(DEGREES, 'gi'), ' ')
+    .replace(/\s[cf]$/i, '')
+    .split(/[\s!-/:-@[-`{-~°’]+/)
+    .flatMap((each) => {
+      const [, stem = '', number = ''] = /^(\D+)(\d+)$/.exec(each) ?? []
+      return measureIn(folded(stem)) ? [stem, number] : each || []
+    })
+
 /** What a column's header, or the name of a row's entity, stands for. */
 export function meaningOf(header: string): Meaning {
   const text = spaced(header.slice(0, MAX_HEADER_LENGTH))
-  const words =
-    text
-      .replace(/\bin (?=[°%])|\d+ ?min\b/gi, ' ')
-      .replace(new RegExp(DEGREES, 'gi'), ' ')
-      .replace(/\s[cf]$/i, '')
-      .match(/\d+|[^\s\d!-/:-@[-`{-~°]+/g) ?? []
+  const words = wordsOf(text)
   const plain = words.map(folded)
   const label = words
-    .map((each) => {
-      const measure = TEMP.exec(folded(each)) ?? RH.exec(folded(each))
-      return each.slice(0, measure?.index)
-    })
+    .map((each) => each.slice(0, measureIn(folded(each))?.index))
     .filter((each) => !FILLER.test(folded(each)))
     .join(' ')
   return { role: roleOf(text, plain), label, unit: unitIn(text) }
@@ -109,7 +116,7 @@ export const isDecoy = (header: string) => DECOY.test(folded(spaced(header)))
 function roleOf(text: string, words: readonly string[]): ColumnRole {
   const phrase = words.join(' ')
   // The last one counts: "temperature_humidity_sensor_humidity".
-  const measure = words.filter((each) => TEMP.test(each) || RH.test(each)).pop()
+  const measure = words.filter(measureIn).pop()
   if (measure !== undefined) {
     if (DECOY.test(phrase)) return 'ignored'
     if (TEMP.test(measure)) return 'temp'
