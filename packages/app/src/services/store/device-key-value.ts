@@ -4,15 +4,16 @@ import * as Layer from 'effect/Layer'
 import { tryRead, tryWrite } from '@/services/store/attempts'
 import { KeyValue } from '@/services/store/key-value'
 
+// Not getItem: it reports a value cut down to nothing as one never written.
+async function read(keys: readonly string[]) {
+  const pairs = keys.length ? await AsyncStorage.multiGet(keys) : []
+  return pairs.map(([, text]) => text ?? undefined)
+}
+
 // AsyncStorage refuses some empty lists, so it is handed none.
 export const DeviceKeyValue = Layer.succeed(KeyValue, {
-  get: (key) =>
-    tryRead(async () => (await AsyncStorage.getItem(key)) ?? undefined),
-  getMany: (keys) =>
-    tryRead(async () => {
-      const pairs = keys.length ? await AsyncStorage.multiGet(keys) : []
-      return pairs.map(([, text]) => text ?? undefined)
-    }),
+  get: (key) => tryRead(async () => (await read([key]))[0]),
+  getMany: (keys) => tryRead(() => read(keys)),
   keys: tryRead(() => AsyncStorage.getAllKeys()),
   set: (key, text) => tryWrite(() => AsyncStorage.setItem(key, text)),
   setMany: (pairs) =>

@@ -8,7 +8,7 @@ import type {
   Timed,
 } from '@fanleaf/shared/diary/series'
 import { asStored } from '@fanleaf/shared/diary/stored-form'
-import { digestOf } from '@fanleaf/shared/entry/digest'
+import { type Digest, digestOf } from '@fanleaf/shared/entry/digest'
 import type { Entry } from '@fanleaf/shared/entry/schema'
 import { chunksOf } from 'effect/Array'
 import * as Effect from 'effect/Effect'
@@ -40,6 +40,13 @@ const digestIn = memoize(({ records }: Chunk<Entry>) =>
   digestOf([...records].reverse())
 )
 
+// Remembered step by step, so that a save joins only from its own chunk on.
+const onTopOf = memoize((older: Digest) =>
+  memoize((newer: Digest) => joinDigests(newer, older))
+)
+const digestOver = (chunks: readonly Chunk<Entry>[]) =>
+  chunks.map(digestIn).reduce((older, newer) => onTopOf(older)(newer))
+
 function photoList({ batch, folder, before, ...lists }: Rewrite<Entry>) {
   const refs = before?.photos ?? []
   const photosOf = (chunks: readonly Chunk<Entry>[]) => chunks.flatMap(photosIn)
@@ -57,9 +64,7 @@ const SUMMARIES: {
 } = {
   entries: (rewrite) => ({
     photos: photoList(rewrite),
-    digest: JSON.parse(
-      JSON.stringify(rewrite.chunks.map(digestIn).reduceRight(joinDigests))
-    ),
+    digest: JSON.parse(JSON.stringify(digestOver(rewrite.chunks))),
   }),
   sensorHours: () => ({ photos: [] }),
 }

@@ -1,9 +1,15 @@
 import * as Schema from 'effect/Schema'
+import { Entry } from '../entry/schema'
 import { Diary } from './schema'
+import { sparseDecoder } from './sparse-decoder'
+
+const decodeEntry = sparseDecoder(Entry)
 
 /** Decodes a part of a diary from parsed JSON. Throws where it doesn't fit. */
 export const decodePart = <K extends keyof Diary>(name: K, json: unknown) =>
-  Schema.decodeUnknownSync(Diary.fields[name])(json) as Diary[K]
+  (name === 'entries' && Array.isArray(json)
+    ? json.map(decodeEntry)
+    : Schema.decodeUnknownSync(Diary.fields[name])(json)) as Diary[K]
 
 /** A part as it will read back, without undefined fields. Throws if it won't. */
 export const asStored = <K extends keyof Diary>(name: K, part: unknown) =>
