@@ -1,5 +1,9 @@
 import * as Layer from 'effect/Layer'
-import { randomUUID } from 'expo-crypto'
+import { getRandomValues } from 'expo-crypto'
+import { v4 } from 'uuid'
 import { Ids } from '@/services/ids/ids'
 
-export const DeviceIds = Layer.succeed(Ids, { next: randomUUID })
+// Browsers offer randomUUID over https only, and getRandomValues everywhere.
+export const DeviceIds = Layer.succeed(Ids, {
+  next: () => v4({ random: getRandomValues(new Uint8Array(16)) }),
+})

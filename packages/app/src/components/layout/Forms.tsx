@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Header, type HeaderProps } from '@/components/layout/Headers'
+import { COLUMN, Footer, Screen } from '@/components/layout/Screen'
+import { Button } from '@/components/ui/Button'
+import { ErrorText } from '@/components/ui/ErrorText'
+import { AboveKeyboard, KeyboardKeys, KeyboardScroll } from '@/components/ui/keyboard/Keyboard'
+import { Sheet, type SheetProps } from '@/components/ui/Sheet'
+import { useDiscardQuestion } from '@/hooks/useDiscardQuestion'
+import type { Submission } from '@/hooks/useForm'
+import { cx } from '@/utils/join'
+
+interface Props {
+  form: Submission
+  children: ReactNode
+}
+
+function SaveBar({ form }: Pick<Props, 'form'>) {
+  const { t } = useTranslation()
+  return (
+    <View className="gap-2">
+      {form.failure ? <ErrorText message={form.failure} className="text-center" /> : null}
+      <View className="flex-row items-center gap-2">
+        <KeyboardKeys />
+        <Button label={t('common.save')} aria-busy={form.isSaving} className="flex-1" onPress={form.submit} />
+      </View>
+    </View>
+  )
+}
+
+export function FormScreen({ form, children, ...header }: Props & HeaderProps) {
+  return (
+    <Screen>
+      <Header closes {...header} />
+      <KeyboardScroll>
+        <View className={cx(COLUMN, 'gap-4 pt-1 pb-6')}>{children}</View>
+      </KeyboardScroll>
+      <AboveKeyboard>
+        <View className="bg-page">
+          <Footer><SaveBar form={form} /></Footer>
+        </View>
+      </AboveKeyboard>
+    </Screen>
+  )
+}
+
+export function FormSheet({ form, onClose, ...sheet }: Props & SheetProps) {
+  const askToDiscard = useDiscardQuestion()
+  return <Sheet {...sheet} footer={<SaveBar form={form} />} onClose={() => (form.isDirty ? askToDiscard(onClose) : onClose())} />
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next'
+import { ScrollView, View } from 'react-native'
+import { Appear } from '@/components/ui/Appear'
+import { Button } from '@/components/ui/Button'
+import type { IconName } from '@/components/ui/Icon'
+import { IconCircle } from '@/components/ui/IconCircle'
+import { Overlay } from '@/components/ui/overlay/Overlay'
+import { Scrim } from '@/components/ui/overlay/Scrim'
+import { Text } from '@/components/ui/Text'
+
+export interface Question {
+  icon: IconName
+  title: string
+  message: string
+  confirmLabel: string
+  cancelLabel?: string
+  isDestructive?: boolean
+  onConfirm: () => void
+}
+
+export function ConfirmDialog({ onClose, ...question }: Question & { onClose: () => void }) {
+  const { t } = useTranslation()
+  return (
+    <Overlay label={question.title} onClose={onClose}>
+      <View className="flex-1 items-center justify-center px-[20px] py-[56px]">
+        <Scrim onPress={onClose} />
+        <Appear rise={16} className="w-full max-w-sm shrink">
+          <ScrollView className="rounded-dialog bg-card" contentContainerClassName="gap-2 p-[24px]">
+            <View className="items-center gap-3 pb-3">
+              <IconCircle isLarge icon={question.icon} ground={question.isDestructive ? 'danger' : 'tint'} />
+              <Text role="heading" variant="title" className="max-w-full text-center">{question.title}</Text>
+              <Text tone="secondary" className="max-w-full text-center">{question.message}</Text>
+            </View>
+            <Button
+              label={question.confirmLabel}
+              variant={question.isDestructive ? 'danger' : 'filled'}
+              onPress={() => {
+                onClose()
+                question.onConfirm()
+              }}
+            />
+            <Button variant="plain" label={question.cancelLabel ?? t('common.cancel')} onPress={onClose} />
+          </ScrollView>
+        </Appear>
+      </View>
+    </Overlay>
+  )
+}

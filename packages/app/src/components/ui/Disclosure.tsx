@@ -1,0 +1,18 @@
+import { type ReactNode, useState } from 'react'
+import { Button } from '@/components/ui/Button'
+
+interface Props {
+  label: string
+  /** Whether a field inside holds a value. */
+  isInUse: boolean
+  children: ReactNode
+}
+
+/** Keeps rarely used fields behind a button. Once shown, they stay. */
+export function Disclosure({ label, isInUse, children }: Props) {
+  const [isOpen, setOpen] = useState(isInUse)
+  if (isInUse && !isOpen) setOpen(true)
+  return isOpen ? children : (
+    <Button isCompact variant="tinted" icon="add" label={label} className="self-start" onPress={() => setOpen(true)} />
+  )
+}

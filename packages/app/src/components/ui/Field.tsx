@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { ErrorText } from '@/components/ui/ErrorText'
+import { Text } from '@/components/ui/Text'
+import { cx } from '@/utils/join'
+
+export interface FieldProps {
+  label: string
+  error?: string
+  hint?: string
+  className?: string
+}
+
+/** The outline that text and date fields share. */
+export const fieldBox = (error: string | undefined, isFocused = false) =>
+  cx(
+    'min-h-[56px] flex-row items-center rounded-field border bg-tint',
+    error ? 'border-red' : isFocused ? 'border-ink' : 'border-outline'
+  )
+
+/** A control between its label and its error or hint. */
+export function Field({ label, error, hint, className, children }: FieldProps & { children: ReactNode }) {
+  return (
+    <View className={cx('gap-1.5', className)}>
+      <Text variant="small" tone="muted">{label}</Text>
+      {children}
+      {error ? <ErrorText message={error} /> : hint ? <Text variant="small" tone="muted">{hint}</Text> : null}
+    </View>
+  )
+}
+
+/** Give each field in it `HALF`: two stand side by side where they fit. */
+export function FieldRow({ children }: { children: ReactNode }) {
+  return <View className="flex-row flex-wrap gap-3">{children}</View>
+}
+
+export const HALF = 'grow basis-32'

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Appear } from '@/components/ui/Appear'
+import { IconButton } from '@/components/ui/IconButton'
+import { KeyboardInset } from '@/components/ui/keyboard/Keyboard'
+import { Overlay } from '@/components/ui/overlay/Overlay'
+import { Scrim } from '@/components/ui/overlay/Scrim'
+import { Text } from '@/components/ui/Text'
+
+export interface SheetProps {
+  title: string
+  onClose: () => void
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode
+  children: ReactNode
+}
+
+/** A bottom sheet, open for as long as it is mounted. */
+export function Sheet({ title, onClose, footer, children }: SheetProps) {
+  const { t } = useTranslation()
+  const insets = useSafeAreaInsets()
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <KeyboardInset>
+        <View className="flex-1 justify-end" style={{ paddingTop: insets.top + 24 }}>
+          <Scrim onPress={onClose} />
+          <Appear rise={48} className="w-full max-w-column shrink self-center">
+            <View className="shrink rounded-t-sheet bg-page" style={{ paddingBottom: insets.bottom }}>
+              <View className="flex-row items-center gap-3 p-[16px] pl-[20px]">
+                <Text role="heading" variant="title" className="flex-1">{title}</Text>
+                <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+              </View>
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-[16px] pb-[16px]">{children}</ScrollView>
+              {footer && <View className="px-[16px] pb-[16px]">{footer}</View>}
+            </View>
+          </Appear>
+        </View>
+      </KeyboardInset>
+    </Overlay>
+  )
+}

@@ -1,0 +1,36 @@
+import { Text as NativeText, type TextProps } from 'react-native'
+import { cx } from '@/utils/join'
+
+const VARIANTS = {
+  display: 'font-bold text-3xl',
+  figure: 'font-bold text-2xl',
+  title: 'font-semibold text-lg leading-6',
+  strong: 'font-semibold text-base',
+  body: 'font-regular text-base',
+  label: 'font-semibold text-sm',
+  small: 'font-regular text-sm',
+  tag: 'font-semibold text-xs',
+  caption: 'font-regular text-xs',
+}
+
+const TONES = {
+  ink: 'text-ink',
+  secondary: 'text-secondary',
+  muted: 'text-muted',
+  accent: 'text-accent',
+  'on-fill': 'text-on-fill',
+  'on-night': 'text-on-night',
+  green: 'text-green',
+  amber: 'text-amber',
+  red: 'text-red',
+}
+export type Tone = keyof typeof TONES
+
+interface Props extends TextProps {
+  variant?: keyof typeof VARIANTS
+  tone?: Tone
+}
+
+export function Text({ variant = 'body', tone = 'ink', className, ...props }: Props) {
+  return <NativeText className={cx(VARIANTS[variant], TONES[tone], className)} {...props} />
+}

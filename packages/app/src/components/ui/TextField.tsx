@@ -1,0 +1,47 @@
+import { type ComponentRef, type ReactNode, type Ref, useState } from 'react'
+import { TextInput, type TextInputProps, View } from 'react-native'
+import { Field, type FieldProps, fieldBox } from '@/components/ui/Field'
+import { useColors } from '@/theme/ThemeContext'
+import { cx } from '@/utils/join'
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onChange' | 'value'> {
+  value: string
+  onChange: (text: string) => void
+  /** For a screen reader, where the label alone lacks context. */
+  spokenLabel?: string
+  /** Inside the outline, after the text. */
+  trailing?: ReactNode
+  /** Under the outline, while there is no error. */
+  children?: ReactNode
+  ref?: Ref<ComponentRef<typeof TextInput>>
+}
+
+export function TextField({ label, spokenLabel, error, hint, className, onChange, trailing, children, ...input }: TextFieldProps) {
+  const colors = useColors()
+  const [isFocused, setFocused] = useState(false)
+  return (
+    <Field label={label} error={error} hint={hint} className={className}>
+      <View className={fieldBox(error, isFocused)}>
+        <TextInput
+          aria-label={spokenLabel ?? label}
+          aria-invalid={error !== undefined}
+          autoComplete="off"
+          placeholderTextColor={colors.muted}
+          cursorColor={colors.accent}
+          textAlignVertical={input.multiline ? 'top' : 'center'}
+          onChangeText={onChange}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          className={cx(
+            'min-w-0 flex-1 pl-[16px] font-regular text-[1rem] text-ink web:outline-none',
+            input.multiline ? 'min-h-20 py-[16px]' : 'min-h-[54px]',
+            trailing ? 'pr-1' : 'pr-[16px]'
+          )}
+          {...input}
+        />
+        {trailing}
+      </View>
+      {!error && children}
+    </Field>
+  )
+}

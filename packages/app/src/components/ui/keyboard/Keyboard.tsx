@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardController, KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { IconButton } from '@/components/ui/IconButton'
+
+export { KeyboardProvider } from 'react-native-keyboard-controller'
+
+interface Props {
+  children: ReactNode
+}
+
+// The Save bar, and the traffic light or error under the focused field.
+const CLEARANCE = 150
+
+/** Fills its parent, less the keyboard. */
+export function KeyboardInset({ children }: Props) {
+  return <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>{children}</KeyboardAvoidingView>
+}
+
+/** Scrolls the focused field clear of the keyboard. */
+export function KeyboardScroll({ children }: Props) {
+  return <KeyboardAwareScrollView bottomOffset={CLEARANCE} keyboardShouldPersistTaps="handled">{children}</KeyboardAwareScrollView>
+}
+
+export function AboveKeyboard({ children }: Props) {
+  return <KeyboardStickyView offset={{ opened: useSafeAreaInsets().bottom }}>{children}</KeyboardStickyView>
+}
+
+/** Next and Done, since number pads have no Return key. */
+export function KeyboardKeys() {
+  const { t } = useTranslation()
+  if (!useKeyboardState((keyboard) => keyboard.isVisible)) return null
+  return (
+    <>
+      <IconButton icon="keyboard-hide" label={t('common.done')} onPress={() => void KeyboardController.dismiss()} />
+      <IconButton icon="keyboard-tab" label={t('common.nextField')} onPress={() => KeyboardController.setFocusTo('next')} />
+    </>
+  )
+}

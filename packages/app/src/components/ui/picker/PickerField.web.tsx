@@ -1,0 +1,42 @@
+import { momentAt } from '@fanleaf/shared/calendar/moment'
+import { useState } from 'react'
+import { Field, fieldBox } from '@/components/ui/Field'
+import type { PickerProps } from '@/components/ui/picker/picker-props'
+import { useScheme } from '@/theme/ThemeContext'
+import { cx } from '@/utils/join'
+
+/** Each input's text is a slice of `2026-03-01T08:10`. */
+const INPUTS = {
+  date: { type: 'date', from: 0, to: 10 },
+  datetime: { type: 'datetime-local', from: 0, to: 16 },
+  time: { type: 'time', from: 11, to: 16 },
+}
+const FILLER = '2000-01-01T12:00'
+
+export function PickerField({ mode, value, onChange, allowsFuture, label, error, hint, className }: PickerProps) {
+  const colorScheme = useScheme()
+  const [typed, setTyped] = useState('')
+  const { type, from, to } = INPUTS[mode]
+  const textOf = (date: Date) => momentAt(date).slice(from, to)
+
+  return (
+    <Field label={label} error={error} hint={hint} className={className}>
+      <input
+        type={type}
+        aria-label={label}
+        aria-invalid={error !== undefined}
+        value={value ? textOf(value) : typed}
+        max={allowsFuture || mode === 'time' ? undefined : textOf(new Date())}
+        onChange={({ target }) => {
+          const date = new Date(FILLER.slice(0, from) + target.value + FILLER.slice(to))
+          // A year arrives digit by digit: 0002, 0020, 0202, 2026.
+          const isWhole = target.value.length === to - from && date.getFullYear() >= 1970
+          setTyped(isWhole ? '' : target.value)
+          onChange(isWhole ? date : undefined)
+        }}
+        className={cx(fieldBox(error), 'w-full min-w-0 px-[16px] font-regular text-base text-ink')}
+        style={{ colorScheme }}
+      />
+    </Field>
+  )
+}

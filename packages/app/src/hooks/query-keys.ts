@@ -1,0 +1,7 @@
+/** Every query key. A finished command refreshes all that lie under `diary`. */
+export const queryKeys = {
+  diary: ['diary'] as const,
+  outline: ['diary', 'outline'] as const,
+  entries: (plantId: string) => ['diary', 'entries', plantId] as const,
+  growReadings: (growId: string) => ['diary', 'growReadings', growId] as const,
+}

@@ -1,0 +1,100 @@
+import type { FormResult } from '@fanleaf/shared/common/form-reader'
+import { useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { UseCase } from '@/contexts/ServicesContext'
+import { useCommand } from '@/hooks/useCommand'
+import { useSettled } from '@/hooks/useSettled'
+import { useProblemText } from '@/i18n/useProblemText'
+
+export interface FormOptions<Draft, Value, Result> {
+  initial: () => Draft
+  /** The pure rule that turns a draft into a value, or into problems. */
+  read: (draft: Draft) => FormResult<Value>
+  save: (value: Value) => UseCase<Result>
+  onSaved: (result: Result) => void
+}
+
+/** What a form's frame needs to know. */
+export interface Submission {
+  submit: () => void
+  isSaving: boolean
+  isDirty: boolean
+  failure: string | undefined
+}
+
+export interface Form<Draft> extends Submission {
+  draft: Draft
+  patch: (fields: Partial<Draft>) => void
+  errorOf: (field: string) => string | undefined
+  /** The props that tie a text field to its error and to focus. */
+  field: (name: string) => { error: string | undefined; ref: (input: Focusable | null) => void }
+  /** Those props, and the value and setter of one field of the draft. */
+  bind: <Key extends keyof Draft & string>(
+    key: Key
+  ) => ReturnType<Form<Draft>['field']> & { value: Draft[Key]; onChange: (value: Draft[Key]) => void }
+}
+
+interface Focusable {
+  focus: () => void
+}
+
+// Long enough that "0" on the way to "0.5" raises no error.
+const TYPING_PAUSE_MS = 700
+
+export function useForm<Draft, Value, Result>(options: FormOptions<Draft, Value, Result>): Form<Draft> {
+  const { t } = useTranslation()
+  const problemText = useProblemText()
+  const [initial] = useState(options.initial)
+  const [draft, setDraft] = useState(initial)
+  const [wasSubmitted, setSubmitted] = useState(false)
+  const [saveFailure, setSaveFailure] = useState<string>()
+  const [inputs] = useState(() => new Map<string, Focusable | null>())
+  // A ref, because a double tap lands before the next render.
+  const isTaken = useRef(false)
+
+  const { value, problems } = options.read(draft)
+  const faulty = Object.keys(problems)
+  const mistyped = faulty.filter((name) => problems[name]?.code !== 'required')
+  const longMistyped = useSettled(mistyped.join(), TYPING_PAUSE_MS)?.split(',')
+
+  const command = useCommand(options.save, {
+    onDone: options.onSaved,
+    onFail: (message) => {
+      isTaken.current = false
+      setSaveFailure(message)
+    },
+  })
+
+  const patch = (fields: Partial<Draft>) => setDraft((old) => ({ ...old, ...fields }))
+  const errorOf = (name: string) => {
+    const problem = problems[name]
+    return problem && (wasSubmitted || longMistyped?.includes(name)) ? problemText(problem) : undefined
+  }
+  const field: Form<Draft>['field'] = (name) => ({
+    error: errorOf(name),
+    ref: (input) => void inputs.set(name, input),
+  })
+
+  return {
+    draft,
+    patch,
+    errorOf,
+    field,
+    bind: (key) => ({
+      ...field(key),
+      value: draft[key],
+      onChange: (next) => setDraft((old) => ({ ...old, [key]: next })),
+    }),
+    isSaving: command.isPending,
+    isDirty: JSON.stringify(draft) !== JSON.stringify(initial),
+    failure: wasSubmitted && faulty.length > 0 ? t('common.checkFields') : saveFailure,
+    submit() {
+      if (isTaken.current) return
+      setSubmitted(true)
+      setSaveFailure(undefined)
+      if (value === undefined) return faulty.map((name) => inputs.get(name)).find(Boolean)?.focus()
+      isTaken.current = true
+      command.mutate(value)
+    },
+  }
+}
