@@ -2,7 +2,9 @@ import { createContext, type ReactNode, useState } from 'react'
 import { ConfirmDialog, type Question } from '@/components/ui/ConfirmDialog'
 import { useProvided } from '@/contexts/useProvided'
 
-const ConfirmContext = createContext<((question: Question) => void) | undefined>(undefined)
+const ConfirmContext = createContext<
+  ((question: Question) => void) | undefined
+>(undefined)
 
 /** Asks a question in the app's own dialog. */
 export const useConfirm = () => useProvided(ConfirmContext)
@@ -12,7 +14,9 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
   return (
     <ConfirmContext value={ask}>
       {children}
-      {question && <ConfirmDialog {...question} onClose={() => ask(undefined)} />}
+      {question && (
+        <ConfirmDialog {...question} onClose={() => ask(undefined)} />
+      )}
     </ConfirmContext>
   )
 }

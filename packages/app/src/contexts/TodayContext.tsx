@@ -1,4 +1,9 @@
-import { type Day, dayAt, midnightOf, shiftDay } from '@fanleaf/shared/calendar/day'
+import {
+  type Day,
+  dayAt,
+  midnightOf,
+  shiftDay,
+} from '@fanleaf/shared/calendar/day'
 import { createContext, type ReactNode, useEffect, useState } from 'react'
 import { AppState } from 'react-native'
 import { useProvided } from '@/contexts/useProvided'

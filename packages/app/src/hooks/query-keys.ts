@@ -2,6 +2,7 @@
 export const queryKeys = {
   diary: ['diary'] as const,
   outline: ['diary', 'outline'] as const,
-  entries: (plantId: string) => ['diary', 'entries', plantId] as const,
+  entries: (plantId: string, filter: string) =>
+    ['diary', 'entries', plantId, filter] as const,
   growReadings: (growId: string) => ['diary', 'growReadings', growId] as const,
 }

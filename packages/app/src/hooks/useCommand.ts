@@ -32,6 +32,11 @@ export function useCommand<Input, Result>(
       onDone?.(result)
     },
     onError: (error) =>
-      onFail(error instanceof RuleError ? problemText(error.problem) : t('common.couldNotSave'), error),
+      onFail(
+        error instanceof RuleError
+          ? problemText(error.problem)
+          : t('common.couldNotSave'),
+        error
+      ),
   })
 }

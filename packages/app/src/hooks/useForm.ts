@@ -10,6 +10,8 @@ export interface FormOptions<Draft, Value, Result> {
   initial: () => Draft
   /** The pure rule that turns a draft into a value, or into problems. */
   read: (draft: Draft) => FormResult<Value>
+  /** Fields whose change alone isn't worth a question on leaving. */
+  trivial?: readonly (keyof NoInfer<Draft>)[]
   save: (value: Value) => UseCase<Result>
   onSaved: (result: Result) => void
 }
@@ -27,11 +29,17 @@ export interface Form<Draft> extends Submission {
   patch: (fields: Partial<Draft>) => void
   errorOf: (field: string) => string | undefined
   /** The props that tie a text field to its error and to focus. */
-  field: (name: string) => { error: string | undefined; ref: (input: Focusable | null) => void }
+  field: (name: string) => {
+    error: string | undefined
+    ref: (input: Focusable | null) => void
+  }
   /** Those props, and the value and setter of one field of the draft. */
   bind: <Key extends keyof Draft & string>(
     key: Key
-  ) => ReturnType<Form<Draft>['field']> & { value: Draft[Key]; onChange: (value: Draft[Key]) => void }
+  ) => ReturnType<Form<Draft>['field']> & {
+    value: Draft[Key]
+    onChange: (value: Draft[Key]) => void
+  }
 }
 
 interface Focusable {
@@ -41,7 +49,9 @@ interface Focusable {
 // Long enough that "0" on the way to "0.5" raises no error.
 const TYPING_PAUSE_MS = 700
 
-export function useForm<Draft, Value, Result>(options: FormOptions<Draft, Value, Result>): Form<Draft> {
+export function useForm<Draft, Value, Result>(
+  options: FormOptions<Draft, Value, Result>
+): Form<Draft> {
   const { t } = useTranslation()
   const problemText = useProblemText()
   const [initial] = useState(options.initial)
@@ -65,10 +75,17 @@ export function useForm<Draft, Value, Result>(options: FormOptions<Draft, Value,
     },
   })
 
-  const patch = (fields: Partial<Draft>) => setDraft((old) => ({ ...old, ...fields }))
+  const essence = (state: Draft) =>
+    JSON.stringify(state, (key, part) =>
+      options.trivial?.includes(key as keyof Draft) ? undefined : part
+    )
+  const patch = (fields: Partial<Draft>) =>
+    setDraft((old) => ({ ...old, ...fields }))
   const errorOf = (name: string) => {
     const problem = problems[name]
-    return problem && (wasSubmitted || longMistyped?.includes(name)) ? problemText(problem) : undefined
+    return problem && (wasSubmitted || longMistyped?.includes(name))
+      ? problemText(problem)
+      : undefined
   }
   const field: Form<Draft>['field'] = (name) => ({
     error: errorOf(name),
@@ -86,13 +103,18 @@ export function useForm<Draft, Value, Result>(options: FormOptions<Draft, Value,
       onChange: (next) => setDraft((old) => ({ ...old, [key]: next })),
     }),
     isSaving: command.isPending,
-    isDirty: JSON.stringify(draft) !== JSON.stringify(initial),
-    failure: wasSubmitted && faulty.length > 0 ? t('common.checkFields') : saveFailure,
+    isDirty: essence(draft) !== essence(initial),
+    failure:
+      wasSubmitted && faulty.length > 0 ? t('common.checkFields') : saveFailure,
     submit() {
       if (isTaken.current) return
       setSubmitted(true)
       setSaveFailure(undefined)
-      if (value === undefined) return faulty.map((name) => inputs.get(name)).find(Boolean)?.focus()
+      if (value === undefined)
+        return faulty
+          .map((name) => inputs.get(name))
+          .find(Boolean)
+          ?.focus()
       isTaken.current = true
       command.mutate(value)
     },

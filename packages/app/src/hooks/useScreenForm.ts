@@ -4,7 +4,9 @@ import { useDiscardQuestion } from '@/hooks/useDiscardQuestion'
 import { type FormOptions, useForm } from '@/hooks/useForm'
 
 /** A form that fills a screen: leaving it with unsaved changes asks first. */
-export function useScreenForm<Draft, Value, Result>(options: FormOptions<Draft, Value, Result>) {
+export function useScreenForm<Draft, Value, Result>(
+  options: FormOptions<Draft, Value, Result>
+) {
   const askToDiscard = useDiscardQuestion()
   const [isReleased, setReleased] = useState(false)
   const form = useForm({
@@ -15,11 +17,13 @@ export function useScreenForm<Draft, Value, Result>(options: FormOptions<Draft, 
     },
   })
 
-  const stopPreventing = usePreventRemove(form.isDirty && !isReleased, ({ repeat }) =>
-    askToDiscard(() => {
-      setReleased(true)
-      repeat()
-    })
+  const stopPreventing = usePreventRemove(
+    form.isDirty && !isReleased,
+    ({ repeat }) =>
+      askToDiscard(() => {
+        setReleased(true)
+        repeat()
+      })
   )
 
   /** Lets the screen close without a question. */

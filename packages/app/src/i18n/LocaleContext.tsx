@@ -9,7 +9,8 @@ import { dateFormats } from '@/i18n/date-formats'
 import { i18nFor, isLanguage } from '@/i18n/instance'
 import { numberFormats } from '@/i18n/number-formats'
 
-export type Format = ReturnType<typeof dateFormats> & ReturnType<typeof numberFormats>
+export type Format = ReturnType<typeof dateFormats> &
+  ReturnType<typeof numberFormats>
 
 const FormatContext = createContext<Format | undefined>(undefined)
 
@@ -32,7 +33,9 @@ export function LocaleProvider({ settings, children }: Props) {
       : settings.language
   // Month names follow the app's language, and their order the device's region.
   const dateLocale =
-    language === languageCode ? languageTag : [language, regionCode].filter(Boolean).join('-')
+    language === languageCode
+      ? languageTag
+      : [language, regionCode].filter(Boolean).join('-')
 
   const i18n = useMemo(() => i18nFor(language), [language])
   const format = useMemo(

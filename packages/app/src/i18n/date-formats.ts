@@ -11,12 +11,18 @@ const STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>
 type Style = keyof typeof STYLES
 
-export function dateFormats(locale: string, today: Day, uses24hourClock: boolean | null) {
+export function dateFormats(
+  locale: string,
+  today: Day,
+  uses24hourClock: boolean | null
+) {
   // Days and clock faces are shown as written, so both ends use one fixed zone.
   const formatter = (options: Intl.DateTimeFormatOptions) =>
     new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' })
   const thisYear = cachedBy((style: Style) => formatter(STYLES[style]))
-  const otherYear = cachedBy((style: Style) => formatter({ ...STYLES[style], year: 'numeric' }))
+  const otherYear = cachedBy((style: Style) =>
+    formatter({ ...STYLES[style], year: 'numeric' })
+  )
   const clock = cachedBy((is24: boolean | null) =>
     formatter({
       hour: is24 ? '2-digit' : 'numeric',
@@ -28,9 +34,10 @@ export function dateFormats(locale: string, today: Day, uses24hourClock: boolean
   return {
     /** "7 Jun", with the year unless it is this one. */
     day: (day: Day, style: Style = 'short') =>
-      (day.slice(0, 4) === today.slice(0, 4) ? thisYear : otherYear)(style).format(
-        new Date(`${day}T12:00:00Z`)
-      ),
-    time: (moment: Moment) => clock(uses24hourClock).format(new Date(`${moment.slice(0, 19)}Z`)),
+      (day.slice(0, 4) === today.slice(0, 4) ? thisYear : otherYear)(
+        style
+      ).format(new Date(`${day}T12:00:00Z`)),
+    time: (moment: Moment) =>
+      clock(uses24hourClock).format(new Date(`${moment.slice(0, 19)}Z`)),
   }
 }

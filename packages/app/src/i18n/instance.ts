@@ -14,7 +14,8 @@ const STRINGS = { en, de } satisfies Record<string, Translation<typeof en>>
 
 export type Language = keyof typeof STRINGS
 
-export const isLanguage = (code: string | null): code is Language => code !== null && code in STRINGS
+export const isLanguage = (code: string | null): code is Language =>
+  code !== null && code in STRINGS
 
 export function i18nFor(language: Language) {
   const instance = createInstance()

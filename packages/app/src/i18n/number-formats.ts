@@ -1,5 +1,9 @@
 import type { Range } from '@fanleaf/shared/target/schema'
-import { type Quantity, scaleOf, toShown } from '@fanleaf/shared/units/quantities'
+import {
+  type Quantity,
+  scaleOf,
+  toShown,
+} from '@fanleaf/shared/units/quantities'
 import type { Units } from '@fanleaf/shared/units/schema'
 import { cachedBy } from '@/utils/cached-by'
 
@@ -9,18 +13,28 @@ export const NO_VALUE = '—'
 export function numberFormats(locale: string, units: Units) {
   const grouped = cachedBy(
     (minimumFractionDigits: number) =>
-      new Intl.NumberFormat(locale, { minimumFractionDigits, maximumFractionDigits: 4 })
+      new Intl.NumberFormat(locale, {
+        minimumFractionDigits,
+        maximumFractionDigits: 4,
+      })
   )
-  const number = (value: number, leastDecimals = 0) => grouped(leastDecimals).format(value)
+  const number = (value: number, leastDecimals = 0) =>
+    grouped(leastDecimals).format(value)
   const decimalMark = number(1.5).includes(',') ? ',' : '.'
   const unit = (quantity: Quantity) => scaleOf(quantity, units).symbol
-  const withUnit = (quantity: Quantity, text: string) => `${text} ${unit(quantity)}`.trim()
+  const withUnit = (quantity: Quantity, text: string) =>
+    `${text} ${unit(quantity)}`.trim()
   const value = (quantity: Quantity, stored: number) =>
-    number(toShown(quantity, stored, units), scaleOf(quantity, units).decimals[0])
+    number(
+      toShown(quantity, stored, units),
+      scaleOf(quantity, units).decimals[0]
+    )
   const range = (quantity: Quantity, { min, max }: Range) => {
     const [fewest, most] = scaleOf(quantity, units).decimals
     const decimals = fewest > 0 && most > 1 ? 1 : 0
-    return [min, max].map((end) => number(toShown(quantity, end, units), decimals)).join('–')
+    return [min, max]
+      .map((end) => number(toShown(quantity, end, units), decimals))
+      .join('–')
   }
 
   return {
@@ -32,10 +46,13 @@ export function numberFormats(locale: string, units: Units) {
     /** A stored value in the unit shown: "77.0". */
     value,
     /** The same with its unit: "77.0 °F". */
-    measure: (quantity: Quantity, stored: number) => withUnit(quantity, value(quantity, stored)),
+    measure: (quantity: Quantity, stored: number) =>
+      withUnit(quantity, value(quantity, stored)),
     range,
     /** A number for a field: no grouping, and never readable as thousands. */
     editable: (shown: number) =>
-      String(shown).replace(/^[1-9]\d{0,2}\.\d{3}$/, '$&0').replace('.', decimalMark),
+      String(shown)
+        .replace(/^[1-9]\d{0,2}\.\d{3}$/, '$&0')
+        .replace('.', decimalMark),
   }
 }

@@ -1,5 +1,9 @@
 import type { Problem } from '@fanleaf/shared/common/problem'
-import { QUANTITIES, type Quantity, toShown } from '@fanleaf/shared/units/quantities'
+import {
+  QUANTITIES,
+  type Quantity,
+  toShown,
+} from '@fanleaf/shared/units/quantities'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '@/i18n/LocaleContext'
 
@@ -10,7 +14,8 @@ export function useProblemText() {
 
   const bounds = (quantity: Quantity) => {
     const { min, max, aboveMin } = QUANTITIES[quantity]
-    const shown = (stored: number) => format.number(toShown(quantity, stored, format.units))
+    const shown = (stored: number) =>
+      format.number(toShown(quantity, stored, format.units))
     return t(aboveMin ? 'problem.notAbove' : 'problem.outOfBounds', {
       min: shown(min),
       max: format.withUnit(quantity, shown(max)),
@@ -24,7 +29,7 @@ export function useProblemText() {
           ? bounds(problem.quantity)
           : `${bounds(problem.quantity)} ${t('problem.suggestion', { value: format.number(problem.suggestion) })}`
       case 'ambiguous': {
-        const [small, large] = problem.options.map(format.editable)
+        const [small = '', large = ''] = problem.options.map(format.editable)
         return t('problem.ambiguous', { small, large })
       }
       case 'tooLong':

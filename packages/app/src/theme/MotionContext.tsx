@@ -1,4 +1,10 @@
-import { createContext, type ReactNode, useContext, useEffect, useState } from 'react'
+import {
+  createContext,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useState,
+} from 'react'
 import { AccessibilityInfo } from 'react-native'
 
 const ReducedMotionContext = createContext(true)
@@ -11,9 +17,14 @@ export function MotionProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then(setReduced)
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduced)
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setReduced
+    )
     return () => subscription.remove()
   }, [])
 
-  return <ReducedMotionContext value={isReduced}>{children}</ReducedMotionContext>
+  return (
+    <ReducedMotionContext value={isReduced}>{children}</ReducedMotionContext>
+  )
 }

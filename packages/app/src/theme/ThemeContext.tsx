@@ -1,9 +1,19 @@
 import type { Settings } from '@fanleaf/shared/settings/schema'
-import { DarkTheme, DefaultTheme, ThemeProvider as NavigationTheme } from 'expo-router'
+import {
+  DarkTheme,
+  DefaultTheme,
+  ThemeProvider as NavigationTheme,
+} from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 import { setBackgroundColorAsync } from 'expo-system-ui'
 import { colorScheme } from 'nativewind'
-import { createContext, type ReactNode, useContext, useLayoutEffect, useMemo } from 'react'
+import {
+  createContext,
+  type ReactNode,
+  useContext,
+  useLayoutEffect,
+  useMemo,
+} from 'react'
 import { Platform, useColorScheme } from 'react-native'
 import { PALETTES } from '@/theme/tokens'
 
@@ -31,7 +41,10 @@ export function ThemeProvider({ theme, children }: Props) {
 
   const navigationTheme = useMemo(() => {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme
-    return { ...base, colors: { ...base.colors, background: PALETTES[scheme].page } }
+    return {
+      ...base,
+      colors: { ...base.colors, background: PALETTES[scheme].page },
+    }
   }, [scheme])
 
   return (

@@ -5,7 +5,11 @@ import { Header, type HeaderProps } from '@/components/layout/Headers'
 import { COLUMN, Footer, Screen } from '@/components/layout/Screen'
 import { Button } from '@/components/ui/Button'
 import { ErrorText } from '@/components/ui/ErrorText'
-import { AboveKeyboard, KeyboardKeys, KeyboardScroll } from '@/components/ui/keyboard/Keyboard'
+import {
+  AboveKeyboard,
+  KeyboardKeys,
+  KeyboardScroll,
+} from '@/components/ui/keyboard/Keyboard'
 import { Sheet, type SheetProps } from '@/components/ui/Sheet'
 import { useDiscardQuestion } from '@/hooks/useDiscardQuestion'
 import type { Submission } from '@/hooks/useForm'
@@ -20,10 +24,17 @@ function SaveBar({ form }: Pick<Props, 'form'>) {
   const { t } = useTranslation()
   return (
     <View className="gap-2">
-      {form.failure ? <ErrorText message={form.failure} className="text-center" /> : null}
+      {form.failure ? (
+        <ErrorText message={form.failure} className="text-center" />
+      ) : null}
       <View className="flex-row items-center gap-2">
         <KeyboardKeys />
-        <Button label={t('common.save')} aria-busy={form.isSaving} className="flex-1" onPress={form.submit} />
+        <Button
+          label={t('common.save')}
+          aria-busy={form.isSaving}
+          className="flex-1"
+          onPress={form.submit}
+        />
       </View>
     </View>
   )
@@ -38,7 +49,9 @@ export function FormScreen({ form, children, ...header }: Props & HeaderProps) {
       </KeyboardScroll>
       <AboveKeyboard>
         <View className="bg-page">
-          <Footer><SaveBar form={form} /></Footer>
+          <Footer>
+            <SaveBar form={form} />
+          </Footer>
         </View>
       </AboveKeyboard>
     </Screen>
@@ -47,5 +60,11 @@ export function FormScreen({ form, children, ...header }: Props & HeaderProps) {
 
 export function FormSheet({ form, onClose, ...sheet }: Props & SheetProps) {
   const askToDiscard = useDiscardQuestion()
-  return <Sheet {...sheet} footer={<SaveBar form={form} />} onClose={() => (form.isDirty ? askToDiscard(onClose) : onClose())} />
+  return (
+    <Sheet
+      {...sheet}
+      footer={<SaveBar form={form} />}
+      onClose={() => (form.isDirty ? askToDiscard(onClose) : onClose())}
+    />
+  )
 }

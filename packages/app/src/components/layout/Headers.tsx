@@ -16,17 +16,34 @@ export interface HeaderProps {
 
 export function BackButton({ closes }: { closes?: boolean }) {
   const { t } = useTranslation()
-  return <IconButton icon={closes ? 'close' : 'arrow-back'} label={t(closes ? 'common.close' : 'common.back')} onPress={goBack} />
+  return (
+    <IconButton
+      icon={closes ? 'close' : 'arrow-back'}
+      label={t(closes ? 'common.close' : 'common.back')}
+      onPress={goBack}
+    />
+  )
 }
 
 /** The header of a screen that was opened from another. */
-export function Header({ title, subtitle, action, closes }: HeaderProps & { closes?: boolean }) {
+export function Header({
+  title,
+  subtitle,
+  action,
+  closes,
+}: HeaderProps & { closes?: boolean }) {
   return (
     <View className={cx(COLUMN, 'flex-row items-center gap-[12px] py-[12px]')}>
       <BackButton closes={closes} />
       <View className="flex-1">
-        <Text role="heading" variant="title">{title}</Text>
-        {subtitle ? <Text variant="caption" tone="muted">{subtitle}</Text> : null}
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" tone="muted">
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
       {action}
     </View>
@@ -38,8 +55,14 @@ export function TabTitle({ title, subtitle, action }: HeaderProps) {
   return (
     <View className="flex-row items-end gap-3 pt-6">
       <View className="flex-1">
-        {subtitle ? <Text variant="small" tone="muted">{subtitle}</Text> : null}
-        <Text role="heading" variant="display">{title}</Text>
+        {subtitle ? (
+          <Text variant="small" tone="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+        <Text role="heading" variant="display">
+          {title}
+        </Text>
       </View>
       {action}
     </View>

@@ -16,8 +16,19 @@ function Skeleton({ rowHeight }: { rowHeight: number }) {
   const { t } = useTranslation()
   if (!useSettled(true, GRACE_MS)) return null
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} className={cx(COLUMN, 'gap-3 pt-3')}>
-      {[1, 2, 3].map((row) => <View key={row} className="rounded-card bg-tint" style={{ height: rowHeight }} />)}
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      className={cx(COLUMN, 'gap-3 pt-3')}
+    >
+      {[1, 2, 3].map((row) => (
+        <View
+          key={row}
+          className="rounded-card bg-tint"
+          style={{ height: rowHeight }}
+        />
+      ))}
     </View>
   )
 }
@@ -32,12 +43,20 @@ interface Props<Data> {
 /** Fills the space with a query's content, its skeleton, or its error. */
 export function Loaded<Data>({ query, rowHeight = 80, children }: Props<Data>) {
   const { t } = useTranslation()
-  if (query.data !== undefined) return <Appear className="flex-1">{children(query.data)}</Appear>
+  if (query.data !== undefined)
+    return <Appear className="flex-1">{children(query.data)}</Appear>
   return (
     <View className="flex-1">
       {query.isError ? (
-        <Notice icon="error-outline" title={t('shell.unreadablePart.title')} message={t('shell.unreadablePart.message')}>
-          <Button label={t('common.tryAgain')} onPress={() => void query.refetch()} />
+        <Notice
+          icon="error-outline"
+          title={t('shell.unreadablePart.title')}
+          message={t('shell.unreadablePart.message')}
+        >
+          <Button
+            label={t('common.tryAgain')}
+            onPress={() => void query.refetch()}
+          />
         </Notice>
       ) : (
         <Skeleton rowHeight={rowHeight} />

@@ -14,8 +14,15 @@ export function NotFound() {
     <Screen>
       {isLasting && (
         <ScreenScroll>
-          <Notice icon="search-off" title={t('shell.notFound.title')} message={t('shell.notFound.message')}>
-            <Button label={t('shell.notFound.action')} onPress={() => router.dismissTo('/')} />
+          <Notice
+            icon="search-off"
+            title={t('shell.notFound.title')}
+            message={t('shell.notFound.message')}
+          >
+            <Button
+              label={t('shell.notFound.action')}
+              onPress={() => router.dismissTo('/')}
+            />
           </Notice>
         </ScreenScroll>
       )}

@@ -13,7 +13,14 @@ interface Props {
 /** The page, clear of the status bar and of a notch at either side. */
 export function Screen({ children }: Props) {
   const { top, left, right } = useSafeAreaInsets()
-  return <View className="flex-1 bg-page" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>{children}</View>
+  return (
+    <View
+      className="flex-1 bg-page"
+      style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
+    >
+      {children}
+    </View>
+  )
 }
 
 /** Ends a list, so that it scrolls clear of the dock. */
@@ -34,7 +41,14 @@ export function ScreenScroll({ children }: Props) {
 export function Dock({ children }: Props) {
   const bottom = Math.max(useSafeAreaInsets().bottom, 16)
   return (
-    <View pointerEvents="box-none" className={cx(COLUMN, 'absolute flex-row items-center justify-end gap-[12px]')} style={{ bottom }}>
+    <View
+      pointerEvents="box-none"
+      className={cx(
+        COLUMN,
+        'absolute flex-row items-center justify-end gap-[12px]'
+      )}
+      style={{ bottom }}
+    >
       {children}
     </View>
   )
@@ -42,5 +56,12 @@ export function Dock({ children }: Props) {
 
 /** A screen's main buttons, under its content. */
 export function Footer({ children }: Props) {
-  return <View className={cx(COLUMN, 'gap-2 pt-2')} style={{ paddingBottom: useSafeAreaInsets().bottom + 12 }}>{children}</View>
+  return (
+    <View
+      className={cx(COLUMN, 'gap-2 pt-2')}
+      style={{ paddingBottom: useSafeAreaInsets().bottom + 12 }}
+    >
+      {children}
+    </View>
+  )
 }

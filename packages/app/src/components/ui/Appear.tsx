@@ -24,10 +24,22 @@ export function Appear({ rise = 0, className, children }: Props) {
     return fade.stop
   }, [opacity])
 
-  const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [rise, 0] })
+  const translateY = opacity.interpolate({
+    inputRange: [0, 1],
+    outputRange: [rise, 0],
+  })
   return (
     <View className={className}>
-      <Animated.View style={{ flexGrow: 1, flexShrink: 1, opacity, transform: [{ translateY }] }}>{children}</Animated.View>
+      <Animated.View
+        style={{
+          flexGrow: 1,
+          flexShrink: 1,
+          opacity,
+          transform: [{ translateY }],
+        }}
+      >
+        {children}
+      </Animated.View>
     </View>
   )
 }

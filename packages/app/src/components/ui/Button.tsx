@@ -19,16 +19,35 @@ interface Props extends Omit<TouchableProps, 'children'> {
   spokenLabel?: string
 }
 
-export function Button({ variant = 'filled', icon, isCompact, label, spokenLabel, className, ...props }: Props) {
+export function Button({
+  variant = 'filled',
+  icon,
+  isCompact,
+  label,
+  spokenLabel,
+  className,
+  ...props
+}: Props) {
   const { box, tone } = VARIANTS[variant]
   return (
     <Touchable
       label={spokenLabel ?? label}
-      className={cx('max-w-full flex-row items-center justify-center gap-2 rounded-full px-4', isCompact ? 'py-2' : 'py-[16px]', box, className)}
+      className={cx(
+        'max-w-full flex-row items-center justify-center gap-2 rounded-full px-4',
+        isCompact ? 'py-2' : 'py-[16px]',
+        box,
+        className
+      )}
       {...props}
     >
       {icon && <Icon name={icon} color={tone} />}
-      <Text variant={isCompact ? 'label' : 'strong'} tone={tone} className="shrink text-center">{label}</Text>
+      <Text
+        variant={isCompact ? 'label' : 'strong'}
+        tone={tone}
+        className="shrink text-center"
+      >
+        {label}
+      </Text>
     </Touchable>
   )
 }

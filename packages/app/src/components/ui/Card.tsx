@@ -10,5 +10,7 @@ export function Card({ className, ...props }: ViewProps) {
 }
 
 export function TouchableCard({ className, ...props }: TouchableProps) {
-  return <Touchable className={cx(CARD, className)} style={CARD_SHADOW} {...props} />
+  return (
+    <Touchable className={cx(CARD, className)} style={CARD_SHADOW} {...props} />
+  )
 }

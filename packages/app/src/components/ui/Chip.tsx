@@ -14,11 +14,18 @@ export function Chip({ role = 'button', isOn = false, icon, ...props }: Props) {
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : isOn}
-      className={cx('max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-2', isOn ? 'border-fill bg-fill' : 'border-line bg-card')}
+      className={cx(
+        'max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-2',
+        isOn ? 'border-fill bg-fill' : 'border-line bg-card'
+      )}
       {...props}
     >
-      {icon && <Icon name={icon} size={18} color={isOn ? 'on-fill' : 'accent'} />}
-      <Text variant="label" tone={isOn ? 'on-fill' : 'ink'} className="shrink">{props.label}</Text>
+      {icon && (
+        <Icon name={icon} size={18} color={isOn ? 'on-fill' : 'accent'} />
+      )}
+      <Text variant="label" tone={isOn ? 'on-fill' : 'ink'} className="shrink">
+        {props.label}
+      </Text>
     </Touchable>
   )
 }

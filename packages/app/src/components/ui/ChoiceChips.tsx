@@ -11,18 +11,36 @@ interface Props<Option> {
 }
 
 /** One choice among a few. The label is spoken, not shown. */
-export function ChoiceChips<Option extends string | number>({ label, options, value, onChange, labelOf }: Props<Option>) {
+export function ChoiceChips<Option extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  labelOf,
+}: Props<Option>) {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row flex-wrap gap-2"
+    >
       {options.map((option) => (
-        <Chip key={option} role="radio" label={labelOf(option)} isOn={option === value} onPress={() => onChange(option)} />
+        <Chip
+          key={option}
+          role="radio"
+          label={labelOf(option)}
+          isOn={option === value}
+          onPress={() => onChange(option)}
+        />
       ))}
     </View>
   )
 }
 
 /** The same under a visible label, for forms. */
-export function ChoiceField<Option extends string | number>(props: Props<Option> & { error?: string; hint?: string }) {
+export function ChoiceField<Option extends string | number>(
+  props: Props<Option> & { error?: string; hint?: string }
+) {
   return (
     <Field label={props.label} error={props.error} hint={props.hint}>
       <ChoiceChips {...props} />

@@ -18,18 +18,36 @@ export interface Question {
   onConfirm: () => void
 }
 
-export function ConfirmDialog({ onClose, ...question }: Question & { onClose: () => void }) {
+export function ConfirmDialog({
+  onClose,
+  ...question
+}: Question & { onClose: () => void }) {
   const { t } = useTranslation()
   return (
     <Overlay label={question.title} onClose={onClose}>
       <View className="flex-1 items-center justify-center px-[20px] py-[56px]">
         <Scrim onPress={onClose} />
         <Appear rise={16} className="w-full max-w-sm shrink">
-          <ScrollView className="rounded-dialog bg-card" contentContainerClassName="gap-2 p-[24px]">
+          <ScrollView
+            className="rounded-dialog bg-card"
+            contentContainerClassName="gap-2 p-[24px]"
+          >
             <View className="items-center gap-3 pb-3">
-              <IconCircle isLarge icon={question.icon} ground={question.isDestructive ? 'danger' : 'tint'} />
-              <Text role="heading" variant="title" className="max-w-full text-center">{question.title}</Text>
-              <Text tone="secondary" className="max-w-full text-center">{question.message}</Text>
+              <IconCircle
+                isLarge
+                icon={question.icon}
+                ground={question.isDestructive ? 'danger' : 'tint'}
+              />
+              <Text
+                role="heading"
+                variant="title"
+                className="max-w-full text-center"
+              >
+                {question.title}
+              </Text>
+              <Text tone="secondary" className="max-w-full text-center">
+                {question.message}
+              </Text>
             </View>
             <Button
               label={question.confirmLabel}
@@ -39,7 +57,11 @@ export function ConfirmDialog({ onClose, ...question }: Question & { onClose: ()
                 question.onConfirm()
               }}
             />
-            <Button variant="plain" label={question.cancelLabel ?? t('common.cancel')} onPress={onClose} />
+            <Button
+              variant="plain"
+              label={question.cancelLabel ?? t('common.cancel')}
+              onPress={onClose}
+            />
           </ScrollView>
         </Appear>
       </View>

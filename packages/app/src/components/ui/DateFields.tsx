@@ -1,12 +1,18 @@
 import { type Day, dayAt, noonOf } from '@fanleaf/shared/calendar/day'
-import { dayOf, type Moment, momentAt, wallClockOf } from '@fanleaf/shared/calendar/moment'
+import {
+  dayOf,
+  type Moment,
+  momentAt,
+  wallClockOf,
+} from '@fanleaf/shared/calendar/moment'
 import { useTranslation } from 'react-i18next'
 import { PickerField } from '@/components/ui/picker/PickerField'
 import type { PickerProps } from '@/components/ui/picker/picker-props'
 import { useToday } from '@/contexts/TodayContext'
 import { useFormat } from '@/i18n/LocaleContext'
 
-interface Props<Value> extends Omit<PickerProps, 'mode' | 'text' | 'value' | 'onChange'> {
+interface Props<Value>
+  extends Omit<PickerProps, 'mode' | 'text' | 'value' | 'onChange'> {
   value: Value | undefined
   onChange: (value: Value | undefined) => void
 }
@@ -14,7 +20,13 @@ interface Props<Value> extends Omit<PickerProps, 'mode' | 'text' | 'value' | 'on
 export function DayField({ value, onChange, ...props }: Props<Day>) {
   const format = useFormat()
   return (
-    <PickerField {...props} mode="date" value={value && noonOf(value)} text={value && format.day(value, 'full')} onChange={(date) => onChange(date && dayAt(date))} />
+    <PickerField
+      {...props}
+      mode="date"
+      value={value && noonOf(value)}
+      text={value && format.day(value, 'full')}
+      onChange={(date) => onChange(date && dayAt(date))}
+    />
   )
 }
 
@@ -22,7 +34,8 @@ export function MomentField({ value, onChange, ...props }: Props<Moment>) {
   const { t } = useTranslation()
   const format = useFormat()
   const today = useToday()
-  const dayText = (day: Day) => (day === today ? t('common.today') : format.day(day, 'weekday'))
+  const dayText = (day: Day) =>
+    day === today ? t('common.today') : format.day(day, 'weekday')
   return (
     <PickerField
       {...props}

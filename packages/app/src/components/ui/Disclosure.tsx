@@ -12,7 +12,16 @@ interface Props {
 export function Disclosure({ label, isInUse, children }: Props) {
   const [isOpen, setOpen] = useState(isInUse)
   if (isInUse && !isOpen) setOpen(true)
-  return isOpen ? children : (
-    <Button isCompact variant="tinted" icon="add" label={label} className="self-start" onPress={() => setOpen(true)} />
+  return isOpen ? (
+    children
+  ) : (
+    <Button
+      isCompact
+      variant="tinted"
+      icon="add"
+      label={label}
+      className="self-start"
+      onPress={() => setOpen(true)}
+    />
   )
 }

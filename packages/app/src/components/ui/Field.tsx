@@ -19,12 +19,26 @@ export const fieldBox = (error: string | undefined, isFocused = false) =>
   )
 
 /** A control between its label and its error or hint. */
-export function Field({ label, error, hint, className, children }: FieldProps & { children: ReactNode }) {
+export function Field({
+  label,
+  error,
+  hint,
+  className,
+  children,
+}: FieldProps & { children: ReactNode }) {
   return (
     <View className={cx('gap-1.5', className)}>
-      <Text variant="small" tone="muted">{label}</Text>
+      <Text variant="small" tone="muted">
+        {label}
+      </Text>
       {children}
-      {error ? <ErrorText message={error} /> : hint ? <Text variant="small" tone="muted">{hint}</Text> : null}
+      {error ? (
+        <ErrorText message={error} />
+      ) : hint ? (
+        <Text variant="small" tone="muted">
+          {hint}
+        </Text>
+      ) : null}
     </View>
   )
 }

@@ -12,5 +12,12 @@ interface Props {
 
 /** Decoration: the control or text beside it carries the meaning. */
 export function Icon({ name, size = 20, color = 'accent' }: Props) {
-  return <MaterialIcons aria-hidden name={name} size={size} color={useColors()[color]} />
+  return (
+    <MaterialIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={useColors()[color]}
+    />
+  )
 }

@@ -10,7 +10,14 @@ interface Props extends Omit<TouchableProps, 'children'> {
 
 export function IconButton({ icon, isBare, className, ...props }: Props) {
   return (
-    <Touchable className={cx('size-[44px] items-center justify-center rounded-full', !isBare && 'bg-tint', className)} {...props}>
+    <Touchable
+      className={cx(
+        'size-[44px] items-center justify-center rounded-full',
+        !isBare && 'bg-tint',
+        className
+      )}
+      {...props}
+    >
       <Icon name={icon} size={22} />
     </Touchable>
   )

@@ -12,8 +12,18 @@ interface Props {
 
 export function IconCircle({ icon, ground = 'tint', isLarge }: Props) {
   return (
-    <View className={cx('items-center justify-center rounded-full', GROUNDS[ground], isLarge ? 'size-[72px]' : 'size-[40px]')}>
-      <Icon name={icon} size={isLarge ? 32 : 20} color={ground === 'danger' ? 'red' : 'accent'} />
+    <View
+      className={cx(
+        'items-center justify-center rounded-full',
+        GROUNDS[ground],
+        isLarge ? 'size-[72px]' : 'size-[40px]'
+      )}
+    >
+      <Icon
+        name={icon}
+        size={isLarge ? 32 : 20}
+        color={ground === 'danger' ? 'red' : 'accent'}
+      />
     </View>
   )
 }

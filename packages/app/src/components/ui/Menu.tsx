@@ -4,7 +4,8 @@ import { IconButton } from '@/components/ui/IconButton'
 import { Group, Row, type RowProps } from '@/components/ui/Rows'
 import { Sheet } from '@/components/ui/Sheet'
 
-export interface MenuItem extends Pick<RowProps, 'icon' | 'label' | 'detail' | 'isDestructive'> {
+export interface MenuItem
+  extends Pick<RowProps, 'icon' | 'label' | 'detail' | 'isDestructive'> {
   /** Needed where two labels can be the same. */
   id?: string
   onPress: () => void
@@ -15,7 +16,11 @@ interface Props {
   items: readonly MenuItem[]
 }
 
-export function MenuSheet({ title, items, onClose }: Props & { onClose: () => void }) {
+export function MenuSheet({
+  title,
+  items,
+  onClose,
+}: Props & { onClose: () => void }) {
   return (
     <Sheet title={title} onClose={onClose}>
       <Group>
@@ -40,7 +45,11 @@ export function MenuButton(props: Props) {
   const [isOpen, setOpen] = useState(false)
   return (
     <>
-      <IconButton icon="more-horiz" label={t('common.moreOptions')} onPress={() => setOpen(true)} />
+      <IconButton
+        icon="more-horiz"
+        label={t('common.moreOptions')}
+        onPress={() => setOpen(true)}
+      />
       {isOpen && <MenuSheet {...props} onClose={() => setOpen(false)} />}
     </>
   )

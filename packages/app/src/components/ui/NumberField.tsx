@@ -1,5 +1,9 @@
 import type { NumberInput } from '@fanleaf/shared/units/number-input'
-import { QUANTITIES, type Quantity, toShown } from '@fanleaf/shared/units/quantities'
+import {
+  QUANTITIES,
+  type Quantity,
+  toShown,
+} from '@fanleaf/shared/units/quantities'
 import { useTranslation } from 'react-i18next'
 import { Text } from '@/components/ui/Text'
 import { TextField, type TextFieldProps } from '@/components/ui/TextField'
@@ -15,7 +19,10 @@ export function NumberField({ quantity, value, ...props }: Props) {
   const { t } = useTranslation()
   const format = useFormat()
   const { min, whole } = QUANTITIES[quantity]
-  const text = typeof value === 'string' ? value : format.editable(toShown(quantity, value, format.units))
+  const text =
+    typeof value === 'string'
+      ? value
+      : format.editable(toShown(quantity, value, format.units))
   // An iPhone's number pad has no minus key.
   const isSigned = toShown(quantity, min, format.units) < 0
 
@@ -26,15 +33,27 @@ export function NumberField({ quantity, value, ...props }: Props) {
       autoCorrect={false}
       trailing={
         <>
-          <Text variant="small" tone="muted" className={isSigned ? undefined : 'pr-[14px]'}>{format.unit(quantity)}</Text>
+          <Text
+            variant="small"
+            tone="muted"
+            className={isSigned ? undefined : 'pr-[14px]'}
+          >
+            {format.unit(quantity)}
+          </Text>
           {isSigned && (
             <Touchable
               label={t('common.switchSign')}
               tabIndex={-1}
               className="items-center justify-center"
-              onPress={() => props.onChange(text.startsWith('-') ? text.slice(1) : `-${text.trim()}`)}
+              onPress={() =>
+                props.onChange(
+                  text.startsWith('-') ? text.slice(1) : `-${text.trim()}`
+                )
+              }
             >
-              <Text variant="title" tone="accent">±</Text>
+              <Text variant="title" tone="accent">
+                ±
+              </Text>
             </Touchable>
           )}
         </>

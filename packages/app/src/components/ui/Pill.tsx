@@ -28,10 +28,16 @@ export function Pill({ text, look = 'neutral', spokenLabel, isLarge }: Props) {
       accessible={spokenLabel !== undefined}
       role={spokenLabel ? 'img' : undefined}
       aria-label={spokenLabel}
-      className={cx('max-w-full flex-row items-center gap-1 rounded-2xl', isLarge ? 'px-2.5 py-1' : 'px-2 py-1', box)}
+      className={cx(
+        'max-w-full flex-row items-center gap-1 rounded-2xl',
+        isLarge ? 'px-2.5 py-1' : 'px-2 py-1',
+        box
+      )}
     >
       {icon && <Icon name={icon} size={isLarge ? 18 : 14} color={tone} />}
-      <Text variant={isLarge ? 'strong' : 'tag'} tone={tone} className="shrink">{text}</Text>
+      <Text variant={isLarge ? 'strong' : 'tag'} tone={tone} className="shrink">
+        {text}
+      </Text>
     </View>
   )
 }

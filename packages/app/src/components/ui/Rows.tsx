@@ -6,33 +6,89 @@ import { IconCircle } from '@/components/ui/IconCircle'
 import { Text } from '@/components/ui/Text'
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable'
 
+export function SectionTitle({ title }: { title: string }) {
+  return (
+    <Text
+      role="heading"
+      aria-level={2}
+      variant="label"
+      tone="muted"
+      className="px-2 pt-2"
+    >
+      {title}
+    </Text>
+  )
+}
+
 /** A titled card of rows or fields. */
-export function Group({ title, children }: { title?: string; children: ReactNode }) {
+export function Group({
+  title,
+  children,
+}: {
+  title?: string
+  children: ReactNode
+}) {
   return (
     <View className="gap-2">
-      {title ? <Text role="heading" aria-level={2} variant="label" tone="muted" className="px-2 pt-2">{title}</Text> : null}
-      <Card className="gap-3">{children}</Card>
+      {title ? <SectionTitle title={title} /> : null}
+      <Card className="gap-4">{children}</Card>
     </View>
   )
 }
 
-export interface RowProps extends Omit<TouchableProps, 'children'> {
+interface FactProps {
   icon: IconName
+  label: string
   detail?: string
   isDestructive?: boolean
-  /** In place of the chevron. */
   trailing?: ReactNode
 }
 
-export function Row({ icon, detail, isDestructive, trailing = <Icon name="chevron-right" color="muted" />, ...props }: RowProps) {
+/** A row that only tells. */
+export function Fact({
+  icon,
+  label,
+  detail,
+  isDestructive,
+  trailing,
+}: FactProps) {
   return (
-    <Touchable accessibilityHint={detail} className="flex-row items-center gap-3" {...props}>
+    <View className="flex-row items-center gap-[12px]">
       <IconCircle icon={icon} ground={isDestructive ? 'danger' : 'tint'} />
       <View className="flex-1">
-        <Text variant="strong" tone={isDestructive ? 'red' : 'ink'}>{props.label}</Text>
-        {detail ? <Text variant="small" tone="muted">{detail}</Text> : null}
+        <Text variant="strong" tone={isDestructive ? 'red' : 'ink'}>
+          {label}
+        </Text>
+        {detail ? (
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+        ) : null}
       </View>
       {trailing}
+    </View>
+  )
+}
+
+export type RowProps = FactProps & Omit<TouchableProps, 'children'>
+
+/** A row that leads somewhere. It ends in a chevron unless told otherwise. */
+export function Row({
+  icon,
+  detail,
+  isDestructive,
+  trailing = <Icon name="chevron-right" color="muted" />,
+  ...props
+}: RowProps) {
+  return (
+    <Touchable accessibilityHint={detail} className="justify-center" {...props}>
+      <Fact
+        icon={icon}
+        label={props.label}
+        detail={detail}
+        isDestructive={isDestructive}
+        trailing={trailing}
+      />
     </Touchable>
   )
 }

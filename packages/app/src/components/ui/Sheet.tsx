@@ -24,15 +24,32 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
   return (
     <Overlay label={title} onClose={onClose}>
       <KeyboardInset>
-        <View className="flex-1 justify-end" style={{ paddingTop: insets.top + 24 }}>
+        <View
+          className="flex-1 justify-end"
+          style={{ paddingTop: insets.top + 24 }}
+        >
           <Scrim onPress={onClose} />
           <Appear rise={48} className="w-full max-w-column shrink self-center">
-            <View className="shrink rounded-t-sheet bg-page" style={{ paddingBottom: insets.bottom }}>
+            <View
+              className="shrink rounded-t-sheet bg-page"
+              style={{ paddingBottom: insets.bottom }}
+            >
               <View className="flex-row items-center gap-3 p-[16px] pl-[20px]">
-                <Text role="heading" variant="title" className="flex-1">{title}</Text>
-                <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+                <Text role="heading" variant="title" className="flex-1">
+                  {title}
+                </Text>
+                <IconButton
+                  icon="close"
+                  label={t('common.close')}
+                  onPress={onClose}
+                />
               </View>
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-[16px] pb-[16px]">{children}</ScrollView>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="gap-4 px-[16px] pb-[16px]"
+              >
+                {children}
+              </ScrollView>
               {footer && <View className="px-[16px] pb-[16px]">{footer}</View>}
             </View>
           </Appear>

@@ -10,6 +10,7 @@ const VARIANTS = {
   label: 'font-semibold text-sm',
   small: 'font-regular text-sm',
   tag: 'font-semibold text-xs',
+  bar: 'font-semibold text-[11px] leading-[16px]',
   caption: 'font-regular text-xs',
 }
 
@@ -31,6 +32,16 @@ interface Props extends TextProps {
   tone?: Tone
 }
 
-export function Text({ variant = 'body', tone = 'ink', className, ...props }: Props) {
-  return <NativeText className={cx(VARIANTS[variant], TONES[tone], className)} {...props} />
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  className,
+  ...props
+}: Props) {
+  return (
+    <NativeText
+      className={cx(VARIANTS[variant], TONES[tone], className)}
+      {...props}
+    />
+  )
 }

@@ -4,7 +4,9 @@ import { Field, type FieldProps, fieldBox } from '@/components/ui/Field'
 import { useColors } from '@/theme/ThemeContext'
 import { cx } from '@/utils/join'
 
-export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onChange' | 'value'> {
+export interface TextFieldProps
+  extends FieldProps,
+    Omit<TextInputProps, 'onChange' | 'value' | 'className'> {
   value: string
   onChange: (text: string) => void
   /** For a screen reader, where the label alone lacks context. */
@@ -16,7 +18,17 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onChan
   ref?: Ref<ComponentRef<typeof TextInput>>
 }
 
-export function TextField({ label, spokenLabel, error, hint, className, onChange, trailing, children, ...input }: TextFieldProps) {
+export function TextField({
+  label,
+  spokenLabel,
+  error,
+  hint,
+  className,
+  onChange,
+  trailing,
+  children,
+  ...input
+}: TextFieldProps) {
   const colors = useColors()
   const [isFocused, setFocused] = useState(false)
   return (

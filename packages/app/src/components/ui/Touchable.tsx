@@ -6,12 +6,21 @@ export interface TouchableProps extends Omit<PressableProps, 'aria-label'> {
 }
 
 /** The base of every control: labelled, thumb-sized, and dimmed when pressed. */
-export function Touchable({ label, role = 'button', className, ...props }: TouchableProps) {
+export function Touchable({
+  label,
+  role = 'button',
+  className,
+  ...props
+}: TouchableProps) {
   return (
     <Pressable
       role={role}
       aria-label={label}
-      className={cx('min-h-[44px] min-w-[44px] active:opacity-70', !!props.disabled && 'opacity-50', className)}
+      className={cx(
+        'min-h-[44px] min-w-[44px] active:opacity-70',
+        !!props.disabled && 'opacity-50',
+        className
+      )}
       {...props}
     />
   )

@@ -4,7 +4,9 @@ import { DiaryRepository } from '@/services/diary/repository'
 
 export const listGrowReadings = Effect.fnUntraced(function* (growId: string) {
   const diary = yield* DiaryRepository
-  const plants = (yield* diary.getOutline).plants.filter((plant) => plant.growId === growId)
+  const plants = (yield* diary.getOutline).plants.filter(
+    (plant) => plant.growId === growId
+  )
   const diaries = yield* Effect.forEach(plants, (plant) =>
     Effect.map(diary.listEntries(plant.id), (entries) => ({ plant, entries }))
   )

@@ -10,7 +10,10 @@ export const requireOpenDiary = Effect.fnUntraced(function* (
 ) {
   const { plants } = yield* getOutline
   for (const { plantId, at } of entries) {
-    const problem = checkEntryFits(plants.find(({ id }) => id === plantId), at)
+    const problem = checkEntryFits(
+      plants.find(({ id }) => id === plantId),
+      at
+    )
     if (problem) yield* new RuleError({ problem })
   }
 })

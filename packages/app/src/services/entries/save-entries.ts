@@ -6,11 +6,17 @@ import { requireOpenDiary } from '@/services/entries/require-open-diary'
 import { Ids } from '@/services/ids/ids'
 
 /** Saves new or edited entries in one commit. */
-export const saveEntries = Effect.fnUntraced(function* (inputs: readonly EntryInput[]) {
+export const saveEntries = Effect.fnUntraced(function* (
+  inputs: readonly EntryInput[]
+) {
   const diary = yield* DiaryRepository
   const ids = yield* Ids
   const updatedAt = yield* now
-  const entries = inputs.map((input) => ({ ...input, id: input.id ?? ids.next(), updatedAt }))
+  const entries = inputs.map((input) => ({
+    ...input,
+    id: input.id ?? ids.next(),
+    updatedAt,
+  }))
   yield* requireOpenDiary(entries)
   yield* diary.commit({ put: { entries } })
   return entries

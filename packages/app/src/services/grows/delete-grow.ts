@@ -1,3 +1,4 @@
 import { DiaryRepository } from '@/services/diary/repository'
 
-export const deleteGrow = (growId: string) => DiaryRepository.use((diary) => diary.deleteGrow(growId))
+export const deleteGrow = (growId: string) =>
+  DiaryRepository.use((diary) => diary.deleteGrow(growId))

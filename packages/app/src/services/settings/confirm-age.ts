@@ -5,4 +5,6 @@ import { changeSettings } from '@/services/settings/change-settings'
 
 /** The first write of a new diary, which also sets its units. */
 export const confirmAge = (units: Units) =>
-  Effect.flatMap(now, (ageConfirmedAt) => changeSettings({ ...units, ageConfirmedAt }))
+  Effect.flatMap(now, (ageConfirmedAt) =>
+    changeSettings({ ...units, ageConfirmedAt })
+  )

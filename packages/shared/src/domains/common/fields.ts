@@ -23,3 +23,8 @@ export const Stars = Schema.Finite.check(
 export const PhotoName = Schema.String.check(
   Schema.isPattern(/^[A-Za-z0-9][\w-]{0,63}\.jpg$/)
 )
+
+type Stamps = 'id' | 'createdAt' | 'updatedAt'
+
+/** A record on its way to the store, which a new one reaches without stamps. */
+export type Unstamped<T> = Omit<T, Stamps> & Partial<Pick<T, Stamps & keyof T>>

@@ -6,7 +6,7 @@ import type { Quantity } from '../units/quantities'
 /** Why an input is refused. The app words it in the grower's language. */
 export type Problem =
   | { code: 'required' | 'notANumber' | 'notWhole' | 'inFuture' }
-  | { code: 'minNotBelowMax' | 'noPlantChosen' | 'gone' }
+  | { code: 'noDate' | 'minNotBelowMax' | 'noPlantChosen' | 'gone' }
   | { code: 'tooLong'; limit: number }
   | { code: 'ambiguous'; quantity: Quantity; options: readonly number[] }
   | { code: 'outOfBounds'; quantity: Quantity; suggestion?: number }

@@ -1,3 +1,4 @@
+import type { Metric } from '../reading/metrics'
 import type { Quantity } from '../units/quantities'
 import type { Entry, EntryType } from './schema'
 
@@ -24,6 +25,8 @@ interface EntryTypeRow {
   readonly filter: DiaryFilter
   readonly required: readonly EntryNumber[]
   readonly optional: readonly EntryNumber[]
+  /** The metric that follows from the typed numbers. */
+  readonly computed: Metric | undefined
 }
 
 export const ENTRY_TYPES = {
@@ -32,27 +35,43 @@ export const ENTRY_TYPES = {
     filter: 'feeding',
     required: ['amountMl'],
     optional: ['ph', 'ec', 'runoffPh', 'runoffEc'],
+    computed: undefined,
   },
   feeding: {
     icon: 'science',
     filter: 'feeding',
     required: [],
     optional: ['amountMl', 'ph', 'ec', 'runoffPh', 'runoffEc'],
+    computed: undefined,
   },
   climate: {
     icon: 'thermostat',
     filter: 'climate',
     required: ['tempC', 'rhPct'],
     optional: [],
+    computed: 'vpd',
   },
   light: {
     icon: 'light-mode',
     filter: 'climate',
     required: ['ppfd', 'lightHours'],
     optional: [],
+    computed: 'dli',
   },
-  care: { icon: 'content-cut', filter: 'care', required: [], optional: [] },
-  photo: { icon: 'photo-camera', filter: 'all', required: [], optional: [] },
+  care: {
+    icon: 'content-cut',
+    filter: 'care',
+    required: [],
+    optional: [],
+    computed: undefined,
+  },
+  photo: {
+    icon: 'photo-camera',
+    filter: 'all',
+    required: [],
+    optional: [],
+    computed: undefined,
+  },
 } as const satisfies Record<EntryType, EntryTypeRow>
 
 /** Whether the plant got water: a watering or a feeding. */

@@ -31,6 +31,9 @@ export function phaseOn(plant: Plant, day: Day): GrowingPhase {
   return current
 }
 
-/** The medium a plant stood in on a day. A move counts from its day's start. */
+/** Where a plant stood on a day, if it has moved since. A move counts from its day's start. */
+export const formerPlaceOn = (plant: Plant, day: Day) =>
+  plant.moves?.find((move) => day < move.date)
+
 export const mediumOn = (plant: Plant, present: Medium, day: Day) =>
-  plant.moves?.find((move) => day < move.date)?.fromMedium ?? present
+  formerPlaceOn(plant, day)?.fromMedium ?? present

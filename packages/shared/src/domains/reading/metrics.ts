@@ -22,3 +22,10 @@ export const METRICS = {
 
 export type Metric = keyof typeof METRICS
 export const Metric = Schema.Literals(Object.keys(METRICS) as Metric[])
+
+/** The readings that an entry holds. */
+export const readingsOf = (entry: Entry) =>
+  Metric.literals.flatMap((metric) => {
+    const value = entry[METRICS[metric].field]
+    return value === undefined ? [] : { metric, value }
+  })

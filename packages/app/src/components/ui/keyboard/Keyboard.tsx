@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardController, KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller'
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardController,
+  KeyboardStickyView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from '@/components/ui/IconButton'
 
@@ -15,16 +21,31 @@ const CLEARANCE = 150
 
 /** Fills its parent, less the keyboard. */
 export function KeyboardInset({ children }: Props) {
-  return <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>{children}</KeyboardAvoidingView>
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      {children}
+    </KeyboardAvoidingView>
+  )
 }
 
 /** Scrolls the focused field clear of the keyboard. */
 export function KeyboardScroll({ children }: Props) {
-  return <KeyboardAwareScrollView bottomOffset={CLEARANCE} keyboardShouldPersistTaps="handled">{children}</KeyboardAwareScrollView>
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  )
 }
 
 export function AboveKeyboard({ children }: Props) {
-  return <KeyboardStickyView offset={{ opened: useSafeAreaInsets().bottom }}>{children}</KeyboardStickyView>
+  return (
+    <KeyboardStickyView offset={{ opened: useSafeAreaInsets().bottom }}>
+      {children}
+    </KeyboardStickyView>
+  )
 }
 
 /** Next and Done, since number pads have no Return key. */
@@ -33,8 +54,16 @@ export function KeyboardKeys() {
   if (!useKeyboardState((keyboard) => keyboard.isVisible)) return null
   return (
     <>
-      <IconButton icon="keyboard-hide" label={t('common.done')} onPress={() => void KeyboardController.dismiss()} />
-      <IconButton icon="keyboard-tab" label={t('common.nextField')} onPress={() => KeyboardController.setFocusTo('next')} />
+      <IconButton
+        icon="keyboard-hide"
+        label={t('common.done')}
+        onPress={() => void KeyboardController.dismiss()}
+      />
+      <IconButton
+        icon="keyboard-tab"
+        label={t('common.nextField')}
+        onPress={() => KeyboardController.setFocusTo('next')}
+      />
     </>
   )
 }

@@ -1,11 +1,22 @@
-import { createContext, type Dispatch, type ReactNode, type SetStateAction, useEffect, useId, useLayoutEffect, useState } from 'react'
+import {
+  createContext,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useState,
+} from 'react'
 import { BackHandler, Keyboard, View } from 'react-native'
 import type { OverlayProps } from '@/components/ui/overlay/overlay-props'
 import { useProvided } from '@/contexts/useProvided'
 
 type Overlays = Readonly<Record<string, OverlayProps>>
 
-const HostContext = createContext<Dispatch<SetStateAction<Overlays>> | undefined>(undefined)
+const HostContext = createContext<
+  Dispatch<SetStateAction<Overlays>> | undefined
+>(undefined)
 
 /**
  * Draws sheets and dialogs above the screens. A native Modal would also cover
@@ -18,18 +29,33 @@ export function OverlayHost({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (!top) return undefined
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      top.onClose()
-      return true
-    })
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        top.onClose()
+        return true
+      }
+    )
     return () => subscription.remove()
   }, [top])
 
   return (
     <HostContext value={setOverlays}>
-      <View collapsable={false} aria-hidden={top !== undefined} className="flex-1">{children}</View>
+      <View
+        collapsable={false}
+        aria-hidden={top !== undefined}
+        className="flex-1"
+      >
+        {children}
+      </View>
       {open.map(([id, overlay]) => (
-        <View key={id} role="dialog" aria-hidden={overlay !== top} onAccessibilityEscape={overlay.onClose} className="absolute inset-0">
+        <View
+          key={id}
+          role="dialog"
+          aria-hidden={overlay !== top}
+          onAccessibilityEscape={overlay.onClose}
+          className="absolute inset-0"
+        >
           {overlay.children}
         </View>
       ))}
@@ -42,7 +68,10 @@ export function Overlay(props: OverlayProps) {
   const setOverlays = useProvided(HostContext)
   const id = useId()
 
-  useLayoutEffect(() => setOverlays((all) => ({ ...all, [id]: props })), [setOverlays, id, props])
+  useLayoutEffect(
+    () => setOverlays((all) => ({ ...all, [id]: props })),
+    [setOverlays, id, props]
+  )
 
   useLayoutEffect(() => {
     Keyboard.dismiss()

@@ -5,7 +5,11 @@ import { Appear } from '@/components/ui/Appear'
 export function Scrim({ onPress }: { onPress: () => void }) {
   return (
     <Appear className="absolute inset-0">
-      <View className="flex-1 bg-scrim" onStartShouldSetResponder={() => true} onResponderRelease={onPress} />
+      <View
+        className="flex-1 bg-scrim"
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onPress}
+      />
     </Appear>
   )
 }

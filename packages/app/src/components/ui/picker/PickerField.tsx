@@ -1,4 +1,6 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, Platform, View } from 'react-native'
@@ -11,7 +13,15 @@ import { Touchable } from '@/components/ui/Touchable'
 import { useColors, useScheme } from '@/theme/ThemeContext'
 
 /** The system's picker: a calendar under the field on iOS, dialogs on Android. */
-export function PickerField({ mode, value, text, onChange, isOptional, allowsFuture, ...field }: PickerProps) {
+export function PickerField({
+  mode,
+  value,
+  text,
+  onChange,
+  isOptional,
+  allowsFuture,
+  ...field
+}: PickerProps) {
   const { t } = useTranslation()
   const colors = useColors()
   const scheme = useScheme()
@@ -24,12 +34,15 @@ export function PickerField({ mode, value, text, onChange, isOptional, allowsFut
       value: from,
       maximumDate,
       onValueChange: (_, picked) =>
-        mode === 'datetime' && step === 'date' ? askAndroid('time', picked) : onChange(picked),
+        mode === 'datetime' && step === 'date'
+          ? askAndroid('time', picked)
+          : onChange(picked),
     })
 
   const open = () => {
     Keyboard.dismiss()
-    if (Platform.OS === 'android') return askAndroid(mode === 'time' ? 'time' : 'date', value ?? new Date())
+    if (Platform.OS === 'android')
+      return askAndroid(mode === 'time' ? 'time' : 'date', value ?? new Date())
     // The calendar reports no tap on the day it opens at.
     if (!value) onChange(new Date())
     setOpen(!value || !isOpen)
@@ -38,12 +51,24 @@ export function PickerField({ mode, value, text, onChange, isOptional, allowsFut
   return (
     <Field {...field}>
       <View className={fieldBox(field.error, isOpen)}>
-        <Touchable label={field.label} aria-valuetext={text} onPress={open} className="flex-1 flex-row items-center gap-2 self-stretch px-[16px]">
-          <Text tone={text ? 'ink' : 'muted'} className="flex-1">{text ?? t('common.notSet')}</Text>
+        <Touchable
+          label={field.label}
+          aria-valuetext={text}
+          onPress={open}
+          className="flex-1 flex-row items-center gap-2 self-stretch px-[16px]"
+        >
+          <Text tone={text ? 'ink' : 'muted'} className="flex-1">
+            {text ?? t('common.notSet')}
+          </Text>
           <Icon name={mode === 'time' ? 'schedule' : 'event'} color="muted" />
         </Touchable>
         {isOptional && value && (
-          <IconButton isBare icon="close" label={t('common.clear', { field: field.label })} onPress={() => onChange(undefined)} />
+          <IconButton
+            isBare
+            icon="close"
+            label={t('common.clear', { field: field.label })}
+            onPress={() => onChange(undefined)}
+          />
         )}
       </View>
       {isOpen && value && (

@@ -13,7 +13,16 @@ const INPUTS = {
 }
 const FILLER = '2000-01-01T12:00'
 
-export function PickerField({ mode, value, onChange, allowsFuture, label, error, hint, className }: PickerProps) {
+export function PickerField({
+  mode,
+  value,
+  onChange,
+  allowsFuture,
+  label,
+  error,
+  hint,
+  className,
+}: PickerProps) {
   const colorScheme = useScheme()
   const [typed, setTyped] = useState('')
   const { type, from, to } = INPUTS[mode]
@@ -28,13 +37,19 @@ export function PickerField({ mode, value, onChange, allowsFuture, label, error,
         value={value ? textOf(value) : typed}
         max={allowsFuture || mode === 'time' ? undefined : textOf(new Date())}
         onChange={({ target }) => {
-          const date = new Date(FILLER.slice(0, from) + target.value + FILLER.slice(to))
+          const date = new Date(
+            FILLER.slice(0, from) + target.value + FILLER.slice(to)
+          )
           // A year arrives digit by digit: 0002, 0020, 0202, 2026.
-          const isWhole = target.value.length === to - from && date.getFullYear() >= 1970
+          const isWhole =
+            target.value.length === to - from && date.getFullYear() >= 1970
           setTyped(isWhole ? '' : target.value)
           onChange(isWhole ? date : undefined)
         }}
-        className={cx(fieldBox(error), 'w-full min-w-0 px-[16px] font-regular text-base text-ink')}
+        className={cx(
+          fieldBox(error),
+          'w-full min-w-0 px-[16px] font-regular text-base text-ink'
+        )}
         style={{ colorScheme }}
       />
     </Field>

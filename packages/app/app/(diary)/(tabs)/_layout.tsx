@@ -1,0 +1,2 @@
+export { DiaryCrash as ErrorBoundary } from '@/screens/shell/CrashScreens'
+export { MainTabs as default } from '@/screens/shell/MainTabs'

@@ -1,0 +1,2 @@
+export { DiaryCrash as ErrorBoundary } from '@/screens/shell/CrashScreens'
+export { DiaryLayout as default } from '@/screens/shell/DiaryLayout'

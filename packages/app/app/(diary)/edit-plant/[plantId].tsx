@@ -1,0 +1,1 @@
+export { EditPlantScreen as default } from '@/screens/plant-form/EditPlantScreen'

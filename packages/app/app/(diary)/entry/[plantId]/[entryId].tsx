@@ -1,0 +1,1 @@
+export { EditEntryScreen as default } from '@/screens/entry-form/EditEntryScreen'

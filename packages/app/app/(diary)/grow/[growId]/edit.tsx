@@ -1,0 +1,1 @@
+export { EditGrowScreen as default } from '@/screens/grow-form/EditGrowScreen'

@@ -1,0 +1,1 @@
+export { GrowDetailScreen as default } from '@/screens/grow-detail/GrowDetailScreen'

@@ -1,0 +1,1 @@
+export { NewPlantScreen as default } from '@/screens/plant-form/NewPlantScreen'

@@ -1,0 +1,1 @@
+export { ReadingsLogScreen as default } from '@/screens/readings-log/ReadingsLogScreen'

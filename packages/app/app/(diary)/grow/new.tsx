@@ -1,0 +1,1 @@
+export { GrowFormScreen as default } from '@/screens/grow-form/GrowFormScreen'

@@ -1,0 +1,1 @@
+export { PlantLayout as default } from '@/screens/plant/PlantLayout'

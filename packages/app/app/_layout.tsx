@@ -1,0 +1,2 @@
+export { RootCrash as ErrorBoundary } from '@/screens/shell/CrashScreens'
+export { RootLayout as default } from '@/screens/shell/RootLayout'

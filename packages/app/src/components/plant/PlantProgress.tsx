@@ -1,0 +1,10 @@
+import type { PlantReport } from '@fanleaf/shared/diary/plant-report'
+import { useTranslation } from 'react-i18next'
+import { ProgressBar } from '@/components/ui/ProgressBar'
+
+export function PlantProgress({ report }: { report: PlantReport }) {
+  const { t } = useTranslation()
+  return (
+    <ProgressBar label={t('plant.progress')} value={report.outlook.progress} />
+  )
+}

@@ -1,0 +1,26 @@
+import type { PlantReport } from '@fanleaf/shared/diary/plant-report'
+import { isRunning } from '@fanleaf/shared/plant/history'
+import { useTranslation } from 'react-i18next'
+import { Pill } from '@/components/ui/Pill'
+import { NO_VALUE } from '@/i18n/number-formats'
+import { usePlantWords } from '@/i18n/usePlantWords'
+
+interface Props {
+  report: PlantReport
+  size: 'small' | 'large' | 'worded'
+}
+
+export function ScoreBadge({ report, size }: Props) {
+  const { t } = useTranslation()
+  const words = usePlantWords(report)
+  if (!isRunning(report.plant)) return null
+  const value = String(report.score?.value ?? NO_VALUE)
+  return (
+    <Pill
+      look={report.score?.light}
+      text={size === 'worded' ? t('plant.score.short', { value }) : value}
+      spokenLabel={words.score}
+      isLarge={size !== 'small'}
+    />
+  )
+}

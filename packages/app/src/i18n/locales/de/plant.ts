@@ -1,0 +1,67 @@
+import type * as en from '@/i18n/locales/en'
+import type { Translation } from '@/i18n/translation'
+
+export const plant: Translation<typeof en.plant> = {
+  add: 'Neue Pflanze',
+  'new': 'Neue Pflanze',
+  edit: 'Pflanze bearbeiten',
+  delete: 'Pflanze löschen',
+  saved: 'Pflanze gespeichert',
+  deleted: 'Pflanze gelöscht',
+  nameExample: 'Hinten links, Haze 1 …',
+  type: 'Typ',
+  germinationDate: 'Keimdatum',
+  currentPhase: 'Aktuelle Phase',
+  since: {
+    seedling: 'Keimling seit',
+    vegetative: 'Wachstum seit',
+    flowering: 'Blüte seit',
+    harvested: 'Geerntet am',
+  },
+  assumedDate: 'Aus dem Plan geschätzt. Ändere es, wenn du den Tag kennst.',
+  vegDays: 'Wachstumstage',
+  flowerDays: 'Blütetage',
+  totalDays: 'Tage von Keimung bis Ernte',
+  expectedHarvest: 'Voraussichtliche Ernte: {{date}}',
+  ownInterval: 'Eigenes Gießintervall',
+  ownIntervalHint: 'Bleibt es leer, gilt das Intervall des Grows.',
+  tabs: {
+    index: 'Übersicht',
+    diary: 'Tagebuch',
+    charts: 'Verlauf',
+    photos: 'Fotos',
+  },
+  day: 'Tag {{day}}',
+  phaseAge: 'Woche {{week}}, Tag {{day}}',
+  progress: 'Fortschritt bis zur Ernte',
+  harvestOn: 'Ernte {{date}}',
+  harvestedOn: 'Geerntet am {{date}}',
+  dueToday: 'heute',
+  inDays_one: 'in {{count}} Tag',
+  inDays_other: 'in {{count}} Tagen',
+  overdue_one: '{{count}} Tag überfällig',
+  overdue_other: '{{count}} Tage überfällig',
+  earliestHarvest: 'Früheste Ernte bei Blütebeginn heute: {{date}}',
+  noReading: 'Noch kein Messwert',
+  score: {
+    short: 'Score {{value}}',
+    spoken: 'Score {{value}}, {{status}}',
+    none: 'Kein Score: kein Messwert in den letzten 7 Tagen',
+    leftOut: 'nicht im Score',
+  },
+  phase: {
+    change: 'Phase ändern',
+    label: 'Neue Phase',
+    back: 'Zurück zu „{{phase}}“',
+    backHint:
+      'Das nimmt den letzten Wechsel zurück. Die frühere Phase läuft mit ihrem Beginn ({{date}}) weiter.',
+    saved: 'Phase geändert',
+  },
+  lightOffer: {
+    title: '„{{name}}“ auf 12/12 stellen?',
+    message:
+      'Neue Lichteinträge beginnen dann mit 12 Stunden. Frühere bleiben unverändert.',
+    confirm: 'Auf 12/12 stellen',
+    cancel: '{{photoperiod}} behalten',
+  },
+}

@@ -1,0 +1,24 @@
+import type * as en from '@/i18n/locales/en'
+import type { Translation } from '@/i18n/translation'
+
+export const problem: Translation<typeof en.problem> = {
+  required: 'Bitte ausfüllen.',
+  notANumber: 'Gib eine Zahl ein.',
+  notWhole: 'Gib eine ganze Zahl ein.',
+  outOfBounds: 'Muss zwischen {{min}} und {{max}} liegen.',
+  notAbove: 'Muss über {{min}} liegen, höchstens {{max}}.',
+  suggestion: 'Meintest du {{value}}?',
+  ambiguous: 'Meinst du {{small}} oder {{large}}? Gib es so ein.',
+  tooLong: 'Höchstens {{limit}} Zeichen.',
+  noDate: 'Gib ein vollständiges Datum ein.',
+  inFuture: 'Das darf nicht in der Zukunft liegen.',
+  beforeGermination: 'Das liegt vor der Keimung ({{date}}).',
+  beforeLastEntry: 'Das liegt vor dem letzten Eintrag ({{date}}).',
+  afterFirstEntry: 'Das liegt nach dem ersten Eintrag ({{date}}).',
+  beforePhase: 'Das liegt vor dem Wechsel zu „{{phase}}“ ({{date}}).',
+  afterPhase: 'Das liegt nach dem Wechsel zu „{{phase}}“ ({{date}}).',
+  minNotBelowMax: 'Das Minimum muss unter dem Maximum liegen.',
+  noPlantChosen: 'Wähle mindestens eine Pflanze.',
+  diaryClosed: 'Das Tagebuch von {{name}} ist schreibgeschützt.',
+  gone: 'Das wurde inzwischen gelöscht.',
+}

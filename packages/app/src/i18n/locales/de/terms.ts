@@ -1,0 +1,92 @@
+import type * as en from '@/i18n/locales/en'
+import type { Translation } from '@/i18n/translation'
+
+export const terms: Translation<typeof en.terms> = {
+  phase: {
+    seedling: 'Keimling',
+    vegetative: 'Wachstum',
+    flowering: 'Blüte',
+    harvested: 'Geerntet',
+  },
+  location: {
+    indoor: 'Indoor',
+    outdoor: 'Outdoor',
+  },
+  medium: {
+    soil: 'Erde',
+    coco: 'Kokos',
+    hydro: 'Hydro',
+  },
+  photoperiod: {
+    '18/6': '18/6',
+    '20/4': '20/4',
+    '12/12': '12/12',
+    natural: 'Tageslicht',
+  },
+  plantType: {
+    photoperiod: 'Photoperiodisch',
+    autoflower: 'Autoflower',
+  },
+  entryType: {
+    watering: 'Gießen',
+    feeding: 'Düngen',
+    climate: 'Klima',
+    light: 'Licht',
+    care: 'Pflege',
+    photo: 'Foto',
+  },
+  careKind: {
+    defoliation: 'Entlauben',
+    training: 'Training',
+    repotting: 'Umtopfen',
+    other: 'Sonstiges',
+  },
+  metric: {
+    temp: 'Temperatur',
+    rh: 'Luftfeuchte',
+    vpd: 'VPD',
+    dli: 'DLI',
+    ph: 'pH',
+    ec: 'EC',
+  },
+  brief: {
+    temp: '{{value}} {{unit}}',
+    rh: '{{value}} {{unit}}',
+    vpd: '{{value}} {{unit}}',
+    dli: 'DLI {{value}}',
+    ph: 'pH {{value}}',
+    ec: 'EC {{value}} {{unit}}',
+  },
+  verdict: {
+    tooLow: 'Zu niedrig',
+    littleLow: 'Etwas niedrig',
+    inRange: 'Im Ziel',
+    littleHigh: 'Etwas hoch',
+    tooHigh: 'Zu hoch',
+  },
+  cause: {
+    tooLow: '{{metric}} zu niedrig',
+    littleLow: '{{metric}} etwas niedrig',
+    inRange: '{{metric}} im Ziel',
+    littleHigh: '{{metric}} etwas hoch',
+    tooHigh: '{{metric}} zu hoch',
+  },
+  light: {
+    green: 'grün',
+    amber: 'gelb',
+    red: 'rot',
+  },
+  target: 'Ziel {{range}}',
+  leafOffset: 'Blatt-Offset {{offset}}',
+  daysAgo_zero: 'heute',
+  daysAgo_one: 'gestern',
+  daysAgo_other: 'vor {{count}} Tagen',
+  grows_one: '{{count}} Grow',
+  grows_other: '{{count, number}} Grows',
+  plants_one: '{{count}} Pflanze',
+  plants_other: '{{count, number}} Pflanzen',
+  entries_one: '{{count}} Eintrag',
+  entries_other: '{{count, number}} Einträge',
+  photos_one: '{{count}} Foto',
+  photos_other: '{{count, number}} Fotos',
+}

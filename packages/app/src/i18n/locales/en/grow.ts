@@ -1,0 +1,26 @@
+export const grow = {
+  'new': 'New grow',
+  edit: 'Edit grow',
+  delete: 'Delete grow',
+  saved: 'Grow saved',
+  deleted: 'Grow deleted',
+  nameExample: 'Tent, balcony, cellar …',
+  location: 'Location',
+  medium: 'Medium',
+  photoperiod: 'Photoperiod',
+  photoperiodHint: 'Hours of light and dark.',
+  startDate: 'Start date',
+  start: 'Start {{date}}',
+  extras: 'Watering interval, leaf offset, lamp',
+  waterEvery: 'Watering interval in days',
+  waterEveryHint: 'Home then lists the plants that are due.',
+  leafOffset: 'Leaf temperature offset',
+  leafOffsetHint:
+    'Leaf minus air temperature, for the VPD of new readings. Cooler leaves take a minus.',
+  lampWatts: 'Lamp power',
+  lampWattsHint: 'For grams per watt after the harvest.',
+  empty: {
+    title: 'No plants yet',
+    message: 'Add one to see its day, its readings and when harvest comes.',
+  },
+} as const

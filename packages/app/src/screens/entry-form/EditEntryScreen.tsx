@@ -1,0 +1,64 @@
+import type { PlantReport } from '@fanleaf/shared/diary/plant-report'
+import { entryDraftOf } from '@fanleaf/shared/entry/draft'
+import { isRunning } from '@fanleaf/shared/plant/history'
+import { useLocalSearchParams } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { PlantFromRoute } from '@/components/layout/FromRoute'
+import { Loaded } from '@/components/layout/Loaded'
+import { NotFound } from '@/components/layout/NotFound'
+import { IconButton } from '@/components/ui/IconButton'
+import { useDeletion } from '@/hooks/useDeletion'
+import { useEntries } from '@/hooks/useEntries'
+import { ClosedEntry } from '@/screens/entry-form/components/ClosedEntry'
+import { EntryForm } from '@/screens/entry-form/components/EntryForm'
+import { deleteEntries } from '@/services/entries/delete-entries'
+import { goBack } from '@/utils/go-back'
+import { notifyDone } from '@/utils/notify'
+
+export function EditEntryScreen() {
+  return (
+    <PlantFromRoute>{(report) => <EditEntry report={report} />}</PlantFromRoute>
+  )
+}
+
+function EditEntry({ report }: { report: PlantReport }) {
+  const { t } = useTranslation()
+  const { entryId } = useLocalSearchParams<{ entryId: string }>()
+  const entries = useEntries(report.plant.id)
+  const askToDelete = useDeletion(deleteEntries, () => {
+    goBack()
+    notifyDone(t('entry.deleted'))
+  })
+  const question = {
+    title: t('entry.deleteTitle'),
+    message: t('entry.deleteMessage', { name: report.plant.name }),
+  }
+
+  return (
+    <Loaded query={entries}>
+      {(all) => {
+        const entry = all.find(({ id }) => id === entryId)
+        if (!entry) return <NotFound />
+        if (!isRunning(report.plant))
+          return <ClosedEntry report={report} entry={entry} />
+        return (
+          <EntryForm
+            key={entry.id}
+            grow={report.grow}
+            plants={[report.plant]}
+            original={entry}
+            initial={() => entryDraftOf(entry)}
+            onSaved={goBack}
+            action={
+              <IconButton
+                icon="delete-outline"
+                label={t('entry.delete')}
+                onPress={() => askToDelete([entry], question)}
+              />
+            }
+          />
+        )
+      }}
+    </Loaded>
+  )
+}

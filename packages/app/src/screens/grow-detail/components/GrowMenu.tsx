@@ -1,0 +1,28 @@
+import type { Grow } from '@fanleaf/shared/grow/schema'
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { MenuButton } from '@/components/ui/Menu'
+import { useGrowDeletion } from '@/hooks/useGrowDeletion'
+
+export function GrowMenu({ grow }: { grow: Grow }) {
+  const { t } = useTranslation()
+  const askToDelete = useGrowDeletion()
+  return (
+    <MenuButton
+      title={grow.name}
+      items={[
+        {
+          icon: 'edit',
+          label: t('grow.edit'),
+          onPress: () => router.navigate(`/grow/${grow.id}/edit`),
+        },
+        {
+          icon: 'delete-outline',
+          label: t('grow.delete'),
+          isDestructive: true,
+          onPress: () => askToDelete(grow),
+        },
+      ]}
+    />
+  )
+}

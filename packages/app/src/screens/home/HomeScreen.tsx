@@ -1,0 +1,39 @@
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { TabTitle } from '@/components/layout/Headers'
+import { Screen, ScreenScroll } from '@/components/layout/Screen'
+import { Button } from '@/components/ui/Button'
+import { Notice } from '@/components/ui/Notice'
+import { useToday } from '@/contexts/TodayContext'
+import { useOutline } from '@/hooks/useOutline'
+import { useFormat } from '@/i18n/LocaleContext'
+import { GrowCard } from '@/screens/home/components/GrowCard'
+
+export function HomeScreen() {
+  const { t } = useTranslation()
+  const { grows } = useOutline()
+  const today = useFormat().day(useToday(), 'long')
+
+  return (
+    <Screen>
+      <ScreenScroll>
+        <TabTitle title={t('home.title')} subtitle={today} />
+        {grows.length === 0 && (
+          <Notice
+            icon="yard"
+            title={t('home.empty.title')}
+            message={t('home.empty.message')}
+          >
+            <Button
+              label={t('home.empty.action')}
+              onPress={() => router.navigate('/grow/new')}
+            />
+          </Notice>
+        )}
+        {grows.map((grow) => (
+          <GrowCard key={grow.id} grow={grow} />
+        ))}
+      </ScreenScroll>
+    </Screen>
+  )
+}

@@ -1,0 +1,48 @@
+import type { Grow } from '@fanleaf/shared/grow/schema'
+import { isRunning } from '@fanleaf/shared/plant/history'
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { Card } from '@/components/ui/Card'
+import { Row } from '@/components/ui/Rows'
+import { Text } from '@/components/ui/Text'
+import { usePlantReports } from '@/hooks/usePlantReports'
+import { useFormat } from '@/i18n/LocaleContext'
+import { countdownText } from '@/i18n/usePlantWords'
+import { PlantLine } from '@/screens/home/components/PlantLine'
+import { dotted } from '@/utils/join'
+
+export function GrowCard({ grow }: { grow: Grow }) {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const reports = usePlantReports(grow)
+  const [next] = reports
+    .filter(({ plant }) => isRunning(plant))
+    .map(({ outlook }) => outlook)
+    .sort((a, b) => (a.harvestDate < b.harvestDate ? -1 : 1))
+
+  return (
+    <Card className="gap-2">
+      <Row
+        icon={grow.location === 'indoor' ? 'home' : 'wb-sunny'}
+        label={grow.name}
+        detail={dotted(
+          t(`terms.location.${grow.location}`),
+          t(`terms.medium.${grow.medium}`),
+          t('terms.plants', { count: reports.length })
+        )}
+        onPress={() => router.navigate(`/grow/${grow.id}`)}
+      />
+      {reports.map((report) => (
+        <PlantLine key={report.plant.id} report={report} />
+      ))}
+      {next && (
+        <Text variant="small" tone="muted">
+          {dotted(
+            t('home.nextHarvest', { date: format.day(next.harvestDate) }),
+            countdownText(t, next)
+          )}
+        </Text>
+      )}
+    </Card>
+  )
+}

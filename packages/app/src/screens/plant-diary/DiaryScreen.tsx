@@ -1,0 +1,74 @@
+import { DIARY_FILTERS, type DiaryFilter } from '@fanleaf/shared/entry/types'
+import { growDayOn, isRunning } from '@fanleaf/shared/plant/history'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Loaded } from '@/components/layout/Loaded'
+import { COLUMN } from '@/components/layout/Screen'
+import { NewEntryFab } from '@/components/plant/NewEntryFab'
+import { PlantTabScreen } from '@/components/plant/PlantTabScreen'
+import { EntryCard } from '@/components/timeline/EntryCard'
+import { Timeline } from '@/components/timeline/Timeline'
+import { ChoiceChips } from '@/components/ui/ChoiceChips'
+import { Aside, Notice } from '@/components/ui/Notice'
+import { useOpenPlant } from '@/contexts/PlantContext'
+import { useEntries } from '@/hooks/useEntries'
+import { useFormat } from '@/i18n/LocaleContext'
+import { openEntry } from '@/utils/entry-routes'
+import { cx } from '@/utils/join'
+
+export function DiaryScreen() {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const { plant, digest, rangeOn } = useOpenPlant()
+  const [filter, setFilter] = useState<DiaryFilter>('all')
+  const entries = useEntries(plant.id, filter)
+  const isOpen = isRunning(plant)
+  const why = digest.entryCount > 0 ? 'filtered' : isOpen ? 'new' : 'closed'
+
+  const header = (
+    <View className={cx(COLUMN, 'gap-3 pb-1')}>
+      <ChoiceChips
+        label={t('entry.filter.label')}
+        options={DIARY_FILTERS}
+        value={filter}
+        onChange={setFilter}
+        labelOf={(option) => t(`entry.filter.${option}`)}
+      />
+      {!isOpen && <Aside icon="lock" text={t('entry.readOnly')} />}
+    </View>
+  )
+
+  return (
+    <PlantTabScreen tab="diary">
+      <Loaded query={entries}>
+        {(items) => (
+          <Timeline
+            items={items}
+            entryOf={(entry) => entry}
+            headingOf={(day) => ({
+              title: t('plant.day', { day: growDayOn(plant, day) }),
+              aside: format.day(day, 'weekday'),
+            })}
+            renderCard={(entry) => (
+              <EntryCard
+                entry={entry}
+                rangeOn={rangeOn}
+                onPress={isOpen ? () => openEntry(entry) : undefined}
+              />
+            )}
+            header={header}
+            empty={
+              <Notice
+                icon="menu-book"
+                title={t(`entry.empty.${why}.title`)}
+                message={t(`entry.empty.${why}.message`)}
+              />
+            }
+          />
+        )}
+      </Loaded>
+      <NewEntryFab />
+    </PlantTabScreen>
+  )
+}

@@ -1,0 +1,33 @@
+import type { PlantReport } from '@fanleaf/shared/diary/plant-report'
+import { useTranslation } from 'react-i18next'
+import { PlantFromRoute } from '@/components/layout/FromRoute'
+import { IconButton } from '@/components/ui/IconButton'
+import { usePlantDeletion } from '@/hooks/usePlantDeletion'
+import { PlantForm } from '@/screens/plant-form/components/PlantForm'
+
+export function EditPlantScreen() {
+  return (
+    <PlantFromRoute>
+      {(report) => (
+        <PlantForm
+          key={report.plant.id}
+          grow={report.grow}
+          plant={report.plant}
+          digest={report.digest}
+          action={<DeleteButton report={report} />}
+        />
+      )}
+    </PlantFromRoute>
+  )
+}
+
+function DeleteButton({ report }: { report: PlantReport }) {
+  const { t } = useTranslation()
+  return (
+    <IconButton
+      icon="delete-outline"
+      label={t('plant.delete')}
+      onPress={usePlantDeletion(report)}
+    />
+  )
+}

@@ -1,0 +1,54 @@
+import type { Gauge } from '@fanleaf/shared/diary/plant-report'
+import { LIGHT_OF } from '@fanleaf/shared/reading/verdict'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Figure } from '@/components/reading/Figure'
+import { LeafOffsetNote } from '@/components/reading/LeafOffsetNote'
+import { Card } from '@/components/ui/Card'
+import { Pill } from '@/components/ui/Pill'
+import { Text } from '@/components/ui/Text'
+import { useFormat } from '@/i18n/LocaleContext'
+import { dotted } from '@/utils/join'
+
+export function GaugeCard({
+  gauge: { metric, range, reading },
+}: {
+  gauge: Gauge
+}) {
+  const { t } = useTranslation()
+  const target = useFormat().range(metric, range)
+  const name = t(`terms.metric.${metric}`)
+
+  return (
+    <Card
+      role="group"
+      aria-label={name}
+      className="min-w-[30%] grow basis-32 items-start gap-1"
+    >
+      <View className="flex-row flex-wrap justify-between gap-x-2 self-stretch">
+        <Text variant="caption" tone="muted">
+          {name}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {target}
+        </Text>
+      </View>
+      <Figure quantity={metric} value={reading?.value} />
+      {reading && (
+        <Pill
+          look={LIGHT_OF[reading.verdict]}
+          text={t(`terms.verdict.${reading.verdict}`)}
+        />
+      )}
+      <Text variant="caption" tone="muted">
+        {reading
+          ? dotted(
+              t('terms.daysAgo', { count: reading.ageDays }),
+              !reading.isRecent && t('plant.score.leftOut')
+            )
+          : t('plant.noReading')}
+      </Text>
+      <LeafOffsetNote offsetC={reading?.leafOffsetC} />
+    </Card>
+  )
+}

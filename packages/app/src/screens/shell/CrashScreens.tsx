@@ -1,0 +1,39 @@
+import type { ErrorBoundaryProps } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { Screen, ScreenScroll } from '@/components/layout/Screen'
+import { Button } from '@/components/ui/Button'
+import { Notice } from '@/components/ui/Notice'
+import { useJsonExport } from '@/hooks/useJsonExport'
+import { AppFrame } from '@/screens/shell/components/AppFrame'
+
+export function DiaryCrash({ retry }: ErrorBoundaryProps) {
+  const { t } = useTranslation()
+  const exportBackup = useJsonExport()
+  return (
+    <Screen>
+      <ScreenScroll>
+        <Notice
+          icon="error-outline"
+          title={t('shell.crash.title')}
+          message={t('shell.crash.message')}
+        >
+          <Button label={t('common.tryAgain')} onPress={retry} />
+          <Button
+            variant="outlined"
+            label={t('settings.export.label')}
+            onPress={exportBackup}
+          />
+        </Notice>
+      </ScreenScroll>
+    </Screen>
+  )
+}
+
+/** Stands in for the root layout, so it brings its own frame. */
+export function RootCrash(props: ErrorBoundaryProps) {
+  return (
+    <AppFrame>
+      <DiaryCrash {...props} />
+    </AppFrame>
+  )
+}
