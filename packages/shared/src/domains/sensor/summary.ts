@@ -1,5 +1,4 @@
 import { instantOf } from '../calendar/moment'
-import { round } from '../common/round'
 import type { SensorHour, SensorImport, Spread } from './schema'
 
 export const SENSOR_METRICS = ['temp', 'rh', 'vpd'] as const
@@ -9,7 +8,8 @@ export type Summary = SensorImport['recent']
 export type HourSummary = Omit<SensorHour, 'importId'>
 export type Spreads = { [Metric in SensorMetric]?: Spread }
 
-export const SUMMARY_DECIMALS = 4
+/** Four decimals lose nothing that a sensor measures, and keep records short. */
+export const trimmed = (value: number) => Math.round(value * 1e4) / 1e4 + 0
 
 /** Each measure over all the rows behind the summaries. */
 export function spreadsOver(summaries: readonly Summary[]): Spreads {
@@ -28,7 +28,7 @@ export function spreadsOver(summaries: readonly Summary[]): Spreads {
       if (spread.max > max) max = spread.max
     }
     if (count === 0) continue
-    const mean = round(sum / count, SUMMARY_DECIMALS)
+    const mean = trimmed(sum / count)
     spreads[metric] = { count, min, mean, max }
   }
   return spreads

@@ -15,6 +15,14 @@ const MAX_NAMES = 5000
 const MAX_REMEMBERED_VALUES = 50_000
 const NONE = Number.NaN
 
+function differIn(columns: readonly number[], a: Row, b: Row) {
+  for (let i = 0; i < columns.length; i++) {
+    const column = columns[i] as number
+    if (a[column] !== b[column]) return true
+  }
+  return false
+}
+
 /** Sorts the rows of a file into one series per sensor. */
 export class Collector {
   readonly skips = new Skips()
@@ -34,7 +42,8 @@ export class Collector {
     const { timeline, skips, linesSeen } = this
     const rows = rowsOf(text, delimiter)
     const width = columns.length
-    const only = names.length === 0 ? this.routesFor([]) : undefined
+    let routes = names.length === 0 ? this.routesFor([]) : undefined
+    let named: Row = []
     for (let i = Math.max(0, headerLines - linesSeen); i < rows.length; i++) {
       const row = rows[i] as Row
       const line = linesSeen + i + 1
@@ -47,7 +56,13 @@ export class Collector {
       } else if (row.length > width && /^\s*-?\d/.test(row[width] ?? '')) {
         // A decimal comma without quotes has pushed the values aside.
         skips.add('extraCells', line, row.join(delimiter))
-      } else this.takeRow(row, line, stamp, only ?? this.routesFor(row))
+      } else {
+        if (!routes || (names.length > 0 && differIn(names, row, named))) {
+          routes = this.routesFor(row)
+          named = row
+        }
+        this.takeRow(row, line, stamp, routes)
+      }
     }
     this.linesSeen += rows.length
   }

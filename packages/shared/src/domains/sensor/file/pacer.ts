@@ -1,4 +1,4 @@
-const WORK_MS = 25
+const WORK_MS = 32
 
 /** Reports the share done, and lets the screen draw and the grower cancel. */
 export type Pause = (share: number) => Promise<void>

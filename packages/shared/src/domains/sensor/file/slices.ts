@@ -4,7 +4,7 @@ import { refused } from '../errors'
 
 export type Row = readonly string[]
 
-const SLICE_BYTES = 128 * 1024
+const SLICE_BYTES = 64 * 1024
 
 /** Hands over the text in runs of whole lines, with the share read so far. */
 export async function eachSlice(

@@ -1,13 +1,11 @@
 import { instantOf, type Moment, momentAt } from '../../calendar/moment'
-import { round } from '../../common/round'
 import type { PreviewSensor } from '../preview'
 import {
   type HourSummary,
-  SENSOR_METRICS,
   type Spreads,
-  SUMMARY_DECIMALS,
   type Summary,
   spreadsOver,
+  trimmed,
 } from '../summary'
 import { DAY_SECONDS } from './dates'
 import type { Hours, Sample, Sampler } from './hours'
@@ -19,58 +17,66 @@ const momentOf = (seconds: number) => momentAt(new Date(seconds * 1000))
 const twoDigits = (value: number) => (value < 10 ? `0${value}` : value)
 
 /** Formatting a date is slow, and within an hour only two fields differ. */
-const momentsWithin = (at: Moment, start: number) => (seconds: number) => {
-  const minute = twoDigits(Math.floor((seconds - start) / 60) % 60)
-  return `${at.slice(0, 14)}${minute}:${twoDigits(seconds % 60)}${at.slice(19)}` as Moment
-}
-
-function summaryOf(
-  samples: readonly Sample[],
-  moment: typeof momentOf
-): Summary {
-  const values = {
-    temp: [] as number[],
-    rh: [] as number[],
-    vpd: [] as number[],
-  }
-  let first = Infinity
-  let last = -Infinity
-  for (let i = 0; i < samples.length; i++) {
-    const { at, temp, rh, vpd } = samples[i] as Sample
-    if (at < first) first = at
-    if (at > last) last = at
-    if (temp !== undefined) values.temp.push(temp)
-    if (rh !== undefined) values.rh.push(rh)
-    if (vpd !== undefined) values.vpd.push(vpd)
-  }
-  const spreads: Spreads = {}
-  for (const metric of SENSOR_METRICS)
-    if (values[metric].length > 0) spreads[metric] = spreadOf(values[metric])
-  return {
-    rows: samples.length,
-    first: moment(first),
-    last: moment(last),
-    ...spreads,
+function momentsWithin(at: Moment, start: number) {
+  const before = at.slice(0, 14)
+  const after = at.slice(19)
+  return (seconds: number) => {
+    const minute = twoDigits(Math.floor((seconds - start) / 60) % 60)
+    return `${before}${minute}:${twoDigits(seconds % 60)}${after}` as Moment
   }
 }
 
-function spreadOf(values: readonly number[]) {
-  const count = values.length
+function spreadOf(values: readonly (number | undefined)[]) {
+  let count = 0
   let sum = 0
   let min = Infinity
   let max = -Infinity
-  for (let i = 0; i < count; i++) {
-    const value = values[i] as number
+  for (let i = values.length - 1; i >= 0; i--) {
+    const value = values[i]
+    if (value === undefined) continue
+    count++
     sum += value
     if (value < min) min = value
     if (value > max) max = value
   }
   return {
     count,
-    min: round(min, SUMMARY_DECIMALS),
-    mean: round(sum / count, SUMMARY_DECIMALS),
-    max: round(max, SUMMARY_DECIMALS),
+    min: trimmed(min),
+    mean: trimmed(sum / count),
+    max: trimmed(max),
   }
+}
+
+function summaryOf(
+  samples: readonly Sample[],
+  moment: typeof momentOf
+): Summary {
+  const rows = samples.length
+  const temps = new Array<number | undefined>(rows).fill(undefined)
+  const rhs = temps.slice()
+  const vpds = temps.slice()
+  let first = Infinity
+  let last = -Infinity
+  for (let i = 0; i < rows; i++) {
+    const { at, temp, rh, vpd } = samples[i] as Sample
+    if (at < first) first = at
+    if (at > last) last = at
+    temps[i] = temp
+    rhs[i] = rh
+    vpds[i] = vpd
+  }
+  const summary: Pick<Summary, 'rows' | 'first' | 'last'> & Spreads = {
+    rows,
+    first: moment(first),
+    last: moment(last),
+  }
+  const temp = spreadOf(temps)
+  const rh = spreadOf(rhs)
+  const vpd = spreadOf(vpds)
+  if (temp.count > 0) summary.temp = temp
+  if (rh.count > 0) summary.rh = rh
+  if (vpd.count > 0) summary.vpd = vpd
+  return summary
 }
 
 const onFileClock = ({ at, stretch }: Sample) =>
