@@ -1,9 +1,15 @@
 /**
- * The value in steps of its last decimal, halves away from zero. The nudge
- * lifts values such as 1.005, which floats hold a hair too low.
+ * Halves go away from zero. The nudge lifts values such as 1.005 × 100, which
+ * floats hold a hair too low.
  */
-export const scaled = (value: number, decimals: number) =>
-  Math.sign(value) * Math.round(Math.abs(value) * 10 ** decimals + 1e-7) + 0
+const whole = (steps: number) =>
+  steps < 0 ? 0 - Math.round(1e-7 - steps) : Math.round(steps + 1e-7)
 
-export const round = (value: number, decimals: number) =>
-  scaled(value, decimals) / 10 ** decimals
+/** The value in steps of its last decimal. */
+export const scaled = (value: number, decimals: number) =>
+  whole(value * 10 ** decimals)
+
+export function round(value: number, decimals: number) {
+  const steps = 10 ** decimals
+  return whole(value * steps) / steps
+}

@@ -5,9 +5,10 @@ const saturationKpa = (tempC: number) =>
 
 /** Vapour pressure deficit in kPa, for a leaf that much warmer than the air. */
 export function vpdOf(tempC: number, rhPct: number, leafOffsetC = 0) {
-  const deficit =
-    saturationKpa(tempC + leafOffsetC) - (saturationKpa(tempC) * rhPct) / 100
-  return round(Math.max(0, deficit), 2)
+  const air = saturationKpa(tempC)
+  const leaf = leafOffsetC === 0 ? air : saturationKpa(tempC + leafOffsetC)
+  const deficit = leaf - (air * rhPct) / 100
+  return deficit < 0 ? 0 : round(deficit, 2)
 }
 
 /** Daily light integral in mol/m²/d. */
