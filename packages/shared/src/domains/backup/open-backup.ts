@@ -1,5 +1,6 @@
 import type { FileSource } from '../common/file-source'
 import { joinBytes } from './bytes'
+import { crc32 } from './crc32'
 import { refusal } from './errors'
 import {
   type ArchivedFile,
@@ -12,7 +13,7 @@ import {
 import { checkDocumentLimit, checkPhotoLimits, MAX_PHOTO_FILES } from './limits'
 import { readDocument } from './read-document'
 import { listMembers, locate, type Member, readMember } from './read-zip'
-import { checksum, LocalHeader } from './zip-records'
+import { LocalHeader } from './zip-records'
 
 /** macOS adds a twin of each file, and any tool may add folders. */
 const MAX_MEMBERS = 2 * MAX_PHOTO_FILES + 100
@@ -56,8 +57,7 @@ async function openArchive(source: FileSource): Promise<Backup> {
         size: member.size,
         read: () => readMember(source, member),
         matches: (bytes) =>
-          bytes.length === member.size &&
-          checksum().finish(bytes) === member.crc,
+          bytes.length === member.size && crc32(bytes) === member.crc,
       })
     }
   }

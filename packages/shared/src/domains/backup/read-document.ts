@@ -11,7 +11,7 @@ import { BATCH, pacer } from './pace'
 function causeOf(bytes: Uint8Array) {
   const text = new TextDecoder().decode(bytes)
   if (!text.includes(`"${FORMAT_NAME}"`)) return 'foreign'
-  if (!/\]\s*\}$/.test(text.trimEnd().slice(-80))) return 'truncated'
+  if (!/\][\s,]*\}$/.test(text.trimEnd().slice(-80))) return 'truncated'
   return text.includes('\ufffd') ? 'notUtf8' : 'damaged'
 }
 

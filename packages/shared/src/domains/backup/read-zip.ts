@@ -1,9 +1,9 @@
 import { Inflate } from 'fflate'
 import type { FileSource } from '../common/file-source'
+import { crc32 } from './crc32'
 import { refusal } from './errors'
 import { pacer } from './pace'
 import {
-  checksum,
   DirectoryHeader,
   End,
   End64,
@@ -125,12 +125,12 @@ export async function readMember(source: FileSource, member: Member) {
   const start = await locate(source, member)
 
   const pieces: Uint8Array[] = []
-  const sum = checksum()
+  let crc = 0
   let size = 0
   const take = (piece: Uint8Array) => {
     size += piece.length
     if (size > member.size) return
-    sum.add(piece)
+    crc = crc32(piece, crc)
     pieces.push(piece)
   }
   const inflate = method === DEFLATED ? new Inflate(take) : undefined
@@ -145,7 +145,7 @@ export async function readMember(source: FileSource, member: Member) {
       throw refusal('damaged', path)
     }
   }
-  if (size !== member.size || sum.finish() !== member.crc) {
+  if (size !== member.size || crc !== member.crc) {
     throw refusal('damaged', path)
   }
   return pieces

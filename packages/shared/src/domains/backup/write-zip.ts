@@ -1,7 +1,7 @@
 import { joinBytes, sizeOf } from './bytes'
+import { crc32 } from './crc32'
 import { pacer } from './pace'
 import {
-  checksum,
   DirectoryHeader,
   End,
   End64,
@@ -68,10 +68,10 @@ export async function* writeZip(files: AsyncIterable<ZipInput>, at: Date) {
 
   for await (const { path, pieces } of files) {
     const pause = pacer()
-    const sum = checksum()
+    let crc = 0
     for (const piece of pieces) {
       await pause()
-      sum.add(piece)
+      crc = crc32(piece, crc)
     }
     const name = utf8.encode(path)
     const size = sizeOf(pieces)
@@ -79,7 +79,7 @@ export async function* writeZip(files: AsyncIterable<ZipInput>, at: Date) {
     const fields = {
       ...(isFar ? ZIP64 : PLAIN),
       ...stamp,
-      crc: sum.finish(),
+      crc,
       packedSize: size,
       size,
       nameLength: name.length,

@@ -1,8 +1,6 @@
-import { ZipPassThrough } from 'fflate'
-
 // fflate writes no zip64, which ten years of photos come close to needing, and
 // reads a directory only from memory. So the records are laid out here, after
-// PKWARE's APPNOTE, and fflate does the checksums and the inflating.
+// PKWARE's APPNOTE, and fflate does the inflating.
 
 /** A little-endian record: a signature, then fields of the given widths. */
 function record<Field extends string>(
@@ -110,16 +108,3 @@ export const ZIP64_EXTRA = 1
 /** A field at its highest value says that the real one is in a zip64 record. */
 export const MAX_16 = 0xffff
 export const MAX_32 = 0xffffffff
-
-/** A running CRC-32. */
-export function checksum() {
-  const stream = new ZipPassThrough('')
-  stream.ondata = () => {}
-  return {
-    add: (piece: Uint8Array) => stream.push(piece),
-    finish: (last: Uint8Array = new Uint8Array()) => {
-      stream.push(last, true)
-      return stream.crc >>> 0
-    },
-  }
-}

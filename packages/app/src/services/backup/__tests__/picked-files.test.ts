@@ -81,6 +81,7 @@ test.each([
   ['half the JSON', json.slice(0, json.length / 2), 'truncated'],
   ['a newer format', edited({ version: 2, grows: {} }), 'newerFormat'],
   ['JSON saved as Latin-1', Buffer.from(json, 'latin1'), 'notUtf8'],
+  ['a trailing comma', json.replace(/}\n$/, ',}'), 'damaged'],
   ['a missing list', edited({ recipes: undefined }), 'damaged'],
   ['entries without their plant', edited({ plants: [] }), 'damaged'],
   ['a photo name that is a path', edited({ entries: escaping }), 'damaged'],
