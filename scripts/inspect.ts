@@ -1,4 +1,4 @@
-import { openAsBlob } from 'node:fs'
+import { open } from 'node:fs/promises'
 import { basename, resolve } from 'node:path'
 import { parseArgs } from 'node:util'
 import { round } from '@fanleaf/shared/common/round'
@@ -101,13 +101,16 @@ async function inspect() {
   const [path] = positionals
   if (!path || positionals.length > 1) throw new Error(USAGE)
   // npm runs scripts from the root, and keeps the caller's folder in INIT_CWD.
-  const blob = await openAsBlob(resolve(process.env.INIT_CWD ?? '', path))
+  const handle = await open(resolve(process.env.INIT_CWD ?? '', path))
   const outcome = await readSensorFile(
     {
       name: basename(path),
-      size: blob.size,
-      read: async (offset, length) =>
-        new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+      size: (await handle.stat()).size,
+      read: async (offset, length) => {
+        const bytes = new Uint8Array(length)
+        const { bytesRead } = await handle.read(bytes, 0, length, offset)
+        return bytes.subarray(0, bytesRead)
+      },
     },
     {
       ...(values['day-first'] && { dayOrder: 'dayFirst' }),
@@ -115,7 +118,7 @@ async function inspect() {
       ...(values.celsius && { tempUnit: 'C' }),
       ...(values.fahrenheit && { tempUnit: 'F' }),
     }
-  )
+  ).finally(() => handle.close())
   if (outcome._tag === 'SensorFileRefused')
     throw new Error(wordRefusal(outcome.refusal))
   if (outcome._tag === 'SensorQuestions')

@@ -33,6 +33,7 @@ describe('headers', () => {
     ['TIME,TEMP(F),HUMI,TEMPSOIL(F),HUMISOIL,SOILTEMP', '77,50,69,92,60'],
     ['time,temp_f,rh_pct', '77,50'],
     ['time,tempC,%RH', '25,50'],
+    ['captured_at,tempf,humidity,soilmoisture1', '77,50,33'],
     ['Time,Temperature°C,Humidity%RH,Battery(%)', '25,50,99'],
     [
       'Time,Min Temp,Avg Temp,Max Temp,Avg Humidity,Target Humidity',
@@ -72,6 +73,7 @@ describe('headers', () => {
       'Innentemperatur,Außentemperatur,Innenfeuchte,Außenfeuchte',
       ['Innen', 'Außen'],
     ],
+    ['temp1c,temp2c,humidity1,humidity2', ['Tent 1', 'Tent 2']],
     ['Temp,Temp,RH,RH', ['Tent', 'Tent 2']],
   ])('pair %s', async (header, names) => {
     const preview = await read(csv(`Time,${header}`, `${AT},25,18,50,70`))
@@ -124,6 +126,21 @@ describe('times', () => {
     ])
   })
 
+  it('may be split over two columns below a title', async () => {
+    const preview = await read(
+      csv(
+        'Marcatura temporale per frequenza campione ogni 1min',
+        '\ufeffData,Ora,Temperatura_Celsius,Umidità_relativa,',
+        '15/02/2026,0:05,25,50',
+        '15/02/2026,0:06,-,-'
+      )
+    )
+    expect(brief(preview)).toMatchObject({
+      sensors: ONE,
+      last: '2026-02-15T00:05',
+    })
+  })
+
   it('take their zone from the header', async () => {
     const preview = await read(csv('"Date Time, GMT-04:00",Temp', `${AT},25`))
     expect(preview.first).toBe('2026-03-13T23:20')
@@ -151,6 +168,13 @@ describe('times', () => {
 })
 
 describe('one row per entity and change', () => {
+  it('reads each row in the unit that it names', async () => {
+    const preview = await read(
+      csv('time,type,value,unit', `${AT},temp,5,°C`, `${AT},temp,41,°F`)
+    )
+    expect(preview.sensors.map(({ total }) => total.temp.mean)).toEqual([5, 5])
+  })
+
   it("joins a device's entities and pairs them for VPD", async () => {
     const preview = await read(
       csv(

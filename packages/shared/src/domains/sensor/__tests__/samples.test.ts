@@ -1,6 +1,8 @@
 import { existsSync, readFileSync } from 'node:fs'
 import Papa from 'papaparse'
 import { describe, expect, it } from 'vitest'
+import { sensorLogs } from '../merge'
+import { importRecords } from '../records'
 import { brief, inZone, read } from './support'
 
 // Real exports belong to others, so they lie beside the project where present.
@@ -69,6 +71,22 @@ describe.skipIf(!present)('the sample exports', () => {
       })
     }
   )
+
+  it('count nothing twice where one contains the other', async () => {
+    const recordsOf = async (id) => {
+      const preview = await read(textOf(`${id}.csv`))
+      const now = '2026-01-01T00:00:00Z'
+      return importRecords(preview, preview.sensors[0], { id, name: 'A', now })
+    }
+    const first = await recordsOf('aranet-first')
+    const second = await recordsOf('aranet-second')
+    expect(
+      sensorLogs(
+        [first.sensorImport, second.sensorImport],
+        [...first.sensorHours, ...second.sensorHours]
+      )
+    ).toEqual(sensorLogs([second.sensorImport], second.sensorHours))
+  })
 
   it.each(Object.keys(SAVED_BY))('give them when saved by %s', async (by) => {
     for (const [name, expected] of samples)

@@ -140,9 +140,13 @@ export class Collector {
     return routes
   }
 
-  private route(key: string, { label, unit, temp, rh }: Channel): Route {
+  private route(key: string, channel: Channel): Route {
+    const { label, unit, temp, rh } = channel
     const { value } = this.layout
-    const series = this.series.get(folded(key)) ?? {
+    const known = this.series.get(folded(key))
+    if (unit && known?.unit && known.unit !== unit)
+      return this.route(`${key} °${unit}`, channel)
+    const series = known ?? {
       label,
       logsChanges: value >= 0 && (temp === value || rh === value),
       unit: this.layout.unit,

@@ -64,8 +64,12 @@ function dayNumber(year = '', month = '', day = '') {
 const written = (text: string, dayFirst: number, monthFirst = dayFirst) =>
   dayFirst || monthFirst ? { text, dayFirst, monthFirst } : undefined
 
+/** Longer text is no time, and would make the patterns backtrack for long. */
+const MAX_TIME_LENGTH = 80
+
 /** The date that a cell starts with. */
 export function dateIn(cell: string): WrittenDate | undefined {
+  if (cell.length > MAX_TIME_LENGTH) return undefined
   let m = YEAR_FIRST.exec(cell) ?? PACKED.exec(cell)
   if (m) return written(m[0], dayNumber(m[1], m[2], m[3]))
   m = YEAR_LAST.exec(cell)
@@ -107,7 +111,7 @@ export function zoneIn(header: string) {
 /** The time of day in what follows a date. Nothing at all is midnight. */
 export function clockIn(rest: string): WrittenClock | undefined {
   if (rest.trim() === '') return { seconds: 0, zone: undefined }
-  const m = CLOCK.exec(rest)
+  const m = rest.length <= MAX_TIME_LENGTH && CLOCK.exec(rest)
   if (!m) return undefined
   const shown = Number(m[1])
   const minute = Number(m[2])

@@ -25,7 +25,7 @@ const isNumber = (cell: string) => /^\s*-?\d+([.,]\d+)?\s*$/.test(cell)
 
 /** A preamble names times and measures too, but fewer, and no table follows it. */
 function scoreOf(row: Row, next: Row | undefined) {
-  const roles = new Set(row.map((cell) => meaningOf(cell).role))
+  const roles = new Set([...new Set(row)].map((cell) => meaningOf(cell).role))
   roles.delete('ignored')
   const filled = row.filter((cell) => cell.trim() !== '').length
   if (filled < 2) return roles.size / 2

@@ -10,7 +10,7 @@ const stemOf = (fileName: string) =>
         /(20\d\d[-. ]?\d\d[-. ]?\d\d|\d\d?[-.]\d\d?[-.]20\d\d|\d{8}).*/,
         ''
       )
-      .replace(/\b(export|data|history|starts)\b/gi, '')
+      .replace(/-?\b(export|data|history|starts)\b/gi, '')
       .replace(/^[\s-]+|[\s-]+$/g, '')
   )
 

@@ -48,10 +48,13 @@ const FILLER =
 
 const DEGREES =
   /(?:[°º˚\ufffd*?]|\b(?:deg(?:rees?)?|grad))\s*[cf]\b|celsius|centigrad\w*|fahrenheit|[([]\s*o?[cf]\s*[)\]]/i
-const LAST_LETTER = /(?:^|[\s/.,-]|temp)([cf])$/i
+const LAST_LETTER = /(?:^|[\s/.,-]|temp\d*)([cf])$/i
+
+const MAX_HEADER_LENGTH = 200
 
 const spaced = (text: string) =>
   text
+    .slice(0, MAX_HEADER_LENGTH)
     .replace(/Â?[°º˚]/g, '°')
     .normalize('NFKC')
     .replace(/^sensor\./i, '')
@@ -83,8 +86,6 @@ export interface Meaning {
   readonly unit: TempUnit | undefined
 }
 
-const MAX_HEADER_LENGTH = 200
-
 const measureIn = (each: string) => TEMP.exec(each) ?? RH.exec(each)
 
 /** The words without the unit. "Temp2" is two words, and "H5075" is one. */
@@ -95,13 +96,13 @@ const wordsOf = (text: string) =>
     .replace(/\s[cf]$/i, '')
     .split(/[\s!-/:-@[-`{-~°’]+/)
     .flatMap((each) => {
-      const [, stem = '', number = ''] = /^(\D+)(\d+)$/.exec(each) ?? []
+      const [, stem = '', number = ''] = /^(\D+)(\d+)[cf]?$/i.exec(each) ?? []
       return measureIn(folded(stem)) ? [stem, number] : each || []
     })
 
 /** What a column's header, or the name of a row's entity, stands for. */
 export function meaningOf(header: string): Meaning {
-  const text = spaced(header.slice(0, MAX_HEADER_LENGTH))
+  const text = spaced(header)
   const words = wordsOf(text)
   const plain = words.map(folded)
   const label = words
