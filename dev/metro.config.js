@@ -1,0 +1,1 @@
+module.exports = require('../packages/app/metro.shared')(__dirname)
