@@ -1,0 +1,19 @@
+import { memoryFileStore } from '@test/stand-ins/memory-files'
+import { memoryKeyValue } from '@test/stand-ins/memory-key-value'
+import { memoryRepository } from '@test/stand-ins/memory-repository'
+import * as Layer from 'effect/Layer'
+import { DeviceFileExchange } from '@/services/files/device-file-exchange'
+import { DeviceIds } from '@/services/ids/device-ids'
+import { sampleDiary } from './sample/diary'
+
+/** Whatever stores is in memory, so the demo never touches a real diary. */
+export function demoServices() {
+  const diary = sampleDiary(new Date())
+  return Layer.mergeAll(
+    memoryRepository(diary).layer,
+    memoryKeyValue().layer,
+    memoryFileStore().layer,
+    DeviceFileExchange,
+    DeviceIds
+  )
+}
