@@ -17,7 +17,6 @@ module.exports = (projectRoot) => {
   config.watchFolders = [path.resolve(__dirname, '../..')]
   return withNativeWind(config, {
     input: path.join(__dirname, 'src/theme/global.css'),
-    configPath: path.join(__dirname, 'tailwind.config.ts'),
     inlineRem: 16,
     disableTypeScriptGeneration: true,
   })

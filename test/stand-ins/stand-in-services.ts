@@ -1,6 +1,7 @@
 import * as Layer from 'effect/Layer'
 import { Ids } from '@/services/ids/ids'
 import { memoryFileExchange, memoryFileStore } from './memory-files'
+import { memoryKeyValue } from './memory-key-value'
 import { memoryRepository } from './memory-repository'
 
 function countingIds() {
@@ -19,6 +20,7 @@ export function standInServices({ diary, files }: any = {}) {
     fileStore: memoryFileStore(files),
     fileExchange: memoryFileExchange(),
     ids: countingIds(),
+    keyValue: memoryKeyValue(),
   }
   const layers = Object.values(standIns).map(({ layer }) => layer)
   return { ...standIns, layer: Layer.mergeAll(...layers) }

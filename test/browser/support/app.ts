@@ -6,17 +6,24 @@ export { expect }
 /** The app as a grower meets it: by role and label. */
 export function appOn(page) {
   const find = (role, name) => page.getByRole(role, { name, exact: true })
-  const field = (label) => page.getByLabel(label, { exact: true }).and(page.locator('input:visible, textarea:visible'))
+  const field = (label) =>
+    page
+      .getByLabel(label, { exact: true })
+      .and(page.locator('input:visible, textarea:visible'))
   return {
     find,
     field,
     /** Text on the screen in front; earlier screens stay mounted behind it. */
-    text: (text) => page.getByText(text, { exact: true }).and(page.locator(':visible:not([aria-hidden=true] *)')),
+    text: (text) =>
+      page
+        .getByText(text, { exact: true })
+        .and(page.locator(':visible:not([aria-hidden=true] *)')),
     press: (name) => find('button', name).click(),
     choose: (name) => find('radio', name).click(),
     tab: (name) => find('tab', name).click(),
     async fill(values) {
-      for (const [label, value] of Object.entries(values)) await field(label).fill(value)
+      for (const [label, value] of Object.entries(values))
+        await field(label).fill(value)
     },
     /** Starts the app, with the clock running on from `now`. */
     async open({ diary, now, url = '/' } = {}) {

@@ -6,7 +6,9 @@ const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe']
 function findChromium() {
   const candidates = process.env.CHROMIUM_PATH
     ? [process.env.CHROMIUM_PATH]
-    : NAMES.flatMap((name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name)))
+    : NAMES.flatMap((name) =>
+        process.env.PATH.split(delimiter).map((folder) => join(folder, name))
+      )
   const found = candidates.find(existsSync)
   if (found) return found
   throw new Error(

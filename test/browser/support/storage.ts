@@ -7,11 +7,13 @@ export async function storeDiary(page, diary) {
     (pairs) =>
       new Promise((resolve, reject) => {
         const request = indexedDB.open('fanleaf')
-        request.onupgradeneeded = () => request.result.createObjectStore('values')
+        request.onupgradeneeded = () =>
+          request.result.createObjectStore('values')
         request.onerror = () => reject(request.error)
         request.onsuccess = () => {
           const transaction = request.result.transaction('values', 'readwrite')
-          for (const [key, text] of JSON.parse(pairs)) transaction.objectStore('values').put(text, key)
+          for (const [key, text] of JSON.parse(pairs))
+            transaction.objectStore('values').put(text, key)
           transaction.oncomplete = () => resolve(request.result.close())
         }
       }),

@@ -6,7 +6,7 @@ import { useCommand } from '@/hooks/useCommand'
 /** Deletes after asking, with a message that says what goes. */
 export function useDeletion<Input, Result>(
   command: (input: Input) => UseCase<Result>,
-  onDone: (result: Result) => void
+  onDone?: (result: Result) => void
 ) {
   const { t } = useTranslation()
   const confirm = useConfirm()

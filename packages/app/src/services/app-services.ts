@@ -2,6 +2,8 @@ import type { DiaryRepository } from '@/services/diary/repository'
 import type { FileExchange } from '@/services/files/file-exchange'
 import type { FileStore } from '@/services/files/file-store'
 import type { Ids } from '@/services/ids/ids'
+import type { KeyValue } from '@/services/store/key-value'
 
 /** The ports that an entry point hands in. */
-export type AppServices = DiaryRepository | FileExchange | FileStore | Ids
+export type AppServices =
+  DiaryRepository | FileExchange | FileStore | Ids | KeyValue

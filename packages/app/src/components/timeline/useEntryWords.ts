@@ -16,7 +16,9 @@ export function useEntryWords(entry: Entry) {
         `${dose.product}, ${format.measure('dosage', dose.dosageMlPerL)}`
     ),
     entry.amountMl !== undefined && format.measure('amount', entry.amountMl),
-  ]
+    entry.lightHours !== undefined && format.measure('hours', entry.lightHours),
+    entry.ppfd !== undefined && format.measure('ppfd', entry.ppfd),
+  ].filter(Boolean)
   const runoff = dotted(
     ...Metric.literals.map((metric) => {
       const { runoffField } = METRICS[metric]

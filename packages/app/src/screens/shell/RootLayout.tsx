@@ -2,6 +2,7 @@ import '@/theme/global.css'
 import { useQuery } from '@tanstack/react-query'
 import { SplashScreen, Stack } from 'expo-router'
 import { useEffect } from 'react'
+import { enableScreens } from 'react-native-screens'
 import { useRun } from '@/contexts/ServicesContext'
 import { outlineQuery } from '@/hooks/useOutline'
 import { AppFrame } from '@/screens/shell/components/AppFrame'
@@ -9,6 +10,8 @@ import { UnreadableScreen } from '@/screens/shell/UnreadableScreen'
 import { useAppFonts } from '@/theme/useAppFonts'
 
 void SplashScreen.preventAutoHideAsync()
+// Off by default in a browser, where tabs out of sight would still take focus.
+enableScreens()
 
 export function RootLayout() {
   const hasFonts = useAppFonts()

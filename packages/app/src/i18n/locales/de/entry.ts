@@ -59,7 +59,7 @@ export const entry: Translation<typeof en.entry> = {
   },
   log: {
     title: 'Messwerte',
-    plantDay: '{{name}}, Tag {{day}}',
+    plantDay: '{{name}},\u00A0Tag\u00A0{{day}}',
     whose: 'Eintrag welcher Pflanze öffnen?',
     empty: 'Noch keine Messwerte',
     emptyHint:

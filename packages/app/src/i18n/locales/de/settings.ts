@@ -57,6 +57,5 @@ export const settings: Translation<typeof en.settings> = {
     title: 'Alle Daten löschen?',
     message:
       '{{contents}} und alle Einstellungen werden von diesem Gerät entfernt. Das lässt sich nicht rückgängig machen.',
-    done: 'Alle Daten gelöscht',
   },
 }

@@ -55,7 +55,7 @@ export const entry = {
   },
   log: {
     title: 'Readings log',
-    plantDay: '{{name}}, Day {{day}}',
+    plantDay: '{{name}},\u00A0Day\u00A0{{day}}',
     whose: 'Open which plant’s entry?',
     empty: 'No readings yet',
     emptyHint: 'Tap + to log a reading for all plants at once.',

@@ -53,6 +53,5 @@ export const settings = {
     title: 'Delete all data?',
     message:
       '{{contents}} and all settings are removed from this device. This can’t be undone.',
-    done: 'All data deleted',
   },
 } as const

@@ -6,16 +6,12 @@ import { useJsonExport } from '@/hooks/useJsonExport'
 import { useOutline } from '@/hooks/useOutline'
 import { deleteAllData } from '@/services/settings/delete-all-data'
 import { spoken } from '@/utils/join'
-import { notifyDone } from '@/utils/notify'
 
 export function DataGroup() {
   const { t } = useTranslation()
   const outline = useOutline()
   const exportBackup = useJsonExport()
-  const ask = useDeletion(
-    () => deleteAllData,
-    () => notifyDone(t('settings.erase.done'))
-  )
+  const ask = useDeletion(() => deleteAllData)
 
   const askToErase = () => {
     const { entries, photos } = contentsOf(outline, outline.plants)

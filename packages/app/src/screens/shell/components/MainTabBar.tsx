@@ -25,7 +25,7 @@ export function MainTabBar({ current }: { current: string | undefined }) {
     <Dock>
       <View
         role="tablist"
-        className="flex-1 flex-row rounded-full bg-card p-[5px]"
+        className="flex-1 flex-row rounded-full border border-line bg-card p-[4px]"
         style={FLOATING_SHADOW}
       >
         {MAIN_TABS.map(({ name, href, label, icon }) => {
