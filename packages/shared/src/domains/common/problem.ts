@@ -14,6 +14,9 @@ export type Problem =
       code: 'beforeGermination' | 'beforeLastEntry' | 'afterFirstEntry'
       day: Day
     }
+  | { code: 'beforeMove' | 'afterMove' | 'afterEnd'; day: Day }
+  | { code: 'beforeDrying' | 'beforeCuring' | 'afterHarvestRecord'; day: Day }
+  | { code: 'dryAboveWet' }
   | { code: 'beforePhase' | 'afterPhase'; phase: Phase; day: Day }
   | { code: 'diaryClosed'; name: string }
 

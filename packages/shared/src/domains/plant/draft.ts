@@ -5,7 +5,12 @@ import type { Digest } from '../entry/digest'
 import { type NumberInput, readNumber } from '../units/number-input'
 import { STORED_UNITS } from '../units/schema'
 import { SEEDLING_DAYS } from './outlook'
-import { checkGermination, checkPhaseChange, phaseFields } from './phase-rules'
+import {
+  checkFirstDay,
+  checkGermination,
+  checkPhaseChange,
+  phaseFields,
+} from './phase-rules'
 import { Phase, type PhaseChange, type Plant } from './schema'
 
 export type PlantInput = Unstamped<Plant>
@@ -93,7 +98,7 @@ export function readPlantDraft(
     read.check(
       phase,
       checkPhaseChange(
-        { germinationDate, phaseChanges },
+        { ...original, germinationDate, phaseChanges },
         { phase, date },
         digest,
         today
@@ -105,6 +110,10 @@ export function readPlantDraft(
   read.check(
     'germinationDate',
     checkGermination(germinationDate, phaseChanges[0], digest, today)
+  )
+  read.check(
+    'germinationDate',
+    original && checkFirstDay(original, germinationDate)
   )
 
   // The other type's fields are out of sight, so they can't stop a save.

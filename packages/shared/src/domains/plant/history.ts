@@ -35,5 +35,11 @@ export function phaseOn(plant: Plant, day: Day): GrowingPhase {
 export const formerPlaceOn = (plant: Plant, day: Day) =>
   plant.moves?.find((move) => day < move.date)
 
+export const growIdOn = (plant: Plant, day: Day) =>
+  formerPlaceOn(plant, day)?.fromGrowId ?? plant.growId
+
+export const hasStoodIn = ({ growId, moves = [] }: Plant, id: string) =>
+  growId === id || moves.some(({ fromGrowId }) => fromGrowId === id)
+
 export const mediumOn = (plant: Plant, present: Medium, day: Day) =>
   formerPlaceOn(plant, day)?.fromMedium ?? present

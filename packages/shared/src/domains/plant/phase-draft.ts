@@ -1,6 +1,7 @@
 import type { Day } from '../calendar/day'
 import type { FormResult } from '../common/form-reader'
 import type { Digest } from '../entry/digest'
+import { firstDateOf } from '../harvest/record'
 import {
   checkPhaseChange,
   phaseAfter,
@@ -12,6 +13,13 @@ import type { Phase, Plant } from './schema'
 export interface PhaseDraft {
   readonly phase: Phase
   readonly date: Day | undefined
+}
+
+/** A plant that is harvested again starts from the record that it kept. */
+export function phaseDraftOf(plant: Plant, today: Day): PhaseDraft {
+  const [phase = plant.phase] = phaseChoices(plant)
+  const recorded = phase === 'harvested' && firstDateOf(plant.harvest)
+  return { phase, date: recorded || today }
 }
 
 /** Where a plant can go from its phase: one step on, or one back. */

@@ -1,0 +1,46 @@
+import { earlierDay, laterDay } from '../calendar/day'
+import { round } from '../common/round'
+import type { Plant } from '../plant/schema'
+import { countedRecordOf } from './record'
+
+/** A sum of weights, and how many plants had one. */
+export interface Weighing {
+  readonly grams: number
+  readonly plants: number
+}
+
+export function weighingOf(
+  plants: readonly Plant[],
+  weight: 'wetG' | 'dryG'
+): Weighing | undefined {
+  const weights = plants.flatMap(
+    (plant) => countedRecordOf(plant)?.[weight] ?? []
+  )
+  return weights.length > 0
+    ? { grams: weights.reduce((a, b) => a + b), plants: weights.length }
+    : undefined
+}
+
+/** Why grams per watt would mislead, or can't be had. */
+export type WattGap = 'noLamp' | 'running' | 'unweighed' | 'severalRuns'
+
+/** The plants' dry weight over a lamp's power, once all of one run is weighed. */
+export function gramsPerWattOf(
+  plants: readonly Plant[],
+  lampWatts: number | undefined
+): number | WattGap {
+  const bearing = plants.filter((plant) => !plant.ended)
+  const harvests = bearing.flatMap((plant) => plant.harvestedAt ?? [])
+  const dry = weighingOf(bearing, 'dryG')
+  if (!lampWatts) return 'noLamp'
+  if (harvests.length < bearing.length) return 'running'
+  if (!dry || dry.plants < bearing.length) return 'unweighed'
+
+  const arrivals = bearing.map(
+    (plant) => plant.moves?.at(-1)?.date ?? plant.germinationDate
+  )
+  const stoodTogether =
+    bearing.length === 1 ||
+    arrivals.reduce(laterDay) < harvests.reduce(earlierDay)
+  return stoodTogether ? round(dry.grams / lampWatts, 2) : 'severalRuns'
+}
