@@ -4,6 +4,7 @@ import { memoryRepository } from '@test/stand-ins/memory-repository'
 import * as Layer from 'effect/Layer'
 import { DeviceFileExchange } from '@/services/files/device-file-exchange'
 import { DeviceIds } from '@/services/ids/device-ids'
+import { DeviceOwnerCheck } from '@/services/lock/device-owner-check'
 import { sampleDiary } from './sample/diary'
 
 /** Whatever stores is in memory, so the demo never touches a real diary. */
@@ -14,6 +15,7 @@ export function demoServices() {
     memoryKeyValue().layer,
     memoryFileStore().layer,
     DeviceFileExchange,
+    DeviceOwnerCheck,
     DeviceIds
   )
 }

@@ -1,5 +1,7 @@
+import * as Effect from 'effect/Effect'
 import * as Layer from 'effect/Layer'
 import { Ids } from '@/services/ids/ids'
+import { OwnerCheck } from '@/services/lock/owner-check'
 import { memoryFileExchange, memoryFileStore } from './memory-files'
 import { memoryKeyValue } from './memory-key-value'
 import { memoryRepository } from './memory-repository'
@@ -9,6 +11,13 @@ function countingIds() {
   const next = () => `id-${String(++count).padStart(4, '0')}`
   return { layer: Layer.succeed(Ids, { next }) }
 }
+
+const presentOwner = () => ({
+  layer: Layer.succeed(OwnerCheck, {
+    ask: () => Effect.succeed('owner'),
+    hidePreview: () => Effect.void,
+  }),
+})
 
 /**
  * A stand-in for every port of the app, by name, and `layer`, which provides
@@ -20,6 +29,7 @@ export function standInServices({ diary, files }: any = {}) {
     fileStore: memoryFileStore(files),
     fileExchange: memoryFileExchange(),
     ids: countingIds(),
+    ownerCheck: presentOwner(),
     keyValue: memoryKeyValue(),
   }
   const layers = Object.values(standIns).map(({ layer }) => layer)

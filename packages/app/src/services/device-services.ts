@@ -2,10 +2,12 @@ import * as Layer from 'effect/Layer'
 import { DeviceFileExchange } from '@/services/files/device-file-exchange'
 import { DeviceFileStore } from '@/services/files/device-file-store'
 import { DeviceIds } from '@/services/ids/device-ids'
+import { DeviceOwnerCheck } from '@/services/lock/device-owner-check'
 import { DeviceRepository } from '@/services/store/device-repository'
 
 export const DeviceServices = Layer.mergeAll(
   DeviceFileExchange,
+  DeviceOwnerCheck,
   DeviceFileStore,
   DeviceIds,
   DeviceRepository

@@ -4,19 +4,13 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { LeafMark } from '@/components/LeafMark'
+import { LegalNotices } from '@/components/LegalNotices'
 import { COLUMN, Footer, Screen } from '@/components/layout/Screen'
 import { Button } from '@/components/ui/Button'
 import { Notice } from '@/components/ui/Notice'
-import { Fact, Group } from '@/components/ui/Rows'
 import { Text } from '@/components/ui/Text'
 import { useCommand } from '@/hooks/useCommand'
 import { confirmAge } from '@/services/settings/confirm-age'
-
-const NOTICES = [
-  { key: 'private', icon: 'lock' },
-  { key: 'legal', icon: 'gavel' },
-  { key: 'orientation', icon: 'info' },
-] as const
 
 export function GateScreen() {
   const { t } = useTranslation()
@@ -51,16 +45,7 @@ export function GateScreen() {
               {t('gate.tagline')}
             </Text>
           </View>
-          <Group>
-            {NOTICES.map(({ key, icon }) => (
-              <Fact
-                key={key}
-                icon={icon}
-                label={t(`gate.${key}.title`)}
-                detail={t(`gate.${key}.text`)}
-              />
-            ))}
-          </Group>
+          <LegalNotices />
         </View>
         <Footer>
           <Button

@@ -5,6 +5,7 @@ import { Screen, ScreenScroll } from '@/components/layout/Screen'
 import { Group, Row } from '@/components/ui/Rows'
 import { DataGroup } from '@/screens/settings/components/DataGroup'
 import { Preference } from '@/screens/settings/components/Preference'
+import { PrivacyGroup } from '@/screens/settings/components/PrivacyGroup'
 
 export function SettingsScreen() {
   const { t } = useTranslation()
@@ -31,6 +32,7 @@ export function SettingsScreen() {
           <Preference name="ecUnit" />
           <Preference name="weightUnit" />
         </Group>
+        <PrivacyGroup />
         <DataGroup />
       </ScreenScroll>
     </Screen>

@@ -15,6 +15,7 @@ import {
   withScratchFile,
 } from '@/services/files/native-files'
 import { pickDocument } from '@/services/files/pick-document'
+import { errand } from '@/services/lock/errand'
 
 const cancelled = () =>
   new ExportError({ reason: 'cancelled', cause: undefined })
@@ -34,7 +35,7 @@ const share = ({ name, pieces }: OutgoingFile) =>
 const saveToFolder = ({ name, mimeType, pieces }: OutgoingFile) =>
   Effect.gen(function* () {
     const folder = yield* Effect.tryPromise({
-      try: () => Directory.pickDirectoryAsync(),
+      try: () => errand(() => Directory.pickDirectoryAsync()),
       catch: (cause) =>
         Predicate.hasProperty(cause, 'code') &&
         cause.code === 'ERR_PICKER_CANCELLED'

@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker'
 import { File, FileMode } from 'expo-file-system'
 import type { PickedFile } from '@/services/files/file-exchange'
 import { discard, newScratchFile } from '@/services/files/native-files'
+import { errand } from '@/services/lock/errand'
 
 /** iOS hands over a copy in the app's inbox, Android the grower's own file. */
 const isCopy = ({ uri }: File) => /^file:.*\/tmp\/[^/]+-Inbox\//.test(uri)
@@ -18,7 +19,9 @@ export async function pickDocument(
   signal: AbortSignal
 ): Promise<PickedFile | undefined> {
   // The picker would copy gigabytes on the main thread.
-  const { assets } = await getDocumentAsync({ copyToCacheDirectory: false })
+  const { assets } = await errand(() =>
+    getDocumentAsync({ copyToCacheDirectory: false })
+  )
   const asset = assets?.[0]
   if (!asset) return undefined
 

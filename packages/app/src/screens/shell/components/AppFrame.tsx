@@ -9,6 +9,7 @@ import { OverlayHost } from '@/components/ui/overlay/Overlay'
 import { ConfirmProvider } from '@/contexts/ConfirmContext'
 import { TodayProvider } from '@/contexts/TodayContext'
 import { LocaleProvider } from '@/i18n/LocaleContext'
+import { AppLock } from '@/screens/lock/AppLock'
 import { Toasts } from '@/screens/shell/components/Toasts'
 import { MotionProvider } from '@/theme/MotionContext'
 import { ThemeProvider } from '@/theme/ThemeContext'
@@ -18,7 +19,7 @@ interface Props {
   children: ReactNode
 }
 
-/** What every screen stands on: theme, language, today, dialogs and toasts. */
+/** What every screen stands on: theme, language, today, the lock, dialogs and toasts. */
 export function AppFrame({ settings = DEFAULT_SETTINGS, children }: Props) {
   return (
     <GestureHandlerRootView>
@@ -27,10 +28,12 @@ export function AppFrame({ settings = DEFAULT_SETTINGS, children }: Props) {
           <MotionProvider>
             <TodayProvider>
               <LocaleProvider settings={settings}>
-                <OverlayHost>
-                  <ConfirmProvider>{children}</ConfirmProvider>
-                </OverlayHost>
-                <Toasts />
+                <AppLock isOn={settings.appLock}>
+                  <OverlayHost>
+                    <ConfirmProvider>{children}</ConfirmProvider>
+                  </OverlayHost>
+                  <Toasts />
+                </AppLock>
               </LocaleProvider>
             </TodayProvider>
           </MotionProvider>

@@ -1,0 +1,31 @@
+import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { BackHandler, Keyboard, View } from 'react-native'
+import { Button } from '@/components/ui/Button'
+import { Notice } from '@/components/ui/Notice'
+
+export function LockScreen({ onUnlock }: { onUnlock: () => void }) {
+  const { t } = useTranslation()
+
+  useEffect(() => {
+    Keyboard.dismiss()
+    // Back would otherwise work the screens underneath.
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => true
+    )
+    return () => subscription.remove()
+  }, [])
+
+  return (
+    <View className="absolute inset-0 justify-center bg-page px-[16px]">
+      <Notice
+        icon="lock"
+        title={t('privacy.lock.locked')}
+        message={t('privacy.lock.lockedHint')}
+      >
+        <Button label={t('privacy.lock.unlock')} onPress={onUnlock} />
+      </Notice>
+    </View>
+  )
+}
