@@ -15,6 +15,7 @@ export default defineConfig({
     ...PHONE,
     baseURL: `http://localhost:${port}`,
     actionTimeout: 20_000,
+    serviceWorkers: 'block',
     launchOptions: launchOptions(),
     screenshot: 'only-on-failure',
   },
