@@ -1,6 +1,7 @@
 import type { Entry } from '../entry/schema'
 import type { Settings } from '../settings/schema'
 import type { CollectionName, Diary, ListName } from './schema'
+import type { SeriesName } from './series'
 
 /** One commit: all of it is stored, or none. Removals apply before puts. */
 export interface Change {
@@ -15,4 +16,6 @@ export interface Change {
   readonly remove?: Partial<Record<CollectionName, readonly string[]>> & {
     readonly entries?: readonly Pick<Entry, 'id' | 'plantId' | 'at'>[]
   }
+  /** Plants and imports that stay, and lose their series unread. */
+  readonly clear?: Partial<Record<SeriesName, readonly string[]>>
 }

@@ -65,7 +65,8 @@ function seriesEdits<K extends SeriesName>(
   name: K,
   core: Core,
   put: readonly RecordOf<K>[] = [],
-  remove: Removals = {}
+  remove: Removals = {},
+  clear: readonly string[] = []
 ): SeriesEdits<K> {
   const edits = new Map<
     string,
@@ -78,7 +79,8 @@ function seriesEdits<K extends SeriesName>(
   }
 
   const owner = OWNERS[name]
-  for (const id of remove[owner.list] ?? []) editOf(id).clear = true
+  for (const id of clear.concat(remove[owner.list] ?? []))
+    editOf(id).clear = true
   if (name === 'entries')
     for (const { id, plantId } of remove.entries ?? [])
       editOf(plantId).remove.push(id)
@@ -97,7 +99,7 @@ function seriesEdits<K extends SeriesName>(
 
 /** Throws on a record that wouldn't read back, and on an orphan. */
 export function planChange(before: Core, change: Change): Plan {
-  const { put = {} } = change
+  const { put = {}, clear = {} } = change
   const remove = withCascades(before, change.remove ?? {})
 
   let core = before
@@ -116,8 +118,14 @@ export function planChange(before: Core, change: Change): Plan {
 
   return {
     core,
-    entries: seriesEdits('entries', core, put.entries, remove),
-    sensorHours: seriesEdits('sensorHours', core, put.sensorHours, remove),
+    entries: seriesEdits('entries', core, put.entries, remove, clear.entries),
+    sensorHours: seriesEdits(
+      'sensorHours',
+      core,
+      put.sensorHours,
+      remove,
+      clear.sensorHours
+    ),
   }
 }
 
