@@ -1,7 +1,7 @@
+import { effectPacer } from '@fanleaf/shared/common/pace'
 import * as Effect from 'effect/Effect'
 import { MAX_CHUNK_BYTES } from '@/services/store/format'
 import type { KeyValueStore, Pair } from '@/services/store/key-value'
-import { pacer } from '@/services/store/pace'
 
 const FLUSH_CHARACTERS = 500_000
 
@@ -21,7 +21,7 @@ export function newBatch(storage: KeyValueStore) {
   const stamp = Date.now().toString(36) + Math.random().toString(36).slice(2, 8)
   const added: string[] = []
   const retired: string[] = []
-  const pace = pacer()
+  const pace = effectPacer()
   let pending: Pair[] = []
   let pendingCharacters = 0
 

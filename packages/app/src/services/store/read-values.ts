@@ -1,7 +1,7 @@
+import { effectPacer } from '@fanleaf/shared/common/pace'
 import * as Effect from 'effect/Effect'
 import { tryDecode } from '@/services/store/attempts'
 import type { KeyValueStore } from '@/services/store/key-value'
-import { pacer } from '@/services/store/pace'
 
 /** Bounds how much text crosses from the native side at once. */
 const KEYS_PER_READ = 32
@@ -27,7 +27,7 @@ export const readValues = Effect.fnUntraced(function* <A>(
   folder: string,
   refs: readonly string[],
   decode: Decode<A>,
-  pace = pacer()
+  pace = effectPacer()
 ) {
   const values: A[] = []
   for (let start = 0; start < refs.length; start += KEYS_PER_READ) {

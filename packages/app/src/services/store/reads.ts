@@ -1,3 +1,4 @@
+import { effectPacer } from '@fanleaf/shared/common/pace'
 import { OWNERS, type RecordOf } from '@fanleaf/shared/diary/integrity'
 import type { Diary } from '@fanleaf/shared/diary/schema'
 import type { SeriesName } from '@fanleaf/shared/diary/series'
@@ -5,7 +6,6 @@ import type { Entry } from '@fanleaf/shared/entry/schema'
 import type { SensorHour } from '@fanleaf/shared/sensor/schema'
 import * as Effect from 'effect/Effect'
 import { memoize } from 'effect/Function'
-import { pacer } from '@/services/store/pace'
 import type { Chunk, SeriesReader } from '@/services/store/read-series'
 import { rowOf, type State } from '@/services/store/state'
 
@@ -45,7 +45,7 @@ export const readWholeDiary = Effect.fnUntraced(function* (
   { core, pages }: State,
   reader: SeriesReader
 ) {
-  const pace = pacer()
+  const pace = effectPacer()
   const all = Effect.fnUntraced(function* <K extends SeriesName>(name: K) {
     const chunks: Chunk<RecordOf<K>>[] = []
     for (const { id } of core[OWNERS[name].list]) {

@@ -1,5 +1,6 @@
 import Papa from 'papaparse'
 import { dayOf, instantOf } from '../calendar/moment'
+import { pacer } from '../common/pace'
 import {
   type CareKind,
   dosesOf,
@@ -12,7 +13,7 @@ import type { GrowingPhase, Plant } from '../plant/schema'
 import { METRICS, Metric } from '../reading/metrics'
 import { type Quantity, scaleOf, toShown } from '../units/quantities'
 import type { Units } from '../units/schema'
-import { BATCH, pacer } from './pace'
+import { BATCH } from './format'
 
 type NumberField = EntryNumber | (typeof METRICS)[Metric]['field']
 

@@ -8,6 +8,9 @@ export const FORMAT_NAME = 'fanleaf-backup'
 /** The JSON document's name in a full backup. */
 export const DOCUMENT_NAME = 'diary.json'
 
+/** Records handled between two chances to pause. */
+export const BATCH = 250
+
 /** A photo has the same name in both. */
 export const PHOTO_FOLDERS = ['photos', 'thumbnails'] as const
 export type PhotoFolder = (typeof PHOTO_FOLDERS)[number]

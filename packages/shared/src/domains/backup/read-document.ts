@@ -1,11 +1,11 @@
 import * as Option from 'effect/Option'
 import * as Schema from 'effect/Schema'
 import { Moment } from '../calendar/moment'
+import { pacer } from '../common/pace'
 import { integrityErrorOf } from '../diary/integrity'
 import { Diary, FORMAT_VERSION } from '../diary/schema'
 import { refusal } from './errors'
-import { FORMAT_NAME, LIST_NAMES } from './format'
-import { BATCH, pacer } from './pace'
+import { BATCH, FORMAT_NAME, LIST_NAMES } from './format'
 
 /** Why bytes that didn't parse are no backup. */
 function causeOf(bytes: Uint8Array) {

@@ -1,8 +1,8 @@
 import { Inflate } from 'fflate'
 import type { FileSource } from '../common/file-source'
+import { pacer } from '../common/pace'
 import { crc32 } from './crc32'
 import { refusal } from './errors'
-import { pacer } from './pace'
 import {
   DirectoryHeader,
   End,

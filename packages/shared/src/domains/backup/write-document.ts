@@ -1,7 +1,7 @@
 import type { Moment } from '../calendar/moment'
+import { pacer } from '../common/pace'
 import { type Diary, FORMAT_VERSION } from '../diary/schema'
-import { FORMAT_NAME, LIST_NAMES } from './format'
-import { BATCH, pacer } from './pace'
+import { BATCH, FORMAT_NAME, LIST_NAMES } from './format'
 
 /** The diary as one JSON document, in pieces of UTF-8. */
 export async function* writeDocument(diary: Diary, exportedAt: Moment) {

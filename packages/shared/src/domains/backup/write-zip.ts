@@ -1,6 +1,6 @@
+import { pacer } from '../common/pace'
 import { joinBytes, sizeOf } from './bytes'
 import { crc32 } from './crc32'
-import { pacer } from './pace'
 import {
   DirectoryHeader,
   End,

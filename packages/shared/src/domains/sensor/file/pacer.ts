@@ -1,4 +1,4 @@
-const WORK_MS = 32
+import { pacer as framePacer } from '../../common/pace'
 
 /** Reports the share done, and lets the screen draw and the grower cancel. */
 export type Pause = (share: number) => Promise<void>
@@ -7,13 +7,10 @@ export function pacer(
   onProgress: ((share: number) => void) | undefined,
   signal: AbortSignal | undefined
 ): Pause {
-  let rested = Date.now()
+  const pause = framePacer()
   return async (share) => {
     onProgress?.(share)
-    if (Math.abs(Date.now() - rested) >= WORK_MS) {
-      await new Promise((resume) => setTimeout(resume, 0))
-      rested = Date.now()
-    }
+    await pause()
     if (signal?.aborted) throw signal.reason ?? new Error('Aborted')
   }
 }

@@ -1,0 +1,25 @@
+import * as Effect from 'effect/Effect'
+
+const SLICE_MS = 16
+
+/**
+ * Await the result between the steps of long work: now and then it lets touches
+ * and frames through. It takes a timer: React Native's setImmediate is a microtask.
+ */
+export function pacer() {
+  let since = Date.now()
+  const rest = async () => {
+    await new Promise((resolve) => setTimeout(resolve))
+    since = Date.now()
+  }
+  return () => (Math.abs(Date.now() - since) < SLICE_MS ? undefined : rest())
+}
+
+/** The same as an effect to run between steps. */
+export function effectPacer() {
+  const pause = pacer()
+  return Effect.suspend(() => {
+    const rest = pause()
+    return rest ? Effect.promise(() => rest) : Effect.void
+  })
+}
