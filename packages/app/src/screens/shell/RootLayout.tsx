@@ -2,6 +2,7 @@ import '@/theme/global.css'
 import { useQuery } from '@tanstack/react-query'
 import { SplashScreen, Stack } from 'expo-router'
 import { useEffect } from 'react'
+import { Platform } from 'react-native'
 import { enableScreens } from 'react-native-screens'
 import { useRun } from '@/contexts/ServicesContext'
 import { outlineQuery } from '@/hooks/useOutline'
@@ -11,7 +12,7 @@ import { useAppFonts } from '@/theme/useAppFonts'
 
 void SplashScreen.preventAutoHideAsync()
 // Off by default in a browser, where tabs out of sight would still take focus.
-enableScreens()
+if (Platform.OS === 'web') enableScreens()
 
 export function RootLayout() {
   const hasFonts = useAppFonts()
