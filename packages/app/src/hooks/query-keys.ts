@@ -5,4 +5,7 @@ export const queryKeys = {
   entries: (plantId: string, filter: string) =>
     ['diary', 'entries', plantId, filter] as const,
   growReadings: (growId: string) => ['diary', 'growReadings', growId] as const,
+  sensorLogs: (growId: string) => ['diary', 'sensorLogs', growId] as const,
+  plantRecords: (plantId: string) =>
+    ['diary', 'plantRecords', plantId] as const,
 }

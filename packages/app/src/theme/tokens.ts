@@ -17,6 +17,8 @@ const light = {
   'amber-mark': '#D97706',
   red: '#B42318',
   'red-soft': '#FEE4E2',
+  'curve-blue': '#2563A8',
+  'curve-violet': '#7E3FB3',
   canopy: '#2F4420',
   'canopy-leaf': '#5E8737',
   night: '#000000',
@@ -44,6 +46,8 @@ const dark: Palette = {
   'amber-mark': '#FBBF24',
   red: '#FCA5A5',
   'red-soft': '#4D2F26',
+  'curve-blue': '#8CC4F2',
+  'curve-violet': '#D0B3F5',
 }
 
 /** Every colour of the app. Classes (`bg-card`) and colour props both read it. */

@@ -1,3 +1,4 @@
+export { chart } from '@/i18n/locales/de/chart'
 export { common } from '@/i18n/locales/de/common'
 export { entry } from '@/i18n/locales/de/entry'
 export { gate } from '@/i18n/locales/de/gate'

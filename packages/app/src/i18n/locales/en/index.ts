@@ -1,3 +1,4 @@
+export { chart } from '@/i18n/locales/en/chart'
 export { common } from '@/i18n/locales/en/common'
 export { entry } from '@/i18n/locales/en/entry'
 export { gate } from '@/i18n/locales/en/gate'

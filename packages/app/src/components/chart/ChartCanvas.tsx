@@ -1,0 +1,1 @@
+export { SkiaLayers as ChartCanvas } from '@/components/chart/SkiaLayers'

@@ -1,0 +1,63 @@
+import { LIGHT_OF, type Verdict } from '@fanleaf/shared/reading/verdict'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Icon } from '@/components/ui/Icon'
+import { IconButton } from '@/components/ui/IconButton'
+import { Pill } from '@/components/ui/Pill'
+import { Text } from '@/components/ui/Text'
+import { Touchable } from '@/components/ui/Touchable'
+import { spoken } from '@/utils/join'
+
+export interface PointWords {
+  /** "25.0 °C" */
+  value: string
+  verdict?: Verdict
+  /** "8 May · 08:10 · Day 69" */
+  detail: string
+  /** Opens the entry behind the point. */
+  onOpen?: () => void
+}
+
+const ROW = 'shrink flex-row items-center gap-1'
+
+/** Says what the chosen point is. */
+export function Readout({
+  value,
+  verdict,
+  detail,
+  onOpen,
+  onClose,
+}: PointWords & { onClose: () => void }) {
+  const { t } = useTranslation()
+  const status = verdict && t(`terms.verdict.${verdict}`)
+  const words = (
+    <View className="shrink">
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Text variant="strong" className="max-w-full">
+          {value}
+        </Text>
+        {verdict && status && <Pill look={LIGHT_OF[verdict]} text={status} />}
+      </View>
+      <Text variant="caption" tone="secondary">
+        {detail}
+      </Text>
+    </View>
+  )
+  return (
+    <View className="flex-row items-center justify-between gap-1">
+      {onOpen ? (
+        <Touchable
+          label={spoken(t('chart.openEntry'), value, status, detail)}
+          className={ROW}
+          onPress={onOpen}
+        >
+          {words}
+          <Icon name="chevron-right" size={24} />
+        </Touchable>
+      ) : (
+        <View className={ROW}>{words}</View>
+      )}
+      <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+    </View>
+  )
+}

@@ -1,0 +1,75 @@
+import { dayOf } from '@fanleaf/shared/calendar/moment'
+import { dateTicks, dayTicks } from '@fanleaf/shared/chart/axes'
+import { geometryOf } from '@fanleaf/shared/chart/geometry'
+import { momentAtX } from '@fanleaf/shared/chart/position'
+import type { ChartContent } from '@fanleaf/shared/chart/series'
+import { type Quantity, scaleOf } from '@fanleaf/shared/units/quantities'
+import { useMemo, useState } from 'react'
+import type { LayoutChangeEvent } from 'react-native'
+import { useFormat } from '@/i18n/LocaleContext'
+
+export const PLOT_HEIGHT = 148
+
+export interface AxisProps {
+  quantity: Quantity
+  /** Makes `x` a day's number, such as the grow day, instead of a date. */
+  dayLabel?: (day: number) => string
+  plotHeight?: number
+}
+
+/** A chart's geometry, once its width is known. */
+export function useGeometry({
+  series,
+  span,
+  band,
+  markers,
+  quantity,
+  dayLabel,
+  plotHeight = PLOT_HEIGHT,
+}: ChartContent & AxisProps) {
+  const format = useFormat()
+  const [width, setWidth] = useState(0)
+  const [lineHeight, setLineHeight] = useState(16)
+
+  const geometry = useMemo(() => {
+    if (width === 0) return undefined
+    const dateLabel = (x: number) =>
+      Number.isInteger(x)
+        ? format.day(dayOf(momentAtX(x)))
+        : format.time(momentAtX(x))
+    return geometryOf(
+      { series, span, band, markers },
+      {
+        width,
+        lineHeight,
+        plotHeight: Math.max(plotHeight, 6 * lineHeight),
+        unit: scaleOf(quantity, format.units),
+        valueLabel: format.number,
+        ticksOver: dayLabel ? dayTicks : dateTicks,
+        tickLabel: dayLabel ?? dateLabel,
+      }
+    )
+  }, [
+    series,
+    span,
+    band,
+    markers,
+    quantity,
+    dayLabel,
+    plotHeight,
+    format,
+    width,
+    lineHeight,
+  ])
+
+  // In a browser, a screen behind another measures zero.
+  return {
+    geometry,
+    measureWidth: ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+      if (layout.width > 0) setWidth(layout.width)
+    },
+    measureLine: ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+      if (layout.height > 0) setLineHeight(Math.round(layout.height))
+    },
+  }
+}

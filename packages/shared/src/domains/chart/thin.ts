@@ -1,0 +1,84 @@
+import { HOUR } from './position'
+import type { ChartPoint } from './series'
+
+/** Hourly summaries further apart than this have missing hours between them. */
+const LONGEST_STEP = 3.5 * HOUR
+
+/**
+ * The indexes of the points worth drawing in columns that are `columnDays`
+ * wide: each column's lowest and highest, and those at either side of a gap.
+ */
+export function thinned(points: readonly ChartPoint[], columnDays: number) {
+  const kept: number[] = []
+  const keep = (index: number) => {
+    if (index !== kept[kept.length - 1]) kept.push(index)
+  }
+  let column = -Infinity
+  let lowest = 0
+  let highest = 0
+  let low = 0
+  let high = 0
+
+  for (let index = 0; index <= points.length; index++) {
+    const point = points[index]
+    const own = point ? Math.floor(point.x / columnDays) : Infinity
+    if (own !== column) {
+      const isAfterGap = own > column + 1
+      if (index > 0) {
+        keep(Math.min(lowest, highest))
+        keep(Math.max(lowest, highest))
+        if (isAfterGap) keep(index - 1)
+      }
+      if (point && isAfterGap) keep(index)
+      column = own
+      low = Infinity
+      high = -Infinity
+    }
+    if (point && point.y < low) {
+      low = point.y
+      lowest = index
+    }
+    if (point && point.y > high) {
+      high = point.y
+      highest = index
+    }
+  }
+  return kept
+}
+
+export interface Slice {
+  readonly x: number
+  min: number
+  max: number
+}
+
+export interface Stretch {
+  /** The index of its first point. */
+  readonly start: number
+  readonly slices: Slice[]
+}
+
+/** An envelope's unbroken stretches, with the extremes of each column. */
+export function stretchesOf(points: readonly ChartPoint[], columnDays: number) {
+  const longestStep = Math.max(LONGEST_STEP, 2 * columnDays)
+  const stretches: Stretch[] = []
+  let slices: Slice[] = []
+  let previous = -Infinity
+
+  points.forEach(({ x, y, spread }, start) => {
+    if (x - previous > longestStep) {
+      slices = []
+      stretches.push({ start, slices })
+    }
+    previous = x
+    const min = spread?.min ?? y
+    const max = spread?.max ?? y
+    const slice = slices[slices.length - 1]
+    if (!slice || x - slice.x >= columnDays) slices.push({ x, min, max })
+    else {
+      if (min < slice.min) slice.min = min
+      if (max > slice.max) slice.max = max
+    }
+  })
+  return stretches
+}
