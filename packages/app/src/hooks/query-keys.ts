@@ -4,6 +4,7 @@ export const queryKeys = {
   outline: ['diary', 'outline'] as const,
   entries: (plantId: string, filter: string) =>
     ['diary', 'entries', plantId, filter] as const,
+  runs: (plantIds: readonly string[]) => ['diary', 'runs', plantIds] as const,
   growReadings: (growId: string) => ['diary', 'growReadings', growId] as const,
   sensorLogs: (growId: string) => ['diary', 'sensorLogs', growId] as const,
   plantRecords: (plantId: string) =>

@@ -1,5 +1,6 @@
 import { contentsOf } from '@fanleaf/shared/diary/contents'
 import type { Grow } from '@fanleaf/shared/grow/schema'
+import { hasStoodIn } from '@fanleaf/shared/plant/history'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { useDeletion } from '@/hooks/useDeletion'
@@ -24,9 +25,20 @@ export function useGrowDeletion() {
       t('terms.entries', { count: entries }),
       t('terms.photos', { count: photos })
     )
+    const moved =
+      outline.plants.filter((plant) => hasStoodIn(plant, grow.id)).length -
+      plants.length
+    const hasSensors = outline.sensorImports.some(
+      ({ growId }) => growId === grow.id
+    )
+    const sentences = [
+      t('common.deletesAlso', { contents }),
+      moved > 0 && t('harvest.move.stay', { count: moved }),
+      moved > 0 && hasSensors && t('harvest.move.sensorsGo'),
+    ]
     ask(grow.id, {
       title: t('common.deleteNamed', { name: grow.name }),
-      message: t('common.deletesAlso', { contents }),
+      message: sentences.filter(Boolean).join(' '),
     })
   }
 }

@@ -1,8 +1,14 @@
 import type { PlantReport } from '@fanleaf/shared/diary/plant-report'
+import {
+  type HarvestStage,
+  harvestStageOf,
+} from '@fanleaf/shared/harvest/record'
 import type { Outlook } from '@fanleaf/shared/plant/outlook'
+import type { Plant } from '@fanleaf/shared/plant/schema'
 import type { TFunction } from 'i18next'
 import { useTranslation } from 'react-i18next'
-import { useFormat } from '@/i18n/LocaleContext'
+import { useToday } from '@/contexts/TodayContext'
+import { type Format, useFormat } from '@/i18n/LocaleContext'
 import { dotted } from '@/utils/join'
 
 /** "in 30 days", "today" or "Overdue 2 days". */
@@ -14,17 +20,43 @@ export function countdownText(t: TFunction, { daysLeft }: Outlook) {
     : t('plant.overdue', { count: -daysLeft })
 }
 
+/** "Harvested 7 Jun" or "Ended 12 Apr · Male"; nothing for a running plant. */
+export function outcomeText(
+  t: TFunction,
+  format: Format,
+  { harvestedAt, ended }: Plant
+) {
+  if (harvestedAt)
+    return t('plant.harvestedOn', { date: format.day(harvestedAt) })
+  return (
+    ended &&
+    dotted(
+      t('harvest.end.on', { date: format.day(ended.date) }),
+      t(`harvest.end.reasons.${ended.reason}`)
+    )
+  )
+}
+
+/** "Drying, day 6" or "Curing, week 3". */
+export const stageText = (t: TFunction, stage: HarvestStage) =>
+  stage.name === 'drying'
+    ? t('harvest.drying', { day: stage.day })
+    : t('harvest.curing', { week: stage.week })
+
 /** The phrases that cards and headers share about a plant. */
 export function usePlantWords({ plant, outlook, score }: PlantReport) {
   const { t } = useTranslation()
-  const date = useFormat().day(outlook.harvestDate)
+  const format = useFormat()
+  const stage = harvestStageOf(plant, useToday())
   const countdown = countdownText(t, outlook)
   return {
-    phase: t(`terms.phase.${plant.phase}`),
+    phase: stage
+      ? stageText(t, stage)
+      : t(plant.ended ? 'harvest.end.state' : `terms.phase.${plant.phase}`),
     day: t('plant.day', { day: outlook.growDay }),
-    harvest: t(plant.harvestedAt ? 'plant.harvestedOn' : 'plant.harvestOn', {
-      date,
-    }),
+    harvest:
+      outcomeText(t, format, plant) ??
+      t('plant.harvestOn', { date: format.day(outlook.harvestDate) }),
     countdown,
     overdue: (outlook.daysLeft ?? 0) < 0 ? countdown : undefined,
     score: score

@@ -1,6 +1,8 @@
+import { isRunning } from '@fanleaf/shared/plant/history'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
-import { MenuButton } from '@/components/ui/Menu'
+import { useRunLinks } from '@/components/run/useRunLinks'
+import { MenuButton, type MenuItem } from '@/components/ui/Menu'
 import { useOpenPlant } from '@/contexts/PlantContext'
 import { usePlantDeletion } from '@/hooks/usePlantDeletion'
 
@@ -8,15 +10,31 @@ export function PlantMenu() {
   const { t } = useTranslation()
   const report = useOpenPlant()
   const askToDelete = usePlantDeletion(report)
+  const { plant } = report
+  const runLinks = useRunLinks(plant)
+  const turns: MenuItem[] = [
+    {
+      icon: 'swap-horiz',
+      label: t('harvest.move.action'),
+      onPress: () => router.navigate(`/move-plant/${plant.id}`),
+    },
+    {
+      icon: 'block',
+      label: t('harvest.end.action'),
+      onPress: () => router.navigate(`/end-plant/${plant.id}`),
+    },
+  ]
   return (
     <MenuButton
-      title={report.plant.name}
+      title={plant.name}
       items={[
         {
           icon: 'edit',
           label: t('plant.edit'),
-          onPress: () => router.navigate(`/edit-plant/${report.plant.id}`),
+          onPress: () => router.navigate(`/edit-plant/${plant.id}`),
         },
+        ...runLinks,
+        ...(isRunning(plant) ? turns : []),
         {
           icon: 'delete-outline',
           label: t('plant.delete'),

@@ -8,6 +8,7 @@ import { Footer, Screen, ScreenScroll } from '@/components/layout/Screen'
 import { PlantCard } from '@/components/plant/PlantCard'
 import { Button } from '@/components/ui/Button'
 import { Notice } from '@/components/ui/Notice'
+import { Group, Row } from '@/components/ui/Rows'
 import { usePlantReports } from '@/hooks/usePlantReports'
 import { useFormat } from '@/i18n/LocaleContext'
 import { GrowMenu } from '@/screens/grow-detail/components/GrowMenu'
@@ -42,6 +43,16 @@ function GrowDetail({ grow }: { grow: Grow }) {
             title={t('grow.empty.title')}
             message={t('grow.empty.message')}
           />
+        )}
+        {reports.some(({ plant }) => plant.harvestedAt) && (
+          <Group>
+            <Row
+              icon="insights"
+              label={t('run.summary')}
+              detail={t('run.teaser')}
+              onPress={() => router.navigate(`/grow/${grow.id}/summary`)}
+            />
+          </Group>
         )}
         {reports.map((report) => (
           <PlantCard key={report.plant.id} report={report} />

@@ -1,3 +1,4 @@
+import { isRunning } from '@fanleaf/shared/plant/history'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { COLUMN, DockSpace, Screen } from '@/components/layout/Screen'
@@ -7,9 +8,13 @@ import { ScoreBadge } from '@/components/plant/ScoreBadge'
 import { Text } from '@/components/ui/Text'
 import { useOpenPlant } from '@/contexts/PlantContext'
 import { usePlantWords } from '@/i18n/usePlantWords'
+import { EndedCard } from '@/screens/plant-overview/components/EndedCard'
 import { GaugeCard } from '@/screens/plant-overview/components/GaugeCard'
+import { HarvestCard } from '@/screens/plant-overview/components/HarvestCard'
 import { Hero } from '@/screens/plant-overview/components/Hero'
+import { MovesCard } from '@/screens/plant-overview/components/MovesCard'
 import { PhaseCard } from '@/screens/plant-overview/components/PhaseCard'
+import { RunLinks } from '@/screens/plant-overview/components/RunLinks'
 import { cx, dotted } from '@/utils/join'
 
 export function OverviewScreen() {
@@ -45,12 +50,21 @@ export function OverviewScreen() {
             ) : null}
           </View>
           <PlantTabBar current="index" />
-          <PhaseCard report={report} />
+          {plant.ended ? (
+            <EndedCard report={report} />
+          ) : (
+            <PhaseCard report={report} />
+          )}
+          {(plant.harvestedAt || plant.harvest) && (
+            <HarvestCard plant={plant} />
+          )}
+          {!isRunning(plant) && <RunLinks plant={plant} />}
           <View className="flex-row flex-wrap gap-3">
             {gauges.map((gauge) => (
               <GaugeCard key={gauge.metric} gauge={gauge} />
             ))}
           </View>
+          {plant.moves && <MovesCard plant={plant} />}
         </View>
         <DockSpace />
       </ScrollView>

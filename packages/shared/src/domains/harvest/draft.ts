@@ -5,6 +5,7 @@ import type { Plant } from '../plant/schema'
 import type { NumberInput } from '../units/number-input'
 import { toShown } from '../units/quantities'
 import type { Units } from '../units/schema'
+import { RECORD_DATES } from './record'
 import type { HarvestRecord } from './schema'
 
 export interface HarvestDraft
@@ -49,7 +50,7 @@ export function readHarvestDraft(
 
   if (curedOn && curingFrom && curedOn < curingFrom)
     read.check('curedOn', { code: 'beforeCuring', day: curingFrom })
-  for (const field of ['dryingFrom', 'curingFrom', 'curedOn'] as const) {
+  for (const field of RECORD_DATES) {
     const date = draft[field]
     if (!date) continue
     read.check(field, checkNextDay(plant, date, today))

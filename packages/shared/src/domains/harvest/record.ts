@@ -6,6 +6,9 @@ import type { HarvestRecord } from './schema'
 export const countedRecordOf = (plant: Plant) =>
   plant.harvestedAt ? plant.harvest : undefined
 
+/** In the order in which they happen. */
+export const RECORD_DATES = ['dryingFrom', 'curingFrom', 'curedOn'] as const
+
 export const firstDateOf = (record: HarvestRecord | undefined) =>
   record?.dryingFrom ?? record?.curingFrom ?? record?.curedOn
 

@@ -2,6 +2,7 @@ import type { Day } from '../calendar/day'
 import { formReader } from '../common/form-reader'
 import type { Grow } from '../grow/schema'
 import { STORED_UNITS } from '../units/schema'
+import { isRunning } from './history'
 import { checkAfterMoves, checkNextDay } from './phase-rules'
 import type { Plant } from './schema'
 
@@ -38,12 +39,14 @@ export function readMoveDraft(
   })
 }
 
-/** The plant as it was before its last move, while the grow it left exists. */
+/** A running plant as it was before its last move, while the grow it left exists. */
 export function withoutLastMove(
   { moves = [], ...plant }: Plant,
   grows: readonly Grow[]
 ): Plant | undefined {
   const from = grows.find(({ id }) => id === moves.at(-1)?.fromGrowId)
   const earlier = moves.length > 1 ? moves.slice(0, -1) : undefined
-  return from && { ...plant, growId: from.id, moves: earlier }
+  return from && isRunning(plant)
+    ? { ...plant, growId: from.id, moves: earlier }
+    : undefined
 }

@@ -17,6 +17,11 @@ export function GrowMenu({ grow }: { grow: Grow }) {
           onPress: () => router.navigate(`/grow/${grow.id}/edit`),
         },
         {
+          icon: 'insights',
+          label: t('run.summary'),
+          onPress: () => router.navigate(`/grow/${grow.id}/summary`),
+        },
+        {
           icon: 'delete-outline',
           label: t('grow.delete'),
           isDestructive: true,

@@ -2,8 +2,8 @@ import type { PlantReport } from '@fanleaf/shared/diary/plant-report'
 import { startOfPhase } from '@fanleaf/shared/plant/history'
 import {
   isStepBack,
-  type PhaseDraft,
   phaseChoices,
+  phaseDraftOf,
   readPhaseDraft,
 } from '@fanleaf/shared/plant/phase-draft'
 import { useState } from 'react'
@@ -16,6 +16,7 @@ import { useToday } from '@/contexts/TodayContext'
 import { useForm } from '@/hooks/useForm'
 import { useFormat } from '@/i18n/LocaleContext'
 import { useFloweringLightOffer } from '@/screens/plant-overview/useFloweringLightOffer'
+import { useHarvestRecordOffer } from '@/screens/plant-overview/useHarvestRecordOffer'
 import { savePlant } from '@/services/plants/save-plant'
 import { notifyDone } from '@/utils/notify'
 
@@ -32,19 +33,18 @@ export function PhaseSheet({
   // The choices stay as they were while the saved plant comes in.
   const [{ plant, grow, digest }] = useState(report)
   const offerFloweringLight = useFloweringLightOffer(grow)
+  const offerHarvestRecord = useHarvestRecordOffer()
   const choices = phaseChoices(plant)
 
   const form = useForm({
-    initial: (): PhaseDraft => ({
-      phase: choices[0] ?? plant.phase,
-      date: today,
-    }),
+    initial: () => phaseDraftOf(plant, today),
     read: (draft) => readPhaseDraft(draft, plant, digest, today),
     save: savePlant,
     onSaved: (saved) => {
       onClose()
       notifyDone(t('plant.phase.saved'))
       if (!isStepBack(plant, saved.phase)) offerFloweringLight(saved)
+      offerHarvestRecord(saved)
     },
   })
   const resumesFrom = startOfPhase(plant, form.draft.phase)

@@ -1,0 +1,1 @@
+export { EndPlantScreen as default } from '@/screens/plant-end/EndPlantScreen'

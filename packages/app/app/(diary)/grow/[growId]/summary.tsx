@@ -1,0 +1,1 @@
+export { GrowSummaryScreen as default } from '@/screens/run-summary/GrowSummaryScreen'

@@ -1,0 +1,1 @@
+export { HarvestRecordScreen as default } from '@/screens/harvest-record/HarvestRecordScreen'

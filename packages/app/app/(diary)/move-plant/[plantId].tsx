@@ -1,0 +1,1 @@
+export { MovePlantScreen as default } from '@/screens/plant-move/MovePlantScreen'

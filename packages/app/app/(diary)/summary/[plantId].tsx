@@ -1,0 +1,1 @@
+export { PlantSummaryScreen as default } from '@/screens/run-summary/PlantSummaryScreen'

@@ -1,0 +1,17 @@
+import type { Plant } from '@fanleaf/shared/plant/schema'
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import type { MenuItem } from '@/components/ui/Menu'
+
+/** The ways to look back on a plant's run. */
+export function useRunLinks({ id }: Plant): MenuItem[] {
+  const { t } = useTranslation()
+  return [
+    {
+      icon: 'insights',
+      label: t('run.summary'),
+      detail: t('run.teaser'),
+      onPress: () => router.navigate(`/summary/${id}`),
+    },
+  ]
+}

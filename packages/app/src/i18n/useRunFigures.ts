@@ -1,0 +1,153 @@
+import { round } from '@fanleaf/shared/common/round'
+import type { Grow } from '@fanleaf/shared/grow/schema'
+import { countedRecordOf } from '@fanleaf/shared/harvest/record'
+import { gramsPerWattOf, weighingOf } from '@fanleaf/shared/harvest/yield'
+import type { Plant } from '@fanleaf/shared/plant/schema'
+import { percentOf, type Tally } from '@fanleaf/shared/run/shares'
+import type { RunSummary } from '@fanleaf/shared/run/summary'
+import type { Supply } from '@fanleaf/shared/run/supplies'
+import {
+  dayRangeOf,
+  harvestTimingOf,
+  STRETCHES,
+} from '@fanleaf/shared/run/timing'
+import { useTranslation } from 'react-i18next'
+import { useToday } from '@/contexts/TodayContext'
+import { useOutline } from '@/hooks/useOutline'
+import { useFormat } from '@/i18n/LocaleContext'
+import { dotted } from '@/utils/join'
+
+/** One figure in words. What wasn't recorded has no text. */
+export interface RunFigure {
+  key: string
+  label: string
+  text: string | undefined
+  detail?: string
+}
+
+/** From here on, millilitres of water read better as litres. */
+const MANY_ML = 10_000
+
+/** The figures that summaries and comparisons share. */
+export function useRunFigures() {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const today = useToday()
+  const outline = useOutline()
+
+  const weight = (plants: readonly Plant[], key: 'wetG' | 'dryG') => {
+    const weighing = weighingOf(plants, key)
+    const bearing = plants.filter((plant) => !plant.ended).length
+    return {
+      key,
+      label: t(`harvest.${key}`),
+      text: weighing && format.measure('weight', weighing.grams),
+      detail:
+        weighing && weighing.plants < bearing
+          ? t('run.weighed', { weighed: weighing.plants, plants: bearing })
+          : undefined,
+    }
+  }
+
+  const perWatt = (plants: readonly Plant[], { id, lampWatts = 0 }: Grow) => {
+    const figure = { key: 'perWatt', label: t('run.perWatt') }
+    const ratio = gramsPerWattOf(plants, lampWatts)
+    if (typeof ratio === 'string')
+      return { ...figure, text: undefined, detail: t(`run.wattGap.${ratio}`) }
+    const isPart = outline.plants.some(
+      (other) =>
+        other.growId === id &&
+        !other.ended &&
+        !plants.some((plant) => plant.id === other.id)
+    )
+    return {
+      ...figure,
+      text: `${format.number(ratio, 2)} g/W`,
+      detail: t(isPart ? 'run.lampPart' : 'run.lamp', {
+        watts: format.measure('watts', lampWatts),
+      }),
+    }
+  }
+
+  const stars = (rating: number | undefined) =>
+    rating === undefined
+      ? undefined
+      : t('run.stars', { value: format.number(rating) })
+
+  const water = (ml: number) =>
+    format.units.volumeUnit === 'ml' && ml >= MANY_ML
+      ? `${format.number(round(ml / 1000, 2))} L`
+      : format.measure('amount', ml)
+
+  const product = (ml: number) =>
+    `${format.number(round(ml, ml < 1 ? 4 : 1))} ml`
+
+  const supply = (given: Supply, textOf: (ml: number) => string) => ({
+    text: given.ml === undefined ? undefined : textOf(given.ml),
+    detail: dotted(
+      given.entries > 0 && t('terms.entries', { count: given.entries }),
+      given.withoutAmount > 0 &&
+        t('run.withoutAmount', { count: given.withoutAmount })
+    ),
+  })
+
+  const lateness = (days: number) =>
+    days === 0
+      ? t('run.asPlanned')
+      : t(days > 0 ? 'run.late' : 'run.early', { count: Math.abs(days) })
+
+  return {
+    stars,
+    yieldOf: (plants: readonly Plant[], grow: Grow): RunFigure[] => [
+      weight(plants, 'dryG'),
+      weight(plants, 'wetG'),
+      perWatt(plants, grow),
+    ],
+    ratingOf: (plant: Plant): RunFigure => ({
+      key: 'rating',
+      label: t('harvest.rating'),
+      text: stars(countedRecordOf(plant)?.rating),
+    }),
+    daysOf: (plants: readonly Plant[]) =>
+      STRETCHES.map((key): RunFigure => {
+        const range = dayRangeOf(plants, key, today)
+        return {
+          key,
+          label: t(key === 'total' ? 'run.total' : `terms.phase.${key}`),
+          text:
+            range &&
+            (range.min === range.max
+              ? t('run.days', { count: range.min })
+              : t('run.dayRange', { ...range })),
+        }
+      }),
+    timingOf(plant: Plant): RunFigure[] {
+      const { planned, actual, daysLate } = harvestTimingOf(plant) ?? {}
+      return [
+        {
+          key: 'planned',
+          label: t('run.planned'),
+          text: planned && format.day(planned),
+        },
+        {
+          key: 'actual',
+          label: t('run.actual'),
+          text: actual && format.day(actual),
+          detail: daysLate === undefined ? undefined : lateness(daysLate),
+        },
+      ]
+    },
+    suppliesOf: (summary: RunSummary): RunFigure[] => [
+      { key: 'water', label: t('run.water'), ...supply(summary.water, water) },
+      ...summary.products.map((used) => ({
+        key: `product.${used.key}`,
+        label: used.name,
+        ...supply(used, product),
+      })),
+    ],
+    shareOf: (tally: Tally | undefined) => ({
+      text: tally && `${percentOf(tally)} %`,
+      detail: tally && t('run.tally', { ...tally }),
+    }),
+  }
+}

@@ -1,0 +1,31 @@
+import type { Grow } from '@fanleaf/shared/grow/schema'
+import { useTranslation } from 'react-i18next'
+import { GrowFromRoute } from '@/components/layout/FromRoute'
+import { FigureCards } from '@/components/run/Figures'
+import { RunRow } from '@/components/run/RunRow'
+import { Group } from '@/components/ui/Rows'
+import { useOutline } from '@/hooks/useOutline'
+import { useRunFigures } from '@/i18n/useRunFigures'
+import { SummaryFrame } from '@/screens/run-summary/components/SummaryFrame'
+
+export function GrowSummaryScreen() {
+  return <GrowFromRoute>{(grow) => <GrowSummary grow={grow} />}</GrowFromRoute>
+}
+
+function GrowSummary({ grow }: { grow: Grow }) {
+  const { t } = useTranslation()
+  const figures = useRunFigures()
+  const plants = useOutline().plants.filter(({ growId }) => growId === grow.id)
+  return (
+    <SummaryFrame plants={plants} subtitle={grow.name}>
+      {plants.some((plant) => plant.harvestedAt) && (
+        <FigureCards figures={figures.yieldOf(plants, grow)} />
+      )}
+      <Group title={t('run.plants')}>
+        {plants.map((plant) => (
+          <RunRow key={plant.id} plant={plant} />
+        ))}
+      </Group>
+    </SummaryFrame>
+  )
+}
