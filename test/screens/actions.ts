@@ -45,3 +45,13 @@ export async function setAppState(state) {
   })
   await settle()
 }
+
+/** Two taps that both land before the screen redraws. */
+export async function doubleTap(name) {
+  const { onClick } = control(name).props
+  await act(() => {
+    onClick({ nativeEvent: {} })
+    onClick({ nativeEvent: {} })
+  })
+  await settle()
+}
