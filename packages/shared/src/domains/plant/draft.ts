@@ -4,6 +4,7 @@ import { formReader } from '../common/form-reader'
 import type { Digest } from '../entry/digest'
 import { type NumberInput, readNumber } from '../units/number-input'
 import { STORED_UNITS } from '../units/schema'
+import { currentPhaseSince } from './history'
 import { SEEDLING_DAYS } from './outlook'
 import {
   checkFirstDay,
@@ -90,6 +91,8 @@ export function readPlantDraft(
   const read = formReader(STORED_UNITS)
   const name = read.name('name', draft.name)
   const { germinationDate = today, type, strainId, strainName } = draft
+  // After a flight west, today can lie before a date that is already stored.
+  const latest = original ? laterDay(today, currentPhaseSince(original)) : today
 
   const phaseChanges: PhaseChange[] = []
   for (const { phase, date } of phaseDatesOf(draft, today)) {
@@ -101,7 +104,7 @@ export function readPlantDraft(
         { ...original, germinationDate, phaseChanges },
         { phase, date },
         digest,
-        today
+        latest
       )
     )
     phaseChanges.push({ phase, date })
@@ -109,7 +112,7 @@ export function readPlantDraft(
   read.check('germinationDate', !draft.germinationDate && { code: 'noDate' })
   read.check(
     'germinationDate',
-    checkGermination(germinationDate, phaseChanges[0], digest, today)
+    checkGermination(germinationDate, phaseChanges[0], digest, latest)
   )
   read.check(
     'germinationDate',

@@ -125,11 +125,11 @@ export function toShown(quantity: Quantity, stored: number, units: Units) {
 }
 
 export function toStored(quantity: Quantity, shown: number, units: Units) {
+  const { max, storedDecimals = 4 } = QUANTITIES[quantity]
   const { factor, offset } = scaleOf(quantity, units)
-  return round(
-    (shown - offset) / factor,
-    QUANTITIES[quantity].storedDecimals ?? 4
-  )
+  const stored = round((shown - offset) / factor, storedDecimals)
+  // The maximum can round up on its way to another unit.
+  return stored > max && shown === toShown(quantity, max, units) ? max : stored
 }
 
 export function isInBounds(quantity: Quantity, stored: number) {

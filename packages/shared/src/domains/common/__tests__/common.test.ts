@@ -5,7 +5,9 @@ import { formReader } from '../form-reader'
 import { round, scaled } from '../round'
 
 test('a half rounds away from zero, however floats hold it', () => {
-  expect([round(1.005, 2), round(-1.005, 2), round(-0.004, 2)]).toEqual([1.01, -1.01, 0])
+  expect([round(1.005, 2), round(-1.005, 2), round(-0.004, 2)]).toEqual([
+    1.01, -1.01, 0,
+  ])
   fc.assert(
     fc.property(fc.nat(10_000_000), (hundredths) => {
       const half = Number(`${hundredths}5e-3`)
@@ -18,8 +20,15 @@ test('a half rounds away from zero, however floats hold it', () => {
 
 test('a form gives trimmed text, and nothing for an empty optional field', () => {
   const read = formReader(STORED_UNITS)
-  const value = [read.name('name', ' Tent '), read.note('note', ' \n'), read.optionalNumber('ph', 'ph', ' ')]
-  expect(read.result(value)).toEqual({ value: ['Tent', undefined, undefined], problems: {} })
+  const value = [
+    read.name('name', ' Tent '),
+    read.note('note', ' \n'),
+    read.optionalNumber('ph', 'ph', ' '),
+  ]
+  expect(read.result(value)).toEqual({
+    value: ['Tent', undefined, undefined],
+    problems: {},
+  })
 })
 
 test('a form with problems gives the first of each field, and no value', () => {

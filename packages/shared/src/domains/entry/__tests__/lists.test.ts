@@ -16,8 +16,14 @@ test.each([
 })
 
 test('a diary’s first and last day hold when travel reverses their order', () => {
-  const newestFirst = [anEntry({ at: '2026-04-09T20:00:00.000-11:00' }), anEntry({ at: '2026-04-10T08:00:00.000+14:00' })]
-  expect(digestOf(newestFirst)).toMatchObject({ firstDay: '2026-04-09', lastDay: '2026-04-10' })
+  const newestFirst = [
+    anEntry({ at: '2026-04-09T20:00:00.000-11:00' }),
+    anEntry({ at: '2026-04-10T08:00:00.000+14:00' }),
+  ]
+  expect(digestOf(newestFirst)).toMatchObject({
+    firstDay: '2026-04-09',
+    lastDay: '2026-04-10',
+  })
 })
 
 test('the readings log joins equal entries that are judged alike', () => {
@@ -32,5 +38,10 @@ test('the readings log joins equal entries that are judged alike', () => {
     diaryOf(aPlant({ id: 'older', since: { vegetative: '2026-03-05' } }), {}),
     diaryOf(aPlant({ id: 'later' }), { at: '2026-03-10T07:30:00.000Z' }),
   ])
-  expect(rounds.map((round) => round.map(({ plant }) => plant.id))).toEqual([['later'], ['a', 'b'], ['less'], ['older']])
+  expect(rounds.map((round) => round.map(({ plant }) => plant.id))).toEqual([
+    ['later'],
+    ['a', 'b'],
+    ['less'],
+    ['older'],
+  ])
 })

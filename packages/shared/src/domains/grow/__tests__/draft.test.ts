@@ -1,4 +1,10 @@
-import { anyName, anyOf, anyRecord, anyStored, anyUnits } from '@test/fixtures/arbitrary-values'
+import {
+  anyName,
+  anyOf,
+  anyRecord,
+  anyStored,
+  anyUnits,
+} from '@test/fixtures/arbitrary-values'
 import { aGrow } from '@test/fixtures/records'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
@@ -7,7 +13,12 @@ import { growDraftOf, readGrowDraft } from '../draft'
 import { Grow, Medium, Photoperiod } from '../schema'
 
 const anyGrow = anyRecord(
-  { name: anyName, location: anyOf(Grow.fields.location), medium: anyOf(Medium), photoperiod: anyOf(Photoperiod) },
+  {
+    name: anyName,
+    location: anyOf(Grow.fields.location),
+    medium: anyOf(Medium),
+    photoperiod: anyOf(Photoperiod),
+  },
   {
     startDate: fc.constant('2026-03-01'),
     waterEveryDays: anyStored('days'),
@@ -26,7 +37,9 @@ test('opening and saving any grow in any units changes nothing', () => {
 })
 
 test('a new grow needs only a name', () => {
-  expect(readGrowDraft(growDraftOf(), undefined, STORED_UNITS).problems).toEqual({ name: { code: 'required' } })
+  expect(
+    readGrowDraft(growDraftOf(), undefined, STORED_UNITS).problems
+  ).toEqual({ name: { code: 'required' } })
 })
 
 test('an emptied field is absent, not zero', () => {

@@ -1,4 +1,9 @@
-import { anyName, anyOf, anyRecord, anyStored } from '@test/fixtures/arbitrary-values'
+import {
+  anyName,
+  anyOf,
+  anyRecord,
+  anyStored,
+} from '@test/fixtures/arbitrary-values'
 import { anEntry, aPlant } from '@test/fixtures/records'
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
@@ -13,7 +18,8 @@ const VEGETATIVE = { vegetative: '2026-03-15' }
 const FLOWERING = { ...VEGETATIVE, flowering: '2026-04-05' }
 const HARVESTED = { ...FLOWERING, harvested: '2026-06-07' }
 
-const digestOn = (days) => digestOf(days.map((day) => anEntry({ at: `${day}T23:30:00.000-11:00` })))
+const digestOn = (days) =>
+  digestOf(days.map((day) => anEntry({ at: `${day}T23:30:00.000-11:00` })))
 
 const anyPlant = anyRecord(
   {
@@ -22,13 +28,24 @@ const anyPlant = anyRecord(
     vegDaysPlanned: anyStored('vegDays'),
     flowerDaysPlanned: anyStored('days'),
     autoTotalDays: anyStored('days'),
-    since: fc.array(fc.nat(100), { maxLength: 3 }).map((ages) =>
-      Object.fromEntries(
-        ages.sort((a, b) => a - b).map((age, index) => [Phase.literals[index + 1], shiftDay('2026-03-01', age)])
-      )
-    ),
+    since: fc
+      .array(fc.nat(100), { maxLength: 3 })
+      .map((ages) =>
+        Object.fromEntries(
+          ages
+            .sort((a, b) => a - b)
+            .map((age, index) => [
+              Phase.literals[index + 1],
+              shiftDay('2026-03-01', age),
+            ])
+        )
+      ),
   },
-  { strainId: fc.constant('s1'), strainName: anyName, waterEveryDays: anyStored('days') }
+  {
+    strainId: fc.constant('s1'),
+    strainName: anyName,
+    waterEveryDays: anyStored('days'),
+  }
 ).map(aPlant)
 
 describe('the plant form', () => {
@@ -39,11 +56,18 @@ describe('the plant form', () => {
     )
 
   test('changes nothing when any plant is opened and saved', () => {
-    fc.assert(fc.property(anyPlant, (plant) => { expect(save(plant).value).toEqual(plant) }))
+    fc.assert(
+      fc.property(anyPlant, (plant) => {
+        expect(save(plant).value).toEqual(plant)
+      })
+    )
   })
 
   test('keeps dates that a flight west put a day ahead', () => {
-    const plant = aPlant({ germinationDate: '2026-06-11', since: { vegetative: '2026-06-11' } })
+    const plant = aPlant({
+      germinationDate: '2026-06-11',
+      since: { vegetative: '2026-06-11' },
+    })
     expect(save(plant).value).toEqual(plant)
   })
 
@@ -61,9 +85,19 @@ describe('the plant form', () => {
     fc.assert(
       fc.property(fc.nat(200), fc.option(fc.nat(200)), (age, flowerAge) => {
         const germinationDate = shiftDay(TODAY, -age)
-        const since = flowerAge === null ? {} : { flowering: shiftDay(TODAY, -Math.min(age, flowerAge)) }
-        const { value } = save(undefined, { name: 'Haze', phase: 'flowering', germinationDate, since })
-        const [vegetative, flowering] = value.phaseChanges.map(({ date }) => date)
+        const since =
+          flowerAge === null
+            ? {}
+            : { flowering: shiftDay(TODAY, -Math.min(age, flowerAge)) }
+        const { value } = save(undefined, {
+          name: 'Haze',
+          phase: 'flowering',
+          germinationDate,
+          since,
+        })
+        const [vegetative, flowering] = value.phaseChanges.map(
+          ({ date }) => date
+        )
         const dates = [germinationDate, vegetative, flowering, TODAY]
         expect(dates).toEqual([...dates].sort())
         expect({ flowering }).toMatchObject(since)
@@ -74,25 +108,48 @@ describe('the plant form', () => {
   test.each([
     ['2026-06-11', [], { code: 'inFuture' }],
     [undefined, [], { code: 'noDate' }],
-    ['2026-03-11', ['2026-03-10'], { code: 'afterFirstEntry', day: '2026-03-10' }],
-    ['2026-03-16', [], { code: 'afterPhase', phase: 'vegetative', day: '2026-03-15' }],
+    [
+      '2026-03-11',
+      ['2026-03-10'],
+      { code: 'afterFirstEntry', day: '2026-03-10' },
+    ],
+    [
+      '2026-03-16',
+      [],
+      { code: 'afterPhase', phase: 'vegetative', day: '2026-03-15' },
+    ],
     ['2026-03-15', ['2026-03-15'], undefined],
-  ])('germination on %s with entries on %j: %j', (germinationDate, entryDays, problem) => {
-    const { problems } = save(aPlant({ since: VEGETATIVE }), { germinationDate }, entryDays)
-    expect(problems.germinationDate).toEqual(problem)
-  })
+  ])(
+    'germination on %s with entries on %j: %j',
+    (germinationDate, entryDays, problem) => {
+      const { problems } = save(
+        aPlant({ since: VEGETATIVE }),
+        { germinationDate },
+        entryDays
+      )
+      expect(problems.germinationDate).toEqual(problem)
+    }
+  )
 
   test('ignores a mistake in the other type’s hidden fields', () => {
-    const { value } = save(aPlant(), { type: 'autoflower', vegDaysPlanned: 'x' })
+    const { value } = save(aPlant(), {
+      type: 'autoflower',
+      vegDaysPlanned: 'x',
+    })
     expect(value).toEqual(aPlant({ type: 'autoflower' }))
   })
 })
 
 describe('a phase change', () => {
-  const change = (plant, phase, date, entryDays = []) => readPhaseDraft({ phase, date }, plant, digestOn(entryDays), TODAY)
+  const change = (plant, phase, date, entryDays = []) =>
+    readPhaseDraft({ phase, date }, plant, digestOn(entryDays), TODAY)
 
   test('goes one step on or one back', () => {
-    expect([{}, VEGETATIVE, FLOWERING, HARVESTED].map((since) => phaseChoices(aPlant({ since })))).toEqual([
+    expect(
+      [{}, VEGETATIVE, FLOWERING, HARVESTED].map((since) =>
+        phaseChoices(aPlant({ since }))
+      )
+    ).toEqual([
       ['vegetative'],
       ['flowering', 'seedling'],
       ['harvested', 'vegetative'],
@@ -109,9 +166,13 @@ describe('a phase change', () => {
     ['harvested', '2026-05-31', 'beforeLastEntry', FLOWERING],
     ['harvested', '2026-06-01', undefined, FLOWERING],
   ])('to %s on %s has the problem %s', (phase, date, code, since) => {
-    const { value, problems } = change(aPlant({ since }), phase, date, ['2026-06-01'])
+    const { value, problems } = change(aPlant({ since }), phase, date, [
+      '2026-06-01',
+    ])
     expect(problems.date?.code).toBe(code)
-    expect(value).toEqual(code ? undefined : aPlant({ since: { ...since, [phase]: date } }))
+    expect(value).toEqual(
+      code ? undefined : aPlant({ since: { ...since, [phase]: date } })
+    )
   })
 
   test('and a step back leave any plant as it was', () => {

@@ -7,7 +7,8 @@ import { Measured, QUANTITIES, toShown } from '../quantities'
 import { unitsFor } from '../regional'
 import { STORED_UNITS } from '../schema'
 
-const read = (quantity, text, units = {}) => readNumber(text, quantity, { ...STORED_UNITS, ...units })
+const read = (quantity, text, units = {}) =>
+  readNumber(text, quantity, { ...STORED_UNITS, ...units })
 
 test.each([
   ['ph', '6,2', 6.2],
@@ -28,16 +29,21 @@ test.each([
   expect(read(quantity, text)).toEqual({ value })
 })
 
-test.each(['.', '-', '6,2,1', '6.2.', '1e1', '0x5', 'Infinity', '6 2'])('"%s" is no number', (text) => {
-  expect(read('ph', text)).toEqual({ problem: { code: 'notANumber' } })
-})
+test.each(['.', '-', '6,2,1', '6.2.', '1e1', '0x5', 'Infinity', '6 2'])(
+  '"%s" is no number',
+  (text) => {
+    expect(read('ph', text)).toEqual({ problem: { code: 'notANumber' } })
+  }
+)
 
 test.each([
   ['amount', '1,250'],
   ['amount', '1.250'],
   ['ppfd', '1,250'],
 ])('%s typed "%s" asks which is meant', (quantity, text) => {
-  expect(read(quantity, text)).toEqual({ problem: { code: 'ambiguous', quantity, options: [1.25, 1250] } })
+  expect(read(quantity, text)).toEqual({
+    problem: { code: 'ambiguous', quantity, options: [1.25, 1250] },
+  })
 })
 
 test.each([
@@ -50,7 +56,8 @@ test.each([
   ['amount', '0', '-5'],
   ['dosage', '0', '-5'],
 ])('%s refuses %s and %s', (quantity, ...texts) => {
-  for (const text of texts) expect(read(quantity, text).problem.code).toBe('outOfBounds')
+  for (const text of texts)
+    expect(read(quantity, text).problem.code).toBe('outOfBounds')
 })
 
 test('days are whole', () => {
@@ -98,7 +105,11 @@ describe.each(Object.keys(QUANTITIES))('%s, in any units', (quantity) => {
 
   test('gives a problem or a value that can be stored', () => {
     const isStorable = Schema.is(Measured(quantity))
-    const keys = fc.string({ unit: fc.constantFrom(...'00123456789.,-'), minLength: 1, maxLength: 6 })
+    const keys = fc.string({
+      unit: fc.constantFrom(...'00123456789.,-'),
+      minLength: 1,
+      maxLength: 6,
+    })
     fc.assert(
       fc.property(keys, anyUnits, (text, units) => {
         const { value, problem } = read(quantity, text, units)
@@ -111,6 +122,10 @@ describe.each(Object.keys(QUANTITIES))('%s, in any units', (quantity) => {
 test('a new diary starts with the units of its region', () => {
   const region = { temperatureUnit: null, measurementSystem: null }
   expect(unitsFor({ ...region, regionCode: 'DE' })).toEqual(STORED_UNITS)
-  expect(unitsFor({ ...region, regionCode: 'US', measurementSystem: 'metric' })).toEqual(STORED_UNITS)
-  expect(unitsFor({ ...region, regionCode: 'US', temperatureUnit: 'fahrenheit' })).toMatchObject({ tempUnit: 'F', volumeUnit: 'gal' })
+  expect(
+    unitsFor({ ...region, regionCode: 'US', measurementSystem: 'metric' })
+  ).toEqual(STORED_UNITS)
+  expect(
+    unitsFor({ ...region, regionCode: 'US', temperatureUnit: 'fahrenheit' })
+  ).toMatchObject({ tempUnit: 'F', volumeUnit: 'gal' })
 })
