@@ -1,9 +1,12 @@
+// NativeWind styles the core components by itself everywhere but in tests.
+import 'react-native-css-interop/dist/runtime/components'
 import { join } from 'node:path'
 import { aDiary } from '@test/fixtures/records'
 import { standInServices } from '@test/stand-ins/stand-in-services'
 import * as Effect from 'effect/Effect'
 import * as Layer from 'effect/Layer'
 import { renderRouter } from 'expo-router/testing-library'
+import { toast } from 'sonner-native'
 import { ServicesProvider } from '@/contexts/ServicesContext'
 import { DiaryRepository } from '@/services/diary/repository'
 import { settle } from './actions'
@@ -23,6 +26,8 @@ export async function openApp({
   ...options
 }: any = {}) {
   jest.useFakeTimers({ now: new Date(now) })
+  // Toasts are kept outside React, and would outlive the launch before.
+  toast.dismiss()
   const standIns = standInServices({ diary, ...options })
   let services
   const merged = Layer.merge(standIns.layer, layer).pipe(

@@ -4,10 +4,10 @@ import { fireEvent } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 import { control, press, settle } from './actions'
 
-export const androidDialogs = { date: dateDialog.open, time: timeDialog.open }
+const androidDialogs = { date: dateDialog.open, time: timeDialog.open }
 
 /** The iOS picker that is open under the field with that label, if any. */
-export const iosPicker = (label) =>
+const iosPicker = (label) =>
   control(label).parent.parent.queryAll(
     ({ type }) => type === 'RNDateTimePicker'
   )[0]
@@ -42,4 +42,14 @@ export async function pickDate(label, when) {
     nativeEvent: { timestamp: picked.getTime() },
   })
   await settle()
+}
+
+/** Opens a field's picker, leaves it unanswered, and gives where it ends. */
+export async function latestPickable(label) {
+  await press(label)
+  const { maximumDate } =
+    Platform.OS === 'ios'
+      ? iosPicker(label).props
+      : androidDialogs.date.mock.lastCall[0]
+  return new Date(maximumDate)
 }

@@ -2,15 +2,21 @@ import { aDiary, aGrow, aPlant } from '@test/fixtures/records'
 import { control, doubleTap, press, type, wait } from '@test/screens/actions'
 import { expectAbsent, expectShown } from '@test/screens/expectations'
 import { openApp } from '@test/screens/open-app'
-import { androidDialogs, iosPicker, pickDate } from '@test/screens/pick-date'
+import { latestPickable, pickDate } from '@test/screens/pick-date'
 import { screen } from '@testing-library/react-native'
-import { Platform } from 'react-native'
 
 const VEGETATIVE = { vegetative: '2026-03-15' }
 const FLOWERING = { ...VEGETATIVE, flowering: '2026-04-05' }
 
-async function startEntry(kind, { since = FLOWERING, grow, settings }: any = {}) {
-  const diary = aDiary({ settings, grows: [aGrow(grow)], plants: [aPlant({ since })] })
+async function startEntry(
+  kind,
+  { since = FLOWERING, grow, settings }: any = {}
+) {
+  const diary = aDiary({
+    settings,
+    grows: [aGrow(grow)],
+    plants: [aPlant({ since })],
+  })
   const app = await openApp({ diary, url: '/plant/haze' })
   await press('New entry')
   await press(kind)
@@ -50,7 +56,9 @@ test('care takes what was done and a note', async () => {
   await press('Training')
   await type('Note', 'Tied down')
   await press('Save')
-  expect(await app.entries()).toMatchObject([{ careKind: 'training', note: 'Tied down' }])
+  expect(await app.entries()).toMatchObject([
+    { careKind: 'training', note: 'Tied down' },
+  ])
 })
 
 describe('while typing', () => {
@@ -129,13 +137,11 @@ describe('the date', () => {
 
   test('picker ends today, and changes nothing unless answered', async () => {
     await startEntry('Care')
-    await press('Date and time')
-    const { maximumDate } =
-      Platform.OS === 'ios'
-        ? iosPicker('Date and time').props
-        : androidDialogs.date.mock.lastCall[0]
-    expect(new Date(maximumDate).toDateString()).toBe('Fri Apr 10 2026')
-    expect(control('Date and time')).toHaveAccessibilityValue({ text: 'Today, 12:00' })
+    const latest = await latestPickable('Date and time')
+    expect(latest.toDateString()).toBe('Fri Apr 10 2026')
+    expect(control('Date and time')).toHaveAccessibilityValue({
+      text: 'Today, 12:00',
+    })
 
     await press('Close')
     expectShown('Change phase')

@@ -6,7 +6,8 @@ import { pickDate } from '@test/screens/pick-date'
 import { screen } from '@testing-library/react-native'
 
 const since = { vegetative: '2026-03-15', flowering: '2026-04-05' }
-const on = (day, fields) => anEntry({ at: `2026-${day}T08:00:00.000+01:00`, ...fields })
+const on = (day, fields) =>
+  anEntry({ at: `2026-${day}T08:00:00.000+01:00`, ...fields })
 
 const watering = on('03-10', { amountMl: 1250, ec: 1.4 })
 const entries = [
@@ -45,8 +46,12 @@ describe('a plant’s diary', () => {
 
   test('judges each entry by the phase on its own date', async () => {
     await openDiary()
-    expect(control(/^Watering · /)).toHaveAccessibleName(/EC 1.4\smS.cm, Too high/)
-    expect(control(/^Feeding · /)).toHaveAccessibleName(/EC 1.4\smS.cm, In range/)
+    expect(control(/^Watering · /)).toHaveAccessibleName(
+      /EC 1.4\smS.cm, Too high/
+    )
+    expect(control(/^Feeding · /)).toHaveAccessibleName(
+      /EC 1.4\smS.cm, In range/
+    )
   })
 
   test('keeps hidden entries when one is edited under a filter', async () => {
@@ -60,11 +65,15 @@ describe('a plant’s diary', () => {
     expect(daysListed()).toEqual([33])
     const stored = (await app.stored()).entries
     expect(stored.slice(0, 4)).toEqual(entries.slice(0, 4))
-    expect(stored.slice(4)).toMatchObject([{ id: entries[4].id, careKind: 'repotting' }])
+    expect(stored.slice(4)).toMatchObject([
+      { id: entries[4].id, careKind: 'repotting' },
+    ])
   })
 
   test('keeps values exact when saved in other units', async () => {
-    const app = await openDiary({ settings: { volumeUnit: 'gal', ecUnit: 'ppm700' } })
+    const app = await openDiary({
+      settings: { volumeUnit: 'gal', ecUnit: 'ppm700' },
+    })
     await press(/^Watering · 0.33\sgal/)
     expect(screen.getByLabelText('EC')).toHaveDisplayValue('980')
     await press('Save')
@@ -89,7 +98,9 @@ describe('a plant’s diary', () => {
     const plant = aPlant({ since: { ...since, harvested: '2026-04-09' } })
     const app = await openDiary({ plant })
     expectShown(/its diary is read-only/, 'Training')
-    expect(screen.queryByRole('button', { name: /New entry|Training/ })).toBeNull()
+    expect(
+      screen.queryByRole('button', { name: /New entry|Training/ })
+    ).toBeNull()
 
     const diary = await app.stored()
     await app.close()
@@ -104,15 +115,25 @@ describe('a grow’s readings log', () => {
     aPlant({ id: 'a', name: 'Anna' }),
     aPlant({ id: 'b', name: 'Bea', since }),
     aPlant({ id: 'c', name: 'Cleo', germinationDate: '2026-04-08' }),
-    aPlant({ id: 'd', name: 'Dora', since: { ...since, harvested: '2026-04-09' } }),
+    aPlant({
+      id: 'd',
+      name: 'Dora',
+      since: { ...since, harvested: '2026-04-09' },
+    }),
   ]
 
   async function startWatering() {
-    const app = await openApp({ diary: aDiary({ grows: [aGrow()], plants }), url: '/grow/tent' })
-    for (const name of ['Readings log', 'New entry', 'Watering']) await press(name)
+    const app = await openApp({
+      diary: aDiary({ grows: [aGrow()], plants }),
+      url: '/grow/tent',
+    })
+    for (const name of ['Readings log', 'New entry', 'Watering'])
+      await press(name)
     await type('Amount per plant', '500')
     return async () =>
-      (await app.stored()).entries.map((entry) => `${entry.plantId} ${entry.amountMl}`)
+      (await app.stored()).entries.map(
+        (entry) => `${entry.plantId} ${entry.amountMl}`
+      )
   }
 
   test('writes an independent entry for each running plant', async () => {

@@ -1,8 +1,13 @@
 import { aDiary, aGrow, anEntry, aPlant } from '@test/fixtures/records'
-import { doubleTap, press, pressSystemBack, settle } from '@test/screens/actions'
+import {
+  doubleTap,
+  press,
+  pressSystemBack,
+  settle,
+} from '@test/screens/actions'
 import { expectAbsent, expectShown } from '@test/screens/expectations'
 import { openApp } from '@test/screens/open-app'
-import { pickDate } from '@test/screens/pick-date'
+import { latestPickable, pickDate } from '@test/screens/pick-date'
 import { fireEvent, screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 
@@ -27,15 +32,30 @@ describe('Overview', () => {
       since: FLOWERING,
       entries: [
         anEntry({ at: '2026-04-03T08:00:00.000+02:00', ph: 4 }),
-        anEntry({ at: '2026-04-04T08:00:00.000+02:00', type: 'climate', tempC: 25, rhPct: 50, vpdKpa: 1.58 }),
+        anEntry({
+          at: '2026-04-04T08:00:00.000+02:00',
+          type: 'climate',
+          tempC: 25,
+          rhPct: 50,
+          vpdKpa: 1.58,
+        }),
       ],
     })
-    expectShown('Score 67', 'VPD too high', '1.58 kPa', /7 days ago · not in the score/)
+    expectShown(
+      'Score 67',
+      'VPD too high',
+      '1.58 kPa',
+      /7 days ago · not in the score/
+    )
   })
 
   test('says when a plant is late', async () => {
     await openPlant({ now: '2026-06-15T12:00' })
-    expectShown('Score —', 'Harvest Jun 14 · Overdue 1 day', 'Earliest harvest if it flowers today: Aug 17')
+    expectShown(
+      'Score —',
+      'Harvest Jun 14 · Overdue 1 day',
+      'Earliest harvest if it flowers today: Aug 17'
+    )
   })
 })
 
@@ -43,21 +63,24 @@ describe('a phase change', () => {
   test.each([
     ['Set to 12/12', '12/12'],
     ['Keep 18/6', '18/6'],
-  ])('to flowering moves the harvest, then “%s”', async (answer, photoperiod) => {
-    const app = await openPlant()
-    expectShown(/^Harvest Jun 14/)
-    await press('Change phase')
-    await pickDate('Date', '2026-04-05')
-    await doubleTap('Save')
-    expectShown(OFFER)
-    await press(answer)
+  ])(
+    'to flowering moves the harvest, then “%s”',
+    async (answer, photoperiod) => {
+      const app = await openPlant()
+      expectShown(/^Harvest Jun 14/)
+      await press('Change phase')
+      await pickDate('Date', '2026-04-05')
+      await doubleTap('Save')
+      expectShown(OFFER)
+      await press(answer)
 
-    expectShown(/^Harvest Jun 7/, 'Flowering · week 1, day 6')
-    expect(await app.stored()).toMatchObject({
-      grows: [{ photoperiod }],
-      plants: [{ phaseChanges: aPlant({ since: FLOWERING }).phaseChanges }],
-    })
-  })
+      expectShown(/^Harvest Jun 7/, 'Flowering · week 1, day 6')
+      expect(await app.stored()).toMatchObject({
+        grows: [{ photoperiod }],
+        plants: [{ phaseChanges: aPlant({ since: FLOWERING }).phaseChanges }],
+      })
+    }
+  )
 
   test.each([
     { type: 'autoflower' },
@@ -69,6 +92,14 @@ describe('a phase change', () => {
     await press('Save')
     expectShown('Flowering · week 1, day 1')
     expectAbsent(OFFER)
+  })
+
+  test('can be dated today in the morning, but not tomorrow', async () => {
+    await openPlant({ now: '2026-04-10T07:00' })
+    await press('Change phase')
+    expect(await latestPickable('Date')).toEqual(
+      new Date('2026-04-10T23:59:59.999')
+    )
   })
 
   test('is refused before the previous one', async () => {
@@ -90,7 +121,8 @@ describe('a phase change', () => {
 
   test('is taken back, and the plan returns', async () => {
     await openPlant({ since: FLOWERING })
-    for (const name of ['Change phase', 'Back to Vegetative', 'Save']) await press(name)
+    for (const name of ['Change phase', 'Back to Vegetative', 'Save'])
+      await press(name)
     expectShown('Vegetative · week 4, day 27', /^Harvest Jun 14/)
   })
 
@@ -99,11 +131,16 @@ describe('a phase change', () => {
     await press('Change phase')
     await pickDate('Date', '2026-06-07')
     await press('Save')
-    expect((await app.stored()).plants).toMatchObject([{ phase: 'harvested', harvestedAt: '2026-06-07' }])
+    expect((await app.stored()).plants).toMatchObject([
+      { phase: 'harvested', harvestedAt: '2026-06-07' },
+    ])
   })
 
   test('back from harvested opens the diary again', async () => {
-    await openPlant({ since: { ...FLOWERING, harvested: '2026-06-07' }, now: '2026-08-01T12:00' })
+    await openPlant({
+      since: { ...FLOWERING, harvested: '2026-06-07' },
+      now: '2026-08-01T12:00',
+    })
     expectShown('Day 99', 'Harvested Jun 7')
     expectAbsent(/^Score/, /Overdue/)
     expect(screen.queryByLabelText('New entry')).toBeNull()

@@ -1,6 +1,14 @@
 import { EMPTY_DIARY } from '@fanleaf/shared/diary/schema'
 import { aDiary, aGrow, anEntry, aPlant } from '@test/fixtures/records'
-import { control, press, pressSystemBack, setAppState, settle, type, wait } from '@test/screens/actions'
+import {
+  control,
+  press,
+  pressSystemBack,
+  setAppState,
+  settle,
+  type,
+  wait,
+} from '@test/screens/actions'
 import { expectAbsent, expectShown } from '@test/screens/expectations'
 import { openApp } from '@test/screens/open-app'
 import { memoryKeyValue } from '@test/stand-ins/memory-key-value'
@@ -76,6 +84,7 @@ describe('a link', () => {
     'to %s says that nothing is there',
     async (url) => {
       await openApp({ diary: aDiary(records), url })
+      await wait(1000)
       expectShown('Nothing here')
       await press('Go to your grows')
       expectShown('Your grows')
@@ -127,7 +136,9 @@ describe('today', () => {
 
   test('moves on at midnight, and takes the score with it', async () => {
     await openApp({ diary, now: '2026-04-10T23:59:30' })
-    expect(control('Haze 1, Seedling, Day 41, Score 100, green')).toBeOnTheScreen()
+    expect(
+      control('Haze 1, Seedling, Day 41, Score 100, green')
+    ).toBeOnTheScreen()
     await wait(30_000)
     expect(control('Haze 1, Seedling, Day 42')).toBeOnTheScreen()
     expectShown('Saturday, April 11')
