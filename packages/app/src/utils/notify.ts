@@ -1,5 +1,10 @@
-import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics'
-import { AccessibilityInfo } from 'react-native'
+import {
+  AndroidHaptics,
+  ImpactFeedbackStyle,
+  impactAsync,
+  performAndroidHapticsAsync,
+} from 'expo-haptics'
+import { AccessibilityInfo, Platform } from 'react-native'
 import { toast } from 'sonner-native'
 
 interface Action {
@@ -9,10 +14,16 @@ interface Action {
 
 const LONG_MS = 8000
 
+// On Android an impact would vibrate even with touch feedback turned off.
+const tick = () =>
+  Platform.OS === 'android'
+    ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
+    : impactAsync(ImpactFeedbackStyle.Light)
+
 export function notifyDone(message: string, action?: Action) {
   toast.success(message, { action, duration: action && LONG_MS })
   AccessibilityInfo.announceForAccessibility(message)
-  impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined)
+  tick().catch(() => undefined)
 }
 
 export function notifyFailed(message: string) {

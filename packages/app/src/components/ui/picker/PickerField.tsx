@@ -1,6 +1,7 @@
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker'
+import { endOfToday } from 'date-fns/endOfToday'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, Platform, View } from 'react-native'
@@ -26,7 +27,9 @@ export function PickerField({
   const colors = useColors()
   const scheme = useScheme()
   const [isOpen, setOpen] = useState(false)
-  const maximumDate = allowsFuture || mode === 'time' ? undefined : new Date()
+  // A plain date stands at noon, which all morning lies after now.
+  const latest = { date: endOfToday(), datetime: new Date(), time: undefined }
+  const maximumDate = allowsFuture ? undefined : latest[mode]
 
   const askAndroid = (step: 'date' | 'time', from: Date) =>
     DateTimePickerAndroid.open({
@@ -67,7 +70,10 @@ export function PickerField({
             isBare
             icon="close"
             label={t('common.clear', { field: field.label })}
-            onPress={() => onChange(undefined)}
+            onPress={() => {
+              setOpen(false)
+              onChange(undefined)
+            }}
           />
         )}
       </View>
