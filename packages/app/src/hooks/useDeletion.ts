@@ -1,5 +1,7 @@
+import { useContext } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useConfirm } from '@/contexts/ConfirmContext'
+import { FormReleaseContext } from '@/contexts/FormReleaseContext'
 import type { UseCase } from '@/contexts/ServicesContext'
 import { useCommand } from '@/hooks/useCommand'
 
@@ -10,7 +12,13 @@ export function useDeletion<Input, Result>(
 ) {
   const { t } = useTranslation()
   const confirm = useConfirm()
-  const { mutate } = useCommand(command, { onDone })
+  const releaseForm = useContext(FormReleaseContext)
+  const { mutate } = useCommand(command, {
+    onDone: (result) => {
+      releaseForm?.()
+      onDone?.(result)
+    },
+  })
 
   return (input: Input, wording: { title: string; message: string }) =>
     confirm({

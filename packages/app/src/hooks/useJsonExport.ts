@@ -1,3 +1,4 @@
+import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useCommand } from '@/hooks/useCommand'
 import { exportJson } from '@/services/backup/export-json'
@@ -6,6 +7,8 @@ import { notifyDone, notifyFailed } from '@/utils/notify'
 
 export function useJsonExport() {
   const { t } = useTranslation()
+  // A ref, because a double tap lands before the next render.
+  const isBusy = useRef(false)
   const command = useCommand(() => exportJson, {
     onDone: () => notifyDone(t('settings.export.done')),
     onFail: (_, error) =>
@@ -16,6 +19,12 @@ export function useJsonExport() {
       ),
   })
   return () => {
-    if (!command.isPending) command.mutate(undefined)
+    if (isBusy.current) return
+    isBusy.current = true
+    command.mutate(undefined, {
+      onSettled: () => {
+        isBusy.current = false
+      },
+    })
   }
 }

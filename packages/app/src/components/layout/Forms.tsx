@@ -11,6 +11,7 @@ import {
   KeyboardScroll,
 } from '@/components/ui/keyboard/Keyboard'
 import { Sheet, type SheetProps } from '@/components/ui/Sheet'
+import { FormReleaseContext } from '@/contexts/FormReleaseContext'
 import { useDiscardQuestion } from '@/hooks/useDiscardQuestion'
 import type { Submission } from '@/hooks/useForm'
 import { cx } from '@/utils/join'
@@ -40,10 +41,16 @@ function SaveBar({ form }: Pick<Props, 'form'>) {
   )
 }
 
-export function FormScreen({ form, children, ...header }: Props & HeaderProps) {
+interface ScreenProps extends Props, HeaderProps {
+  form: Submission & { release?: () => void }
+}
+
+export function FormScreen({ form, children, ...header }: ScreenProps) {
   return (
     <Screen>
-      <Header closes {...header} />
+      <FormReleaseContext value={form.release}>
+        <Header closes {...header} />
+      </FormReleaseContext>
       <KeyboardScroll>
         <View className={cx(COLUMN, 'gap-4 pt-1 pb-6')}>{children}</View>
       </KeyboardScroll>

@@ -1,3 +1,4 @@
+import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { Appear } from '@/components/ui/Appear'
@@ -23,6 +24,15 @@ export function ConfirmDialog({
   ...question
 }: Question & { onClose: () => void }) {
   const { t } = useTranslation()
+  // The second of two quick taps can land before the dialog is gone.
+  const confirmed = useRef<Question['onConfirm']>(undefined)
+  const confirm = () => {
+    if (confirmed.current === question.onConfirm) return
+    confirmed.current = question.onConfirm
+    onClose()
+    question.onConfirm()
+  }
+
   return (
     <Overlay label={question.title} onClose={onClose}>
       <View className="flex-1 items-center justify-center px-[20px] py-[56px]">
@@ -52,10 +62,7 @@ export function ConfirmDialog({
             <Button
               label={question.confirmLabel}
               variant={question.isDestructive ? 'danger' : 'filled'}
-              onPress={() => {
-                onClose()
-                question.onConfirm()
-              }}
+              onPress={confirm}
             />
             <Button
               variant="plain"

@@ -1,5 +1,6 @@
 import type { PlantReport } from '@fanleaf/shared/diary/plant-report'
 import { entryDraftOf } from '@fanleaf/shared/entry/draft'
+import type { Entry } from '@fanleaf/shared/entry/schema'
 import { isRunning } from '@fanleaf/shared/plant/history'
 import { useLocalSearchParams } from 'expo-router'
 import { useTranslation } from 'react-i18next'
@@ -22,17 +23,8 @@ export function EditEntryScreen() {
 }
 
 function EditEntry({ report }: { report: PlantReport }) {
-  const { t } = useTranslation()
   const { entryId } = useLocalSearchParams<{ entryId: string }>()
   const entries = useEntries(report.plant.id)
-  const askToDelete = useDeletion(deleteEntries, () => {
-    goBack()
-    notifyDone(t('entry.deleted'))
-  })
-  const question = {
-    title: t('entry.deleteTitle'),
-    message: t('entry.deleteMessage', { name: report.plant.name }),
-  }
 
   return (
     <Loaded query={entries}>
@@ -49,16 +41,35 @@ function EditEntry({ report }: { report: PlantReport }) {
             original={entry}
             initial={() => entryDraftOf(entry)}
             onSaved={goBack}
-            action={
-              <IconButton
-                icon="delete-outline"
-                label={t('entry.delete')}
-                onPress={() => askToDelete([entry], question)}
-              />
-            }
+            action={<DeleteButton report={report} entry={entry} />}
           />
         )
       }}
     </Loaded>
+  )
+}
+
+function DeleteButton({
+  report,
+  entry,
+}: {
+  report: PlantReport
+  entry: Entry
+}) {
+  const { t } = useTranslation()
+  const askToDelete = useDeletion(deleteEntries, () => {
+    goBack()
+    notifyDone(t('entry.deleted'))
+  })
+  const question = {
+    title: t('entry.deleteTitle'),
+    message: t('entry.deleteMessage', { name: report.plant.name }),
+  }
+  return (
+    <IconButton
+      icon="delete-outline"
+      label={t('entry.delete')}
+      onPress={() => askToDelete([entry], question)}
+    />
   )
 }

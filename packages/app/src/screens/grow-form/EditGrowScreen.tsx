@@ -1,3 +1,4 @@
+import type { Grow } from '@fanleaf/shared/grow/schema'
 import { useTranslation } from 'react-i18next'
 import { GrowFromRoute } from '@/components/layout/FromRoute'
 import { IconButton } from '@/components/ui/IconButton'
@@ -5,23 +6,27 @@ import { useGrowDeletion } from '@/hooks/useGrowDeletion'
 import { GrowFormScreen } from '@/screens/grow-form/GrowFormScreen'
 
 export function EditGrowScreen() {
-  const { t } = useTranslation()
-  const askToDelete = useGrowDeletion()
   return (
     <GrowFromRoute>
       {(grow) => (
         <GrowFormScreen
           key={grow.id}
           grow={grow}
-          action={
-            <IconButton
-              icon="delete-outline"
-              label={t('grow.delete')}
-              onPress={() => askToDelete(grow)}
-            />
-          }
+          action={<DeleteButton grow={grow} />}
         />
       )}
     </GrowFromRoute>
+  )
+}
+
+function DeleteButton({ grow }: { grow: Grow }) {
+  const { t } = useTranslation()
+  const askToDelete = useGrowDeletion()
+  return (
+    <IconButton
+      icon="delete-outline"
+      label={t('grow.delete')}
+      onPress={() => askToDelete(grow)}
+    />
   )
 }
