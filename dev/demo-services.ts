@@ -5,16 +5,20 @@ import * as Layer from 'effect/Layer'
 import { DeviceFileExchange } from '@/services/files/device-file-exchange'
 import { DeviceIds } from '@/services/ids/device-ids'
 import { DeviceOwnerCheck } from '@/services/lock/device-owner-check'
+import { DevicePhotoPicker } from '@/services/photos/device-photo-picker'
 import { sampleDiary } from './sample/diary'
+import { withSamplePhotos } from './sample/photos'
 
 /** Whatever stores is in memory, so the demo never touches a real diary. */
 export function demoServices() {
-  const diary = sampleDiary(new Date())
+  const now = new Date()
+  const { diary, files } = withSamplePhotos(sampleDiary(now), now)
   return Layer.mergeAll(
     memoryRepository(diary).layer,
     memoryKeyValue().layer,
-    memoryFileStore().layer,
+    memoryFileStore(files).layer,
     DeviceFileExchange,
+    DevicePhotoPicker,
     DeviceOwnerCheck,
     DeviceIds
   )

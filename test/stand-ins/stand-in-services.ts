@@ -4,6 +4,7 @@ import { Ids } from '@/services/ids/ids'
 import { OwnerCheck } from '@/services/lock/owner-check'
 import { memoryFileExchange, memoryFileStore } from './memory-files'
 import { memoryKeyValue } from './memory-key-value'
+import { memoryPhotoPicker } from './memory-photo-picker'
 import { memoryRepository } from './memory-repository'
 
 function countingIds() {
@@ -29,6 +30,7 @@ export function standInServices({ diary, files }: any = {}) {
     fileStore: memoryFileStore(files),
     fileExchange: memoryFileExchange(),
     ids: countingIds(),
+    photoPicker: memoryPhotoPicker(),
     ownerCheck: presentOwner(),
     keyValue: memoryKeyValue(),
   }

@@ -5,6 +5,9 @@ export const queryKeys = {
   entries: (plantId: string, filter: string) =>
     ['diary', 'entries', plantId, filter] as const,
   runs: (plantIds: readonly string[]) => ['diary', 'runs', plantIds] as const,
+  photos: (plantId: string) => ['diary', 'photos', plantId] as const,
+  photoUri: (folder: string, name: string) =>
+    ['diary', 'photoUri', folder, name] as const,
   growReadings: (growId: string) => ['diary', 'growReadings', growId] as const,
   sensorLogs: (growId: string) => ['diary', 'sensorLogs', growId] as const,
   plantRecords: (plantId: string) =>

@@ -3,8 +3,15 @@ import type { FileExchange } from '@/services/files/file-exchange'
 import type { FileStore } from '@/services/files/file-store'
 import type { Ids } from '@/services/ids/ids'
 import type { OwnerCheck } from '@/services/lock/owner-check'
+import type { PhotoPicker } from '@/services/photos/photo-picker'
 import type { KeyValue } from '@/services/store/key-value'
 
 /** The ports that an entry point hands in. */
 export type AppServices =
-  DiaryRepository | FileExchange | FileStore | Ids | KeyValue | OwnerCheck
+  | DiaryRepository
+  | FileExchange
+  | FileStore
+  | Ids
+  | KeyValue
+  | OwnerCheck
+  | PhotoPicker

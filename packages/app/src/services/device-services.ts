@@ -3,10 +3,12 @@ import { DeviceFileExchange } from '@/services/files/device-file-exchange'
 import { DeviceFileStore } from '@/services/files/device-file-store'
 import { DeviceIds } from '@/services/ids/device-ids'
 import { DeviceOwnerCheck } from '@/services/lock/device-owner-check'
+import { DevicePhotoPicker } from '@/services/photos/device-photo-picker'
 import { DeviceRepository } from '@/services/store/device-repository'
 
 export const DeviceServices = Layer.mergeAll(
   DeviceFileExchange,
+  DevicePhotoPicker,
   DeviceOwnerCheck,
   DeviceFileStore,
   DeviceIds,

@@ -32,7 +32,7 @@ export function PlantCard({ report }: { report: PlantReport }) {
       onPress={() => router.navigate(`/plant/${plant.id}`)}
     >
       <View className="flex-row items-center gap-[12px]">
-        <PlantPicture />
+        <PlantPicture photo={report.digest.lastPhoto} />
         <View className="flex-1">
           <Text variant="title">{plant.name}</Text>
           <Text variant="small" tone="muted">

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs'
 import { useOpenPlant } from '@/contexts/PlantContext'
 
-export const PLANT_TABS = ['index', 'diary', 'charts'] as const
+export const PLANT_TABS = ['index', 'diary', 'charts', 'photos'] as const
 export type PlantTab = (typeof PLANT_TABS)[number]
 
 export function PlantTabBar({ current }: { current: PlantTab }) {

@@ -1,0 +1,1 @@
+export { PhotoCompareScreen as default } from '@/screens/photo-compare/PhotoCompareScreen'

@@ -1,0 +1,1 @@
+export { PhotosScreen as default } from '@/screens/plant-photos/PhotosScreen'

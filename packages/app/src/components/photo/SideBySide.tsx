@@ -1,0 +1,94 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useWindowDimensions, View } from 'react-native'
+import { type SharedValue, useSharedValue } from 'react-native-reanimated'
+import { Photo } from '@/components/photo/Photo'
+import { type PhotoChoice, PhotoStrip } from '@/components/photo/PhotoStrip'
+import { usePhotoWords } from '@/components/photo/usePhotoWords'
+import { ZoomablePhoto } from '@/components/photo/ZoomablePhoto'
+import { ZoomButtons } from '@/components/photo/ZoomButtons'
+import { WHOLE, type Zoom } from '@/components/photo/zoom'
+import { Chip } from '@/components/ui/Chip'
+import { Text } from '@/components/ui/Text'
+import { dotted, spoken } from '@/utils/join'
+
+interface Props {
+  left: PhotoChoice
+  right: PhotoChoice
+}
+
+/** Two photos that zoom together or alone. Two different plants are named. */
+export function SideBySide({ left, right }: Props) {
+  const { t } = useTranslation()
+  const [isLinked, setLinked] = useState(true)
+  const leftZoom = useSharedValue(WHOLE)
+  const rightZoom = useSharedValue(WHOLE)
+  const isNamed = left.plant.id !== right.plant.id
+
+  return (
+    <View className="gap-4">
+      <View className="flex-row gap-[8px]">
+        <Side side="left" {...left} isNamed={isNamed} zoom={leftZoom} />
+        <Side
+          side="right"
+          {...right}
+          isNamed={isNamed}
+          zoom={isLinked ? leftZoom : rightZoom}
+        />
+      </View>
+      <View className="flex-row flex-wrap items-center justify-center gap-[8px]">
+        <Chip
+          role="checkbox"
+          icon={isLinked ? 'link' : 'link-off'}
+          label={t('photo.compare.linked')}
+          isOn={isLinked}
+          onPress={() => {
+            rightZoom.set(leftZoom.get())
+            setLinked(!isLinked)
+          }}
+        />
+        <ZoomButtons zooms={isLinked ? [leftZoom] : [leftZoom, rightZoom]} />
+      </View>
+    </View>
+  )
+}
+
+interface SideProps extends PhotoChoice {
+  side: 'left' | 'right'
+  isNamed: boolean
+  zoom: SharedValue<Zoom>
+}
+
+function Side({ side, isNamed, zoom, ...choice }: SideProps) {
+  const { t } = useTranslation()
+  const { plant, shown } = choice
+  const words = usePhotoWords(plant, shown)
+  const window = useWindowDimensions()
+  const height = Math.min(window.width, 0.6 * window.height)
+  const whose = isNamed && plant.name
+
+  return (
+    <View className="flex-1 gap-2">
+      <View
+        className="w-full overflow-hidden rounded-[20px] bg-night"
+        style={{ height }}
+      >
+        <View className="absolute inset-0 opacity-50">
+          <Photo name={shown.photoUri} blurRadius={24} placeholder={null} />
+        </View>
+        <ZoomablePhoto
+          name={shown.photoUri}
+          label={spoken(whose, words.label)}
+          zoom={zoom}
+        />
+      </View>
+      <View className="grow px-1">
+        <Text variant="strong">{dotted(whose, words.day)}</Text>
+        <Text variant="caption" tone="muted">
+          {dotted(words.date, words.phase)}
+        </Text>
+      </View>
+      <PhotoStrip label={t(`photo.compare.${side}`)} {...choice} />
+    </View>
+  )
+}

@@ -1,0 +1,113 @@
+import * as Effect from 'effect/Effect'
+import * as Layer from 'effect/Layer'
+import { hasProperty } from 'effect/Predicate'
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
+import {
+  getPendingResultAsync,
+  type ImagePickerAsset,
+  type ImagePickerOptions,
+  type ImagePickerResult,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker'
+import { Platform } from 'react-native'
+import { errand } from '@/services/lock/errand'
+import {
+  type JpegSize,
+  PhotoError,
+  PhotoPicker,
+  type PhotoSource,
+  type Picture,
+} from '@/services/photos/photo-picker'
+import {
+  discardCopy,
+  discardLeftCopies,
+  readCopy,
+  readExif,
+} from '@/services/photos/picked-copies'
+
+// At full quality the picker copies the file instead of encoding it once more.
+const OPTIONS: ImagePickerOptions = {
+  mediaTypes: 'images',
+  quality: 1,
+  exif: true,
+}
+
+const REASONS = {
+  camera: { denied: 'cameraDenied', failed: 'cameraFailed' },
+  library: { denied: 'libraryDenied', failed: 'notAPicture' },
+} as const
+
+async function saveJpeg(uri: string, { longSide, quality }: JpegSize) {
+  const context = ImageManipulator.manipulate(uri, {
+    maxWidth: longSide,
+    maxHeight: longSide,
+  })
+  const image = await context.renderAsync().finally(() => context.release())
+  return image
+    .saveAsync({ format: SaveFormat.JPEG, compress: quality })
+    .finally(() => image.release())
+}
+
+const pictureOf = (asset: ImagePickerAsset): Picture => ({
+  fileName: asset.fileName ?? undefined,
+  exif: Effect.promise(() => readExif(asset).catch(() => undefined)),
+  toJpeg: (size) =>
+    Effect.acquireUseRelease(
+      Effect.tryPromise(() => saveJpeg(asset.uri, size)),
+      ({ uri }) => Effect.tryPromise(() => readCopy(uri)),
+      ({ uri }) => discardCopy(uri)
+    ).pipe(
+      Effect.mapError(
+        (cause) => new PhotoError({ reason: 'notAPicture', cause })
+      )
+    ),
+  release: discardCopy(asset.uri),
+})
+
+const isDenial = (cause: unknown) =>
+  hasProperty(cause, 'code') && String(cause.code).includes('PERMISSION')
+
+const ask = <A>(source: PhotoSource, call: () => Promise<A>) =>
+  Effect.tryPromise({
+    try: () => errand(call),
+    catch: (cause) =>
+      new PhotoError({
+        reason: REASONS[source][isDenial(cause) ? 'denied' : 'failed'],
+        cause,
+      }),
+  })
+
+const picturesOf = ({ assets }: ImagePickerResult) =>
+  assets?.map(pictureOf) ?? []
+
+const shoot = Effect.gen(function* () {
+  const { granted } = yield* ask('camera', requestCameraPermissionsAsync)
+  if (!granted) yield* new PhotoError({ reason: 'cameraDenied', cause: null })
+  return yield* ask('camera', () => launchCameraAsync(OPTIONS))
+})
+
+// The system's own picker needs no permission.
+const choose = (selectionLimit: number) =>
+  ask('library', () =>
+    launchImageLibraryAsync({
+      ...OPTIONS,
+      allowsMultipleSelection: selectionLimit > 1,
+      selectionLimit,
+    })
+  )
+
+const picker = PhotoPicker.of({
+  pick: (source, limit) =>
+    Effect.map(source === 'camera' ? shoot : choose(limit), picturesOf),
+  discardLeftCopies,
+  mayEndApp: Platform.OS === 'android',
+  pending: ask('camera', async () => {
+    const result = await getPendingResultAsync()
+    if (result && 'code' in result) throw result
+    return result ? picturesOf(result) : []
+  }),
+})
+
+export const DevicePhotoPicker = Layer.succeed(PhotoPicker, picker)
