@@ -11,6 +11,7 @@ import { type OnProgress, trackProgress } from '@/services/backup/progress'
 import { DiaryRepository } from '@/services/diary/repository'
 import { FileExchange } from '@/services/files/file-exchange'
 import { FileStore } from '@/services/files/file-store'
+import { readMended } from '@/services/recovery/read-mended'
 
 /** Sends one zip of the diary and its photos. Interrupt it to cancel. */
 export const exportFullBackup = Effect.fnUntraced(function* (
@@ -21,7 +22,7 @@ export const exportFullBackup = Effect.fnUntraced(function* (
   const exchange = yield* FileExchange
 
   const now = momentAt(new Date())
-  const diary = yield* repository.readAll
+  const { diary, repairs } = yield* readMended
   const names = photoNamesOf(diary.entries)
   const missing = new Set(names)
   const files = (yield* listPhotoFiles).filter(({ name }) => missing.has(name))
@@ -52,5 +53,6 @@ export const exportFullBackup = Effect.fnUntraced(function* (
   return {
     photoCount: names.length - missing.size,
     missingPhotoCount: missing.size,
+    isDamaged: repairs !== undefined,
   }
 })

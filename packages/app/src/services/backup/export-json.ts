@@ -3,8 +3,8 @@ import { writeDocument } from '@fanleaf/shared/backup/write-document'
 import { momentAt } from '@fanleaf/shared/calendar/moment'
 import type { Diary } from '@fanleaf/shared/diary/schema'
 import * as Effect from 'effect/Effect'
-import { DiaryRepository } from '@/services/diary/repository'
 import { FileExchange } from '@/services/files/file-exchange'
+import { readMended } from '@/services/recovery/read-mended'
 
 /** Sends any diary as a JSON backup, such as what a damaged store gave up. */
 export const sendAsJson = Effect.fnUntraced(function* (diary: Diary) {
@@ -19,6 +19,7 @@ export const sendAsJson = Effect.fnUntraced(function* (diary: Diary) {
 
 /** Sends the whole diary, without its photo files. */
 export const exportJson = Effect.gen(function* () {
-  const repository = yield* DiaryRepository
-  yield* sendAsJson(yield* repository.readAll)
+  const { diary, repairs } = yield* readMended
+  yield* sendAsJson(diary)
+  return { isDamaged: repairs !== undefined }
 })

@@ -1,5 +1,6 @@
 import * as Effect from 'effect/Effect'
-import { listPendingUndos, readUndoPhotos } from '@/services/backup/undo-files'
+import { listUndoPhotos } from '@/services/backup/undo-files'
+import { readFoundNames } from '@/services/recovery/found-photos'
 
 const holds = new Set<ReadonlySet<string>>()
 
@@ -18,14 +19,16 @@ export const holdPhotos = <A, E, R>(
   )
 
 /**
- * The photos that a sweep must leave: those of a restore under way and of
- * every pending undo. A commit moves names between this and the photos in use,
- * so ask both before and after those. If it fails, sweep nothing.
+ * The photos that a sweep must leave: those of a restore under way, of every
+ * pending undo, and those that a recovery found. A commit moves names between
+ * this and the photos in use, so ask both before and after those. If it fails,
+ * sweep nothing.
  */
 export const listHeldPhotos = Effect.gen(function* () {
-  const names = new Set([...holds].flatMap((held) => [...held]))
-  for (const { replacedAt } of yield* listPendingUndos) {
-    for (const name of yield* readUndoPhotos(replacedAt)) names.add(name)
-  }
-  return names
+  const restoring = [...holds].flatMap((held) => [...held])
+  return new Set([
+    ...restoring,
+    ...(yield* listUndoPhotos),
+    ...(yield* readFoundNames),
+  ])
 })

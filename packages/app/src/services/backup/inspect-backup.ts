@@ -9,9 +9,11 @@ import { EMPTY_DIARY } from '@fanleaf/shared/diary/schema'
 import * as Effect from 'effect/Effect'
 import { attempt } from '@/services/backup/attempt'
 import { type OnProgress, trackProgress } from '@/services/backup/progress'
-import { DiaryRepository } from '@/services/diary/repository'
 import { FileExchange, type PickedFile } from '@/services/files/file-exchange'
 import { FileStore } from '@/services/files/file-store'
+import { findTrouble } from '@/services/recovery/find-trouble'
+import { readMended } from '@/services/recovery/read-mended'
+import { openElsewhere } from '@/services/store/attempts'
 
 export interface Inspection {
   readonly fileName: string
@@ -37,7 +39,6 @@ const inspect = Effect.fnUntraced(function* (
   picked: PickedFile,
   onProgress: OnProgress
 ) {
-  const repository = yield* DiaryRepository
   const store = yield* FileStore
 
   onProgress(0)
@@ -57,12 +58,9 @@ const inspect = Effect.fnUntraced(function* (
     missing.delete(name)
   }
 
-  const diary = yield* repository.readAll.pipe(
-    Effect.catchIf(
-      ({ reason }) => reason !== 'openElsewhere',
-      () => Effect.undefined
-    )
-  )
+  const trouble = yield* findTrouble
+  if (trouble?.reason === 'openElsewhere') yield* openElsewhere()
+  const diary = trouble ? undefined : (yield* readMended).diary
   const inspection: Inspection = {
     fileName: picked.name,
     backup,

@@ -8,6 +8,7 @@ import type { Inspection } from '@/services/backup/inspect-backup'
 import type { OnProgress } from '@/services/backup/progress'
 import { withRestoredPhotos } from '@/services/backup/with-restored-photos'
 import { DiaryRepository } from '@/services/diary/repository'
+import { mendDiary } from '@/services/recovery/mend-diary'
 
 /** Adds what the diary lacks, and takes what the backup edited later. */
 export const mergeBackup = Effect.fnUntraced(function* (
@@ -15,7 +16,7 @@ export const mergeBackup = Effect.fnUntraced(function* (
   onProgress: OnProgress
 ) {
   const repository = yield* DiaryRepository
-  const before = yield* repository.readAll
+  const before = yield* mendDiary
   const newer = newerRecords(before, backup.diary)
 
   yield* withRestoredPhotos(

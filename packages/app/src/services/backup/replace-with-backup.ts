@@ -1,11 +1,13 @@
 import { settingsAfterReplace } from '@fanleaf/shared/backup/merge'
-import { EMPTY_DIARY } from '@fanleaf/shared/diary/schema'
 import * as Effect from 'effect/Effect'
 import type { Inspection } from '@/services/backup/inspect-backup'
 import type { OnProgress } from '@/services/backup/progress'
 import { withUndo } from '@/services/backup/undo-files'
 import { withRestoredPhotos } from '@/services/backup/with-restored-photos'
 import { DiaryRepository } from '@/services/diary/repository'
+import { keepPhotosBesides } from '@/services/recovery/found-photos'
+import { mendDiary } from '@/services/recovery/mend-diary'
+import { readRemainingSettings } from '@/services/recovery/read-remains'
 
 /**
  * Puts the backup in the diary's place. It goes without an undo only if the
@@ -19,19 +21,13 @@ export const replaceWithBackup = (
     { backup, incoming: backup.diary.entries, staying: [], onProgress },
     Effect.fnUntraced(function* (entries) {
       const repository = yield* DiaryRepository
-      const before = yield* repository.readAll.pipe(
-        Effect.catchIf(
-          () => present === 'unreadable',
-          () => Effect.undefined
-        )
-      )
-      const device =
-        before ??
-        (yield* Effect.orElseSucceed(repository.getOutline, () => EMPTY_DIARY))
+      const before = present === 'unreadable' ? undefined : yield* mendDiary
+      const device = before?.settings ?? (yield* readRemainingSettings)
+      if (!before) yield* keepPhotosBesides(entries)
       const replace = repository.replaceAll({
         ...backup.diary,
         entries,
-        settings: settingsAfterReplace(device.settings, backup),
+        settings: settingsAfterReplace(device, backup),
       })
       yield* before ? withUndo(before, replace) : replace
     })

@@ -8,6 +8,7 @@ import { addDays } from 'date-fns/addDays'
 import * as Effect from 'effect/Effect'
 import * as Schema from 'effect/Schema'
 import { FileStore } from '@/services/files/file-store'
+import { writeJsonFile } from '@/services/files/json-files'
 
 // Each replace leaves two files named after its instant: the diary as a JSON
 // backup, and the names of its photos, which stay where they are.
@@ -40,23 +41,27 @@ export const removeUndo = (replacedAt: number) =>
     store.remove('undo', [diaryFile(replacedAt), photosFile(replacedAt)])
   )
 
+export const writeUndo = Effect.fnUntraced(function* (
+  at: number,
+  diary: Diary
+) {
+  const store = yield* FileStore
+  const document = writeDocument(diary, momentAt(new Date(at)))
+  yield* writeJsonFile('undo', photosFile(at), photoNamesOf(diary.entries))
+  yield* store.write('undo', diaryFile(at), document)
+})
+
 /** Keeps `diary` for an undo, unless `replace` then fails. */
 export const withUndo = Effect.fnUntraced(function* <E>(
   diary: Diary,
   replace: Effect.Effect<void, E>
 ) {
-  const store = yield* FileStore
   const [newest] = yield* listUndos
   const at = Math.max(Date.now(), (newest?.replacedAt ?? 0) + 1)
-  const photos = JSON.stringify(photoNamesOf(diary.entries))
-  const document = writeDocument(diary, momentAt(new Date(at)))
-  yield* store
-    .write('undo', photosFile(at), [new TextEncoder().encode(photos)])
-    .pipe(
-      Effect.andThen(store.write('undo', diaryFile(at), document)),
-      Effect.andThen(replace),
-      Effect.onError(() => Effect.ignore(removeUndo(at)))
-    )
+  yield* writeUndo(at, diary).pipe(
+    Effect.andThen(replace),
+    Effect.onError(() => Effect.ignore(removeUndo(at)))
+  )
 })
 
 const readFile = <A>(name: string, decode: (bytes: Uint8Array) => Promise<A>) =>
@@ -69,10 +74,18 @@ const readFile = <A>(name: string, decode: (bytes: Uint8Array) => Promise<A>) =>
       })
   )
 
-export const readUndoPhotos = (replacedAt: number) =>
+const readUndoPhotos = (replacedAt: number) =>
   readFile(photosFile(replacedAt), async (bytes) =>
     Schema.decodeSync(PhotoNames)(new TextDecoder().decode(bytes))
   )
+
+/** The photos of every pending undo. */
+export const listUndoPhotos = listPendingUndos.pipe(
+  Effect.flatMap((undos) =>
+    Effect.forEach(undos, ({ replacedAt }) => readUndoPhotos(replacedAt))
+  ),
+  Effect.map((lists) => lists.flat())
+)
 
 export const readUndoDiary = (replacedAt: number) =>
   readFile(diaryFile(replacedAt), async (bytes) => {

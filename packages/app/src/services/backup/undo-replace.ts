@@ -7,6 +7,7 @@ import {
   removeUndo,
 } from '@/services/backup/undo-files'
 import { DiaryRepository } from '@/services/diary/repository'
+import { mendDiary } from '@/services/recovery/mend-diary'
 
 export class NothingToUndo extends Schema.TaggedError<NothingToUndo>()(
   'NothingToUndo',
@@ -19,7 +20,7 @@ export const undoReplace = Effect.gen(function* () {
   const [undo] = yield* listPendingUndos
   const { replacedAt } = undo ?? (yield* new NothingToUndo())
   const before = yield* readUndoDiary(replacedAt)
-  const present = yield* repository.readAll
+  const present = yield* mendDiary
   yield* repository
     .replaceAll(diaryAfterUndo(before, present, replacedAt, Date.now()))
     .pipe(

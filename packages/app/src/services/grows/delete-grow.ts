@@ -1,4 +1,9 @@
 import { DiaryRepository } from '@/services/diary/repository'
+import { deletingForGood } from '@/services/recovery/deletions'
 
 export const deleteGrow = (growId: string) =>
-  DiaryRepository.use((diary) => diary.deleteGrow(growId))
+  deletingForGood(
+    'grows',
+    growId,
+    DiaryRepository.use((diary) => diary.deleteGrow(growId))
+  )

@@ -1,4 +1,9 @@
 import { DiaryRepository } from '@/services/diary/repository'
+import { deletingForGood } from '@/services/recovery/deletions'
 
 export const deletePlant = (plantId: string) =>
-  DiaryRepository.use((diary) => diary.deletePlant(plantId))
+  deletingForGood(
+    'plants',
+    plantId,
+    DiaryRepository.use((diary) => diary.deletePlant(plantId))
+  )

@@ -15,8 +15,9 @@ export const MAX_PAGE_ROWS = 8
 
 /** A key starts with its folder, so a sweep knows its owner without a read. */
 export const CORE_FOLDER = `${VALUE_PREFIX}core/`
+export const seriesPrefix = (name: SeriesName) => `${VALUE_PREFIX}${name}/`
 export const seriesFolder = (name: SeriesName, owner: string) =>
-  `${VALUE_PREFIX}${name}/${owner}/`
+  `${seriesPrefix(name)}${owner}/`
 export const folderOf = (key: string) => key.slice(0, key.lastIndexOf('/') + 1)
 
 /** The rest of a key after its folder. */

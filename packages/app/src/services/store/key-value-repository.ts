@@ -112,7 +112,6 @@ function storeOver(storage: KeyValueStore): DiaryStore {
         yield* hold
         current = undefined
         yield* storage.remove([ROOT_KEY])
-        // Side values go last: one may be the marker that says to finish this.
         yield* removeUnder(VALUE_PREFIX)
         yield* removeUnder(KEY_PREFIX)
       })

@@ -27,7 +27,7 @@ export interface PlantDraft
   readonly waterEveryDays: NumberInput
 }
 
-const DEFAULT_PLAN = {
+export const DEFAULT_PLAN = {
   vegDaysPlanned: 28,
   flowerDaysPlanned: 63,
   autoTotalDays: 75,

@@ -58,7 +58,7 @@ export function launch(values = new Map(), files = {}) {
   const exchange = memoryFileExchange()
   const runtime = ManagedRuntime.make(
     Layer.mergeAll(
-      Layer.provide(KeyValueRepository, storage.layer),
+      Layer.provideMerge(KeyValueRepository, storage.layer),
       store.layer,
       exchange.layer,
       Layer.succeed(Ids, { next: () => `new-${++serial}` })
