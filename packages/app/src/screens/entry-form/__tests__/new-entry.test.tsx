@@ -4,6 +4,10 @@ import { expectAbsent, expectShown } from '@test/screens/expectations'
 import { openApp } from '@test/screens/open-app'
 import { latestPickable, pickDate } from '@test/screens/pick-date'
 import { screen } from '@testing-library/react-native'
+import {
+  KeyboardController,
+  useKeyboardState,
+} from 'react-native-keyboard-controller'
 
 const VEGETATIVE = { vegetative: '2026-03-15' }
 const FLOWERING = { ...VEGETATIVE, flowering: '2026-04-05' }
@@ -113,6 +117,19 @@ describe('while typing', () => {
     await type('Temperature', '77')
     await press('Save')
     expect(await app.entries()).toMatchObject([{ tempC: 25, vpdKpa: 1.58 }])
+  })
+
+  test('Next and Done stand in for the number pad’s Return key', async () => {
+    await startEntry('Climate')
+    expect(screen.queryByLabelText('Next field')).toBeNull()
+    const keyboardIsUp = (select) => select({ isVisible: true })
+    await useKeyboardState.withImplementation(keyboardIsUp, async () => {
+      await type('Temperature', '25')
+      await press('Next field')
+      await press('Done')
+    })
+    expect(KeyboardController.setFocusTo).toHaveBeenCalledWith('next')
+    expect(KeyboardController.dismiss).toHaveBeenCalled()
   })
 
   test('frost needs no minus key', async () => {

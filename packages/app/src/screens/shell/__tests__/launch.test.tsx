@@ -12,9 +12,13 @@ import {
 import { expectAbsent, expectShown } from '@test/screens/expectations'
 import { openApp } from '@test/screens/open-app'
 import { memoryKeyValue } from '@test/stand-ins/memory-key-value'
+import { memoryRepository } from '@test/stand-ins/memory-repository'
+import { repositoryOf } from '@test/stand-ins/stored-diary'
 import { act, screen } from '@testing-library/react-native'
+import * as Effect from 'effect/Effect'
 import * as Layer from 'effect/Layer'
 import { router } from 'expo-router'
+import { DiaryRepository } from '@/services/diary/repository'
 import { KeyValueRepository } from '@/services/store/key-value-repository'
 
 const records = { grows: [aGrow()], plants: [aPlant()] }
@@ -126,6 +130,19 @@ describe('the real store', () => {
     expectAbsent('Create your first grow', 'I am 18 or older')
     expect(values).toEqual(damaged)
   })
+})
+
+test('a screen that crashes offers an export of the diary', async () => {
+  const complaint = jest.spyOn(console, 'error').mockImplementation()
+  const layer = Layer.succeed(DiaryRepository, {
+    ...repositoryOf(memoryRepository(aDiary(records)).layer),
+    listEntries: () => Effect.succeed([anEntry({ type: 'unheard of' })]),
+  })
+  const app = await openApp({ layer, url: '/plant/haze/diary' })
+  complaint.mockRestore()
+  expectShown('Something went wrong', 'Try again')
+  await press('Export backup')
+  expect(app.fileExchange.sent[0].text).toContain('"Spring tent"')
 })
 
 describe('today', () => {
