@@ -27,11 +27,14 @@ const daysListed = () =>
   screen
     .queryAllByRole('heading', { name: /^Day \d+$/ })
     .map(({ children }) => Number(children.join('').slice(4)))
-    .sort((a, b) => b - a)
+
+// Once the list recycles its rows, their order in the tree is not the one seen.
+const daysLeft = () => daysListed().sort((a, b) => b - a)
 
 describe('a plant’s diary', () => {
-  test('is filtered by kind', async () => {
+  test('is newest first, and filtered by kind', async () => {
     await openDiary()
+    expect(daysListed()).toEqual([33, 30, 25, 20, 10])
     const filters = {
       Feeding: [20, 10],
       'Climate & light': [30, 25],
@@ -40,7 +43,7 @@ describe('a plant’s diary', () => {
     }
     for (const [filter, days] of Object.entries(filters)) {
       await press(filter)
-      expect(daysListed()).toEqual(days)
+      expect(daysLeft()).toEqual(days)
     }
   })
 
@@ -90,7 +93,7 @@ describe('a plant’s diary', () => {
     expectShown('Delete this entry?')
     await doubleTap('Delete')
 
-    expect(daysListed()).toEqual([30, 25, 20, 10])
+    expect(daysLeft()).toEqual([30, 25, 20, 10])
     expect((await app.stored()).entries).toEqual(entries.slice(0, 4))
   })
 
