@@ -8,6 +8,8 @@ export const queryKeys = {
   photos: (plantId: string) => ['diary', 'photos', plantId] as const,
   photoUri: (folder: string, name: string) =>
     ['diary', 'photoUri', folder, name] as const,
+  recentEntries: (growId: string) =>
+    ['diary', 'recentEntries', growId] as const,
   growReadings: (growId: string) => ['diary', 'growReadings', growId] as const,
   sensorLogs: (growId: string) => ['diary', 'sensorLogs', growId] as const,
   plantRecords: (plantId: string) =>

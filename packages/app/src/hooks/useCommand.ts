@@ -16,7 +16,7 @@ interface Options<Result> {
 /** A mutation over a use case that writes. */
 export function useCommand<Input, Result>(
   command: (input: Input) => UseCase<Result>,
-  { onDone, onFail = notifyFailed }: Options<Result> = {}
+  { onDone, onFail = (message) => notifyFailed(message) }: Options<Result> = {}
 ) {
   const { t } = useTranslation()
   const problemText = useProblemText()

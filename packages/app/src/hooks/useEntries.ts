@@ -3,6 +3,7 @@ import { queryKeys } from '@/hooks/query-keys'
 import { useRead } from '@/hooks/useRead'
 import { listEntries } from '@/services/entries/list-entries'
 import { listGrowReadings } from '@/services/entries/list-grow-readings'
+import { listRecentEntries } from '@/services/entries/list-recent-entries'
 
 /** A plant's entries, newest first. They stay up while another filter loads. */
 export const useEntries = (plantId: string, filter: DiaryFilter = 'all') =>
@@ -13,3 +14,7 @@ export const useEntries = (plantId: string, filter: DiaryFilter = 'all') =>
 
 export const useGrowReadings = (growId: string) =>
   useRead(queryKeys.growReadings(growId), listGrowReadings(growId))
+
+/** For suggestions, which a form does without until they have loaded. */
+export const useRecentEntries = (growId: string) =>
+  useRead(queryKeys.recentEntries(growId), listRecentEntries(growId)).data ?? []

@@ -4,8 +4,10 @@ import {
   impactAsync,
   performAndroidHapticsAsync,
 } from 'expo-haptics'
+import { createElement } from 'react'
 import { AccessibilityInfo, Platform } from 'react-native'
 import { toast } from 'sonner-native'
+import { OfferToast } from '@/components/ui/OfferToast'
 
 interface Action {
   label: string
@@ -20,13 +22,31 @@ const tick = () =>
     ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
     : impactAsync(ImpactFeedbackStyle.Light)
 
+/** The toaster that shows toasts with an action. */
+export const OFFERS = 'offers'
+
+function offer(message: string, { label, onClick }: Action) {
+  const onPress = () => {
+    toast.dismiss()
+    onClick()
+  }
+  toast.custom(createElement(OfferToast, { message, label, onPress }), {
+    toasterId: OFFERS,
+    duration: LONG_MS,
+  })
+}
+
 export function notifyDone(message: string, action?: Action) {
-  toast.success(message, { action, duration: action && LONG_MS })
+  // An earlier Undo must not outlive what was done after it.
+  toast.dismiss()
+  if (action) offer(message, action)
+  else toast.success(message)
   AccessibilityInfo.announceForAccessibility(message)
   tick().catch(() => undefined)
 }
 
-export function notifyFailed(message: string) {
-  toast.error(message, { duration: LONG_MS })
+export function notifyFailed(message: string, action?: Action) {
+  if (action) offer(message, action)
+  else toast.error(message, { duration: LONG_MS })
   AccessibilityInfo.announceForAccessibility(message)
 }

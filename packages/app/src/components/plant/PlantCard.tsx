@@ -6,9 +6,11 @@ import { PlantPicture } from '@/components/plant/PlantPicture'
 import { PlantProgress } from '@/components/plant/PlantProgress'
 import { ScoreBadge } from '@/components/plant/ScoreBadge'
 import { TouchableCard } from '@/components/ui/Card'
+import { Icon } from '@/components/ui/Icon'
 import { Pill } from '@/components/ui/Pill'
 import { Text } from '@/components/ui/Text'
 import { usePlantWords } from '@/i18n/usePlantWords'
+import { useWateredText } from '@/i18n/useWateredText'
 import { dotted, spoken } from '@/utils/join'
 
 export function PlantCard({ report }: { report: PlantReport }) {
@@ -16,6 +18,7 @@ export function PlantCard({ report }: { report: PlantReport }) {
   const { plant } = report
   const words = usePlantWords(report)
   const harvest = dotted(words.harvest, words.overdue)
+  const watered = useWateredText()(report)
 
   return (
     <TouchableCard
@@ -28,6 +31,7 @@ export function PlantCard({ report }: { report: PlantReport }) {
         report.score && words.score,
         words.causes
       )}
+      accessibilityHint={watered}
       className="gap-2.5"
       onPress={() => router.navigate(`/plant/${plant.id}`)}
     >
@@ -56,6 +60,14 @@ export function PlantCard({ report }: { report: PlantReport }) {
           {words.causes}
         </Text>
       ) : null}
+      {watered && (
+        <View className="flex-row items-center gap-1">
+          <Icon name="water-drop" size={16} />
+          <Text variant="small" tone="muted" className="flex-1">
+            {watered}
+          </Text>
+        </View>
+      )}
     </TouchableCard>
   )
 }

@@ -5,11 +5,18 @@ interface Props {
   label: string
   /** Whether a field inside holds a value. */
   isInUse: boolean
+  /** Places the button. */
+  className?: string
   children: ReactNode
 }
 
 /** Keeps rarely used fields behind a button. Once shown, they stay. */
-export function Disclosure({ label, isInUse, children }: Props) {
+export function Disclosure({
+  label,
+  isInUse,
+  className = 'self-start',
+  children,
+}: Props) {
   const [isOpen, setOpen] = useState(isInUse)
   if (isInUse && !isOpen) setOpen(true)
   return isOpen ? (
@@ -20,7 +27,7 @@ export function Disclosure({ label, isInUse, children }: Props) {
       variant="tinted"
       icon="add"
       label={label}
-      className="self-start"
+      className={className}
       onPress={() => setOpen(true)}
     />
   )

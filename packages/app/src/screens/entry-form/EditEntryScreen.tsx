@@ -10,11 +10,12 @@ import { NotFound } from '@/components/layout/NotFound'
 import { IconButton } from '@/components/ui/IconButton'
 import { useDeletion } from '@/hooks/useDeletion'
 import { useEntries } from '@/hooks/useEntries'
+import { useUndo } from '@/hooks/useUndo'
 import { ClosedEntry } from '@/screens/entry-form/components/ClosedEntry'
 import { EntryForm } from '@/screens/entry-form/components/EntryForm'
 import { deleteEntries } from '@/services/entries/delete-entries'
+import { revertEntries } from '@/services/entries/revert-entries'
 import { goBack } from '@/utils/go-back'
-import { notifyDone } from '@/utils/notify'
 
 export function EditEntryScreen() {
   return (
@@ -57,9 +58,10 @@ function DeleteButton({
   entry: Entry
 }) {
   const { t } = useTranslation()
-  const askToDelete = useDeletion(deleteEntries, () => {
+  const offerUndo = useUndo(revertEntries)
+  const askToDelete = useDeletion(deleteEntries, (before) => {
     goBack()
-    notifyDone(t('entry.deleted'))
+    offerUndo(t('entry.deleted'), { before, after: [] })
   })
   const question = {
     title: t('entry.deleteTitle'),

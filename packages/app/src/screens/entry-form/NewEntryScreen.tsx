@@ -1,5 +1,10 @@
 import { momentAt } from '@fanleaf/shared/calendar/moment'
 import { newEntryDraft } from '@fanleaf/shared/entry/draft'
+import {
+  lastWateringsOf,
+  poursOf,
+  repeatOf,
+} from '@fanleaf/shared/entry/repeat'
 import { EntryType } from '@fanleaf/shared/entry/schema'
 import type { Grow } from '@fanleaf/shared/grow/schema'
 import { isRunning } from '@fanleaf/shared/plant/history'
@@ -16,24 +21,32 @@ export function NewEntryScreen() {
 
 function NewEntry({ grow }: { grow: Grow }) {
   const params = useLocalSearchParams<NewEntryParams>()
-  const plants = useOutline().plants.filter(
+  const outline = useOutline()
+  const plants = outline.plants.filter(
     (plant) => plant.growId === grow.id && isRunning(plant)
   )
   const opener = plants.find(({ id }) => id === params.plantId)
+
+  function initial() {
+    const ids = opener ? [opener.id] : params.repeat?.split(',')
+    const chosen = plants.filter(({ id }) => ids?.includes(id))
+    const [pour] = params.repeat
+      ? poursOf(lastWateringsOf(outline, chosen))
+      : []
+    const draft = newEntryDraft(grow, {
+      type:
+        EntryType.literals.find((type) => type === params.type) ?? 'watering',
+      plantIds: (chosen.length > 0 ? chosen : plants).map(({ id }) => id),
+      at: momentAt(new Date()),
+    })
+    return pour ? { ...draft, ...repeatOf(pour) } : draft
+  }
 
   return (
     <EntryForm
       grow={grow}
       plants={plants}
-      initial={() =>
-        newEntryDraft(grow, {
-          type:
-            EntryType.literals.find((type) => type === params.type) ??
-            'watering',
-          plantIds: (opener ? [opener] : plants).map(({ id }) => id),
-          at: momentAt(new Date()),
-        })
-      }
+      initial={initial}
       onSaved={() =>
         opener ? router.dismissTo(`/plant/${opener.id}/diary`) : goBack()
       }

@@ -2,6 +2,7 @@ import type { Grow } from '@fanleaf/shared/grow/schema'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { QuickLog } from '@/components/grow/QuickLog'
 import { GrowFromRoute } from '@/components/layout/FromRoute'
 import { Header } from '@/components/layout/Headers'
 import { Footer, Screen, ScreenScroll } from '@/components/layout/Screen'
@@ -12,6 +13,7 @@ import { Group, Row } from '@/components/ui/Rows'
 import { usePlantReports } from '@/hooks/usePlantReports'
 import { useFormat } from '@/i18n/LocaleContext'
 import { GrowMenu } from '@/screens/grow-detail/components/GrowMenu'
+import { GrowTodos } from '@/screens/grow-detail/components/GrowTodos'
 import { dotted } from '@/utils/join'
 
 export function GrowDetailScreen() {
@@ -37,6 +39,7 @@ function GrowDetail({ grow }: { grow: Grow }) {
         action={<GrowMenu grow={grow} />}
       />
       <ScreenScroll>
+        <QuickLog grow={grow} />
         {reports.length === 0 && (
           <Notice
             icon="eco"
@@ -57,6 +60,7 @@ function GrowDetail({ grow }: { grow: Grow }) {
         {reports.map((report) => (
           <PlantCard key={report.plant.id} report={report} />
         ))}
+        <GrowTodos growId={grow.id} />
       </ScreenScroll>
       <Footer>
         <View className="flex-row flex-wrap gap-2">

@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/Notice'
 import { useToday } from '@/contexts/TodayContext'
 import { useOutline } from '@/hooks/useOutline'
 import { useFormat } from '@/i18n/LocaleContext'
+import { DueList } from '@/screens/home/components/DueList'
 import { GrowCard } from '@/screens/home/components/GrowCard'
 
 export function HomeScreen() {
@@ -18,6 +19,7 @@ export function HomeScreen() {
     <Screen>
       <ScreenScroll>
         <TabTitle title={t('home.title')} subtitle={today} />
+        <DueList />
         {grows.length === 0 && (
           <Notice
             icon="yard"

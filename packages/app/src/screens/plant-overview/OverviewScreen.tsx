@@ -15,6 +15,7 @@ import { Hero } from '@/screens/plant-overview/components/Hero'
 import { MovesCard } from '@/screens/plant-overview/components/MovesCard'
 import { PhaseCard } from '@/screens/plant-overview/components/PhaseCard'
 import { RunLinks } from '@/screens/plant-overview/components/RunLinks'
+import { VpdArithmetic } from '@/screens/plant-overview/components/VpdArithmetic'
 import { cx, dotted } from '@/utils/join'
 
 export function OverviewScreen() {
@@ -64,6 +65,7 @@ export function OverviewScreen() {
               <GaugeCard key={gauge.metric} gauge={gauge} />
             ))}
           </View>
+          <VpdArithmetic report={report} />
           {plant.moves && <MovesCard plant={plant} />}
         </View>
         <DockSpace />

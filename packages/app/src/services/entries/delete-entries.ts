@@ -9,4 +9,5 @@ export const deleteEntries = Effect.fnUntraced(function* (
   const diary = yield* DiaryRepository
   yield* requireOpenDiary(entries)
   yield* diary.commit({ remove: { entries } })
+  return entries
 })

@@ -7,6 +7,7 @@ import type { Quantity } from '../units/quantities'
 export type Problem =
   | { code: 'required' | 'notANumber' | 'notWhole' | 'inFuture' }
   | { code: 'noDate' | 'minNotBelowMax' | 'noPlantChosen' | 'gone' }
+  | { code: 'nameTaken' }
   | { code: 'tooLong'; limit: number }
   | { code: 'ambiguous'; quantity: Quantity; options: readonly number[] }
   | { code: 'outOfBounds'; quantity: Quantity; suggestion?: number }

@@ -11,11 +11,16 @@ export interface DoseDraft {
 
 export const EMPTY_DOSE: DoseDraft = { product: '', dosageMlPerL: '' }
 
+export const isBlankDose = ({ product, dosageMlPerL }: DoseDraft) =>
+  product === '' && dosageMlPerL === ''
+
 /** The entry form as typed. It holds every type's fields, so switching loses none. */
 export interface EntryDraft extends Readonly<Record<EntryNumber, NumberInput>> {
   readonly type: EntryType
   readonly plantIds: readonly string[]
   readonly at: Moment | undefined
+  /** Takes the place of `amountMl` where the plants' amounts differ. */
+  readonly amountByPlant?: Readonly<Record<string, NumberInput>>
   readonly doses: readonly DoseDraft[]
   readonly careKind: CareKind
   readonly note: string

@@ -5,10 +5,16 @@ import type { Grow } from '../grow/schema'
 import type { Plant } from '../plant/schema'
 import { dliOf, vpdOf } from '../reading/formulas'
 import type { Units } from '../units/schema'
-import type { DoseDraft, EntryDraft } from './draft'
+import { type DoseDraft, type EntryDraft, isBlankDose } from './draft'
 import { checkEntryFits } from './rules'
 import type { Entry } from './schema'
-import { ENTRY_NUMBERS, ENTRY_TYPES, type EntryNumber } from './types'
+import {
+  ENTRY_NUMBERS,
+  ENTRY_TYPES,
+  type EntryNumber,
+  isRequired,
+  isWatering,
+} from './types'
 
 export type EntryInput = Unstamped<Entry>
 
@@ -31,7 +37,28 @@ type Reader = ReturnType<typeof formReader>
 export const leafOffsetFor = ({ grow, original }: EntrySurroundings) =>
   (original?.type === 'climate' ? original : grow).leafOffsetC || undefined
 
-/** The valid numbers of a draft so far, with what follows from them. */
+function readField(
+  draft: EntryDraft,
+  key: EntryNumber,
+  read: Reader,
+  field: string = key,
+  input = draft[key]
+) {
+  const value = read.optionalNumber(field, ENTRY_NUMBERS[key], input)
+  const isMissing = value === undefined && isRequired(draft.type, key)
+  read.check(field, isMissing && { code: 'required' })
+  return value
+}
+
+/** What one plant gets. A problem with its own amount is named `amountMl.<id>`. */
+export function amountFor(draft: EntryDraft, plantId: string, read: Reader) {
+  if (!isWatering(draft)) return undefined
+  if (!draft.amountByPlant) return readField(draft, 'amountMl', read)
+  const own = draft.amountByPlant[plantId] ?? ''
+  return readField(draft, 'amountMl', read, `amountMl.${plantId}`, own)
+}
+
+/** The valid measurements of a draft so far, with what follows from them. */
 export function measurementsOf(
   draft: EntryDraft,
   surroundings: EntrySurroundings,
@@ -40,10 +67,8 @@ export function measurementsOf(
   const { required, optional } = ENTRY_TYPES[draft.type]
   const found: Measurements = {}
   for (const key of [...required, ...optional]) {
-    found[key] = read.optionalNumber(key, ENTRY_NUMBERS[key], draft[key])
+    if (key !== 'amountMl') found[key] = readField(draft, key, read)
   }
-  for (const key of required)
-    read.check(key, found[key] === undefined && { code: 'required' })
 
   const { tempC, rhPct, ppfd, lightHours } = found
   if (tempC !== undefined && rhPct !== undefined) {
@@ -58,7 +83,7 @@ export function measurementsOf(
 /** Reads a list of products. Problems are named `product.0`, `dosage.0` and so on. */
 export const readDoses = (doses: readonly DoseDraft[], read: Reader) =>
   doses.flatMap((dose, index) =>
-    index > 0 && dose.product === '' && dose.dosageMlPerL === ''
+    index > 0 && isBlankDose(dose)
       ? []
       : {
           product: read.name(`product.${index}`, dose.product),
@@ -90,6 +115,8 @@ export function readEntryDraft(
   const read = formReader(units)
   const [firstDose, ...moreDoses] =
     type === 'feeding' ? readDoses(draft.doses, read) : []
+  const recipients = recipientsOf(draft, plants)
+  const amounts = recipients.map(({ id }) => amountFor(draft, id, read))
   const content = {
     type,
     at,
@@ -100,7 +127,6 @@ export function readEntryDraft(
     note: read.note('note', draft.note),
   }
 
-  const recipients = recipientsOf(draft, plants)
   const chosen = plants.find(({ id }) => draft.plantIds.includes(id))
   read.check('plantIds', !chosen && { code: 'noPlantChosen' })
   read.check('at', !draft.at && { code: 'noDate' })
@@ -112,10 +138,11 @@ export function readEntryDraft(
 
   return read.result(
     recipients.map(
-      (plant): EntryInput => ({
+      (plant, index): EntryInput => ({
         id: original?.id,
         plantId: plant.id,
         growId: original?.growId ?? grow.id,
+        amountMl: amounts[index],
         ...content,
       })
     )

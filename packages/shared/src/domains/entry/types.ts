@@ -74,6 +74,9 @@ export const ENTRY_TYPES = {
   },
 } as const satisfies Record<EntryType, EntryTypeRow>
 
+export const isRequired = (type: EntryType, key: EntryNumber) =>
+  ENTRY_TYPES[type].required.some((required) => required === key)
+
 /** Whether the plant got water: a watering or a feeding. */
 export const isWatering = ({ type }: Pick<Entry, 'type'>) =>
   ENTRY_TYPES[type].filter === 'feeding'

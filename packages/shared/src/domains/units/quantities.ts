@@ -32,6 +32,10 @@ const scale = (
   offset = 0
 ): Scale => ({ symbol, decimals, factor, offset })
 
+const MILLILITRES = scale('ml', [0, 2])
+const LITRES = scale('L', [0, 3], 1 / 1000)
+const GALLONS = scale('gal', [0, 3], 1 / ML_PER_GALLON)
+
 const always = (only: Scale) => () => only
 
 const by =
@@ -68,12 +72,15 @@ const TABLE = {
     max: 1_000_000,
     aboveMin: true,
     storedDecimals: 2,
-    scale: by('volumeUnit', {
-      ml: scale('ml', [0, 2]),
-      l: scale('L', [0, 3], 1 / 1000),
-      gal: scale('gal', [0, 3], 1 / ML_PER_GALLON),
-    }),
+    scale: by('volumeUnit', { ml: MILLILITRES, l: LITRES, gal: GALLONS }),
   },
+  mixVolume: {
+    min: 0,
+    max: 1_000_000,
+    aboveMin: true,
+    scale: by('volumeUnit', { ml: LITRES, l: LITRES, gal: GALLONS }),
+  },
+  concentrate: { min: 0, max: 250_000, scale: always(MILLILITRES) },
   dosage: {
     min: 0,
     max: 250,

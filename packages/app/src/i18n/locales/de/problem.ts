@@ -10,6 +10,7 @@ export const problem: Translation<typeof en.problem> = {
   suggestion: 'Meintest du {{value}}?',
   ambiguous: 'Meinst du {{small}} oder {{large}}? Gib es so ein.',
   tooLong: 'Höchstens {{limit}} Zeichen.',
+  nameTaken: 'Dieser Name ist schon vergeben.',
   noDate: 'Gib ein vollständiges Datum ein.',
   inFuture: 'Das darf nicht in der Zukunft liegen.',
   beforeGermination: 'Das liegt vor der Keimung ({{date}}).',

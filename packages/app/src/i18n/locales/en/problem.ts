@@ -7,6 +7,7 @@ export const problem = {
   suggestion: 'Did you mean {{value}}?',
   ambiguous: 'Do you mean {{small}} or {{large}}? Type it that way.',
   tooLong: 'Use at most {{limit}} characters.',
+  nameTaken: 'This name is already in use.',
   noDate: 'Enter a full date.',
   inFuture: 'This can’t be in the future.',
   beforeGermination: 'This is before germination on {{date}}.',

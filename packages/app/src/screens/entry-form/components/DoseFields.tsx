@@ -1,8 +1,4 @@
-import {
-  type DoseDraft,
-  EMPTY_DOSE,
-  type EntryDraft,
-} from '@fanleaf/shared/entry/draft'
+import { type DoseDraft, EMPTY_DOSE } from '@fanleaf/shared/entry/draft'
 import { MAX_PRODUCTS } from '@fanleaf/shared/entry/schema'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/Button'
@@ -12,9 +8,15 @@ import { NumberField } from '@/components/ui/NumberField'
 import { TextField } from '@/components/ui/TextField'
 import type { Form } from '@/hooks/useForm'
 
-export function DoseFields({ form }: { form: Form<EntryDraft> }) {
+interface Props {
+  /** An entry's form or a recipe's. */
+  form: Pick<Form<{ doses: readonly DoseDraft[] }>, 'draft' | 'patch' | 'field'>
+}
+
+export function DoseFields({ form }: Props) {
   const { t } = useTranslation()
-  const { value: doses, onChange } = form.bind('doses')
+  const { doses } = form.draft
+  const onChange = (next: DoseDraft[]) => form.patch({ doses: next })
   const edit = (index: number, fields: Partial<DoseDraft>) =>
     onChange(
       doses.map((dose, at) => (at === index ? { ...dose, ...fields } : dose))
@@ -59,16 +61,21 @@ export function DoseFields({ form }: { form: Form<EntryDraft> }) {
           </FieldRow>
         )
       })}
-      {doses.length < MAX_PRODUCTS && (
-        <Button
-          isCompact
-          variant="tinted"
-          icon="add"
-          label={t('entry.addProduct')}
-          className="self-start"
-          onPress={() => onChange([...doses, EMPTY_DOSE])}
-        />
-      )}
     </>
+  )
+}
+
+export function AddDoseButton({ form }: Props) {
+  const { t } = useTranslation()
+  const { doses } = form.draft
+  if (doses.length >= MAX_PRODUCTS) return null
+  return (
+    <Button
+      isCompact
+      variant="tinted"
+      icon="add"
+      label={t('entry.addProduct')}
+      onPress={() => form.patch({ doses: [...doses, EMPTY_DOSE] })}
+    />
   )
 }

@@ -5,21 +5,29 @@ import {
   readEntryDraft,
 } from '@fanleaf/shared/entry/read-draft'
 import { CareKind } from '@fanleaf/shared/entry/schema'
-import type { ReactNode } from 'react'
+import { isWatering } from '@fanleaf/shared/entry/types'
+import { Fragment, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { FormScreen } from '@/components/layout/Forms'
 import { ChoiceField } from '@/components/ui/ChoiceChips'
 import { MomentField } from '@/components/ui/DateFields'
 import { TextField } from '@/components/ui/TextField'
+import { useRecentEntries } from '@/hooks/useEntries'
 import { useScreenForm } from '@/hooks/useScreenForm'
+import { useUndo } from '@/hooks/useUndo'
 import { useFormat } from '@/i18n/LocaleContext'
-import { DoseFields } from '@/screens/entry-form/components/DoseFields'
-import { MeasurementFields } from '@/screens/entry-form/components/MeasurementFields'
+import { AmountFields } from '@/screens/entry-form/components/AmountFields'
+import { FeedingFields } from '@/screens/entry-form/components/FeedingFields'
+import {
+  MeasurementFields,
+  RunoffFields,
+} from '@/screens/entry-form/components/MeasurementFields'
 import { PlantChooser } from '@/screens/entry-form/components/PlantChooser'
 import { TypePicker } from '@/screens/entry-form/components/TypePicker'
+import { revertEntries } from '@/services/entries/revert-entries'
 import { saveEntries } from '@/services/entries/save-entries'
 import { dotted } from '@/utils/join'
-import { notifyDone } from '@/utils/notify'
 
 interface Props extends Omit<EntrySurroundings, 'units'> {
   initial: () => EntryDraft
@@ -31,6 +39,8 @@ export function EntryForm({ initial, onSaved, action, ...place }: Props) {
   const { t } = useTranslation()
   const surroundings = { ...place, units: useFormat().units }
   const { grow, plants, original } = place
+  const recent = useRecentEntries(grow.id)
+  const offerUndo = useUndo(revertEntries)
   const form = useScreenForm({
     initial,
     read: (draft) => readEntryDraft(draft, surroundings, momentAt(new Date())),
@@ -39,10 +49,21 @@ export function EntryForm({ initial, onSaved, action, ...place }: Props) {
     save: saveEntries,
     onSaved: (entries) => {
       onSaved()
-      notifyDone(t('entry.saved', { count: entries.length }))
+      offerUndo(t('entry.saved', { count: entries.length }), {
+        before: original ? [original] : [],
+        after: entries,
+      })
     },
   })
-  const { type } = form.draft
+  const { type, plantIds } = form.draft
+  const fields = {
+    form,
+    surroundings,
+    // To an old entry, the latest values aren't the last ones.
+    recent: original
+      ? []
+      : recent.filter(({ plantId }) => plantIds.includes(plantId)),
+  }
 
   return (
     <FormScreen
@@ -53,8 +74,11 @@ export function EntryForm({ initial, onSaved, action, ...place }: Props) {
     >
       <TypePicker {...form.bind('type')} />
       {plants.length !== 1 && <PlantChooser form={form} plants={plants} />}
-      {type === 'feeding' && <DoseFields form={form} />}
-      <MeasurementFields key={type} form={form} surroundings={surroundings} />
+      {type === 'feeding' && <FeedingFields {...fields} recent={recent} />}
+      <Fragment key={type}>
+        {isWatering({ type }) && <AmountFields {...fields} />}
+        <MeasurementFields {...fields} />
+      </Fragment>
       {type === 'care' && (
         <ChoiceField
           label={t('entry.careKind')}
@@ -63,7 +87,14 @@ export function EntryForm({ initial, onSaved, action, ...place }: Props) {
           {...form.bind('careKind')}
         />
       )}
-      <MomentField label={t('entry.at')} {...form.bind('at')} />
+      <View className="flex-row-reverse flex-wrap gap-x-3 gap-y-4">
+        {isWatering({ type }) && <RunoffFields {...fields} />}
+        <MomentField
+          label={t('entry.at')}
+          className="max-w-full grow basis-60"
+          {...form.bind('at')}
+        />
+      </View>
       <TextField
         multiline
         label={t('common.note')}

@@ -1,14 +1,5 @@
-import type { EntryDraft } from '@fanleaf/shared/entry/draft'
-import {
-  type EntrySurroundings,
-  leafOffsetFor,
-  measurementsOf,
-} from '@fanleaf/shared/entry/read-draft'
-import {
-  ENTRY_NUMBERS,
-  ENTRY_TYPES,
-  type EntryNumber,
-} from '@fanleaf/shared/entry/types'
+import { leafOffsetFor, measurementsOf } from '@fanleaf/shared/entry/read-draft'
+import { ENTRY_TYPES, type EntryNumber } from '@fanleaf/shared/entry/types'
 import { METRICS, Metric } from '@fanleaf/shared/reading/metrics'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -16,71 +7,43 @@ import { Figure } from '@/components/reading/Figure'
 import { LeafOffsetNote } from '@/components/reading/LeafOffsetNote'
 import { Card } from '@/components/ui/Card'
 import { Disclosure } from '@/components/ui/Disclosure'
-import { FieldRow, HALF } from '@/components/ui/Field'
-import { NumberField } from '@/components/ui/NumberField'
+import { FieldRow } from '@/components/ui/Field'
 import { Text } from '@/components/ui/Text'
-import type { Form } from '@/hooks/useForm'
+import type { FieldsProps } from '@/screens/entry-form/components/fields-props'
+import { LiveHumidityWindows } from '@/screens/entry-form/components/LiveHumidityWindows'
 import { LiveLights } from '@/screens/entry-form/components/LiveLights'
+import { MeasurementField } from '@/screens/entry-form/components/MeasurementField'
 
-const isRunoff = (key: EntryNumber) =>
-  Metric.literals.some((metric) => METRICS[metric].runoffField === key)
+const RUNOFF: EntryNumber[] = Metric.literals.flatMap(
+  (metric) => METRICS[metric].runoffField ?? []
+)
 
-interface Props {
-  form: Form<EntryDraft>
-  surroundings: EntrySurroundings
+function Fields({ names, ...props }: FieldsProps & { names: EntryNumber[] }) {
+  return (
+    <FieldRow>
+      {names.map((name) => (
+        <MeasurementField key={name} name={name} {...props} />
+      ))}
+    </FieldRow>
+  )
 }
 
-/** The number fields of the draft's type, and what is computed from them. */
-export function MeasurementFields({ form, surroundings }: Props) {
+/** What the draft's type measures, and what is computed from that. */
+export function MeasurementFields(props: FieldsProps) {
   const { t } = useTranslation()
-  const { draft } = form
+  const { surroundings } = props
+  const { draft } = props.form
   const { required, optional, computed } = ENTRY_TYPES[draft.type]
-  const keys: EntryNumber[] = [...required, ...optional]
-  const runoff = keys.filter(isRunoff)
-  const measured = measurementsOf(draft, surroundings)
-
-  const lights = (metric: Metric) => (
-    <LiveLights
-      metric={metric}
-      value={measured[METRICS[metric].field]}
-      draft={draft}
-      surroundings={surroundings}
-    />
+  const names = [...required, ...optional].filter(
+    (name) => name !== 'amountMl' && !RUNOFF.includes(name)
   )
+  const value =
+    computed && measurementsOf(draft, surroundings)[METRICS[computed].field]
 
-  const field = (key: EntryNumber) => {
-    const metric = Metric.literals.find(
-      (candidate) => METRICS[candidate].field === key
-    )
-    return (
-      <NumberField
-        key={key}
-        quantity={ENTRY_NUMBERS[key]}
-        label={t(`entry.number.${key}`)}
-        className={key === 'amountMl' ? 'w-full' : HALF}
-        autoFocus={key === required[0] && draft[key] === ''}
-        placeholder={
-          keys.indexOf(key) < required.length ? undefined : t('common.optional')
-        }
-        {...form.bind(key)}
-      >
-        {metric && lights(metric)}
-      </NumberField>
-    )
-  }
-
-  if (keys.length === 0) return null
+  if (names.length === 0) return null
   return (
     <>
-      <FieldRow>{keys.filter((key) => !isRunoff(key)).map(field)}</FieldRow>
-      {runoff.length > 0 && (
-        <Disclosure
-          label={t('entry.addRunoff')}
-          isInUse={runoff.some((key) => draft[key] !== '')}
-        >
-          <FieldRow>{runoff.map(field)}</FieldRow>
-        </Disclosure>
-      )}
+      <Fields names={names} {...props} />
       {computed && (
         <Card
           role="group"
@@ -92,17 +55,36 @@ export function MeasurementFields({ form, surroundings }: Props) {
             <Text variant="small" tone="muted">
               {t(`terms.metric.${computed}`)}
             </Text>
-            <Figure
-              quantity={computed}
-              value={measured[METRICS[computed].field]}
-            />
+            <Figure quantity={computed} value={value} />
             {computed === 'vpd' && (
               <LeafOffsetNote offsetC={leafOffsetFor(surroundings)} />
             )}
           </View>
-          {lights(computed)}
+          <LiveLights
+            metric={computed}
+            value={value}
+            draft={draft}
+            surroundings={surroundings}
+          />
         </Card>
       )}
+      <LiveHumidityWindows draft={draft} surroundings={surroundings} />
     </>
+  )
+}
+
+/** A button at the end of a row of fields, until it opens into a row of its own. */
+export function RunoffFields(props: FieldsProps) {
+  const { t } = useTranslation()
+  return (
+    <Disclosure
+      label={t('entry.addRunoff')}
+      isInUse={RUNOFF.some((name) => props.form.draft[name] !== '')}
+      className="mb-1.5 self-end"
+    >
+      <View className="w-full">
+        <Fields names={RUNOFF} {...props} />
+      </View>
+    </Disclosure>
   )
 }

@@ -33,7 +33,7 @@ export function TypePicker({
               label={label}
               aria-checked={type === value}
               className={cx(
-                'grow items-center gap-0.5 rounded-[20px] border px-2 py-2.5',
+                'grow flex-row items-center justify-center gap-1.5 rounded-[20px] border p-2',
                 type === value ? 'border-fill bg-fill' : 'border-line bg-card'
               )}
               style={{ minWidth: '30%' }}

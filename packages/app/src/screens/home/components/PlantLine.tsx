@@ -8,9 +8,16 @@ import { Touchable } from '@/components/ui/Touchable'
 import { usePlantWords } from '@/i18n/usePlantWords'
 import { dotted, spoken } from '@/utils/join'
 
-export function PlantLine({ report }: { report: PlantReport }) {
+interface Props {
+  report: PlantReport
+  /** When it last had water, if not on the same day as its neighbours. */
+  watered?: string
+}
+
+export function PlantLine({ report, watered }: Props) {
   const { plant } = report
   const words = usePlantWords(report)
+  const remarks = dotted(watered, words.causes)
   return (
     <Touchable
       label={spoken(
@@ -20,6 +27,7 @@ export function PlantLine({ report }: { report: PlantReport }) {
         report.score && words.score,
         words.causes
       )}
+      accessibilityHint={watered}
       className="justify-center gap-1"
       onPress={() => router.navigate(`/plant/${plant.id}`)}
     >
@@ -39,9 +47,9 @@ export function PlantLine({ report }: { report: PlantReport }) {
           <ScoreBadge report={report} size="small" />
         </View>
       </View>
-      {words.causes ? (
+      {remarks ? (
         <Text variant="caption" tone="muted">
-          {words.causes}
+          {remarks}
         </Text>
       ) : null}
     </Touchable>

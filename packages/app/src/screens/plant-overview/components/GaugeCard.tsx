@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card'
 import { Pill } from '@/components/ui/Pill'
 import { Text } from '@/components/ui/Text'
 import { useFormat } from '@/i18n/LocaleContext'
+import { TrendLine } from '@/screens/plant-overview/components/TrendLine'
 import { dotted } from '@/utils/join'
 
 export function GaugeCard({
@@ -40,6 +41,7 @@ export function GaugeCard({
           text={t(`terms.verdict.${reading.verdict}`)}
         />
       )}
+      <TrendLine metric={metric} range={range} reading={reading} />
       <Text variant="caption" tone="muted">
         {reading
           ? dotted(

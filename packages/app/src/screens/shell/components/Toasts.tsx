@@ -1,14 +1,48 @@
+import { useWindowDimensions } from 'react-native'
 import { FadeIn, FadeOut } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Toaster } from 'sonner-native'
 import { Icon } from '@/components/ui/Icon'
 import { useColors, useScheme } from '@/theme/ThemeContext'
 import { FLOATING_SHADOW, FONTS } from '@/theme/tokens'
+import { OFFERS } from '@/utils/notify'
 
 // A fade moves nothing, so it suits reduced motion too.
 const FADE = { enter: FadeIn, exit: FadeOut }
 
+const HEADER_BUTTON_SPACE = 64
+const OFFER_WIDTH = { min: 240, max: 360 }
+
 export function Toasts() {
+  return (
+    <>
+      <Notices />
+      <Offers />
+    </>
+  )
+}
+
+/** An offer stays for a while, so it lies over the title, where nothing is tapped. */
+function Offers() {
+  const screenWidth = useWindowDimensions().width
+  const width = Math.min(
+    Math.max(screenWidth - 2 * HEADER_BUTTON_SPACE, OFFER_WIDTH.min),
+    OFFER_WIDTH.max
+  )
+  const left = Math.max(HEADER_BUTTON_SPACE, (screenWidth - width) / 2)
+  return (
+    <Toaster
+      id={OFFERS}
+      position="top-center"
+      offset={useSafeAreaInsets().top + 7}
+      visibleToasts={1}
+      fullWindowOverlay={false}
+      positionerStyle={{ left, width }}
+    />
+  )
+}
+
+function Notices() {
   const colors = useColors()
   return (
     <Toaster

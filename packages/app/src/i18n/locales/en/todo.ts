@@ -1,0 +1,16 @@
+export const todo = {
+  title: 'To-dos',
+  add: 'Add to-do',
+  edit: 'Edit to-do',
+  editNamed: 'Edit {{title}}',
+  delete: 'Delete to-do',
+  what: 'What to do',
+  example: 'Repot',
+  due: 'Due on',
+  soon: 'The next days',
+  tomorrow: 'Tomorrow',
+  showDone: 'Show {{count}} done',
+  saved: 'To-do saved',
+  done: 'To-do done',
+  deleted: 'To-do deleted',
+} as const

@@ -1,0 +1,28 @@
+import type { Entry } from '@fanleaf/shared/entry/schema'
+import * as Effect from 'effect/Effect'
+import { now } from '@/services/diary/now'
+import { DiaryRepository } from '@/services/diary/repository'
+import { requireOpenDiary } from '@/services/entries/require-open-diary'
+
+/** A new entry has nothing before it, and a deleted one nothing after. */
+export interface EntryChange {
+  readonly before: readonly Entry[]
+  readonly after: readonly Entry[]
+}
+
+/**
+ * Takes a save or a deletion back. What returns is stamped anew, so that it
+ * wins a merge with a backup made in between.
+ */
+export const revertEntries = Effect.fnUntraced(function* ({
+  before,
+  after,
+}: EntryChange) {
+  const diary = yield* DiaryRepository
+  const updatedAt = yield* now
+  yield* requireOpenDiary([...before, ...after])
+  yield* diary.commit({
+    remove: { entries: after },
+    put: { entries: before.map((entry) => ({ ...entry, updatedAt })) },
+  })
+})
