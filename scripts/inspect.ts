@@ -7,67 +7,37 @@ import type {
   Question,
   SensorPreview,
   Skipped,
-  SkipReason,
 } from '@fanleaf/shared/sensor/preview'
 import { readSensorFile } from '@fanleaf/shared/sensor/read-file'
 import type { Spread } from '@fanleaf/shared/sensor/schema'
+import { i18nFor } from '@/i18n/instance'
+import { refusalText } from '@/i18n/sensor-words'
 
 const USAGE =
   'Usage: npm run -s inspect -- FILE [--day-first | --month-first] [--celsius | --fahrenheit]'
 
-const REASONS: Record<SkipReason, string> = {
-  unreadableTime: 'no readable date and time',
-  noReading: 'no temperature or humidity',
-  extraCells: 'more values than the header has columns',
-  otherMeasure: 'a measure other than air temperature or humidity',
-  unreadableValue: 'a value that is not a number',
-  impossibleValue: 'a value that no room can have',
-}
+const { t } = i18nFor('en')
 
 const wordSkipped = ({ reason, count, examples: [first] }: Skipped) =>
-  `${count} with ${REASONS[reason]}, such as line ${first?.line}: ${JSON.stringify(first?.text)}`
+  `${t(`sensor.skipped.${reason}`, { count })}. ${t('sensor.line', { ...first })}`
 
-function wordRefusal(refusal: Refusal): string {
-  switch (refusal.code) {
-    case 'tooLarge':
-      return `The file is larger than ${refusal.maxMegabytes} MB. Export a shorter period.`
-    case 'unreadable':
-      return 'The file could not be opened.'
-    case 'empty':
-      return 'The file is empty.'
-    case 'archive':
-      return 'The file is a workbook or a ZIP archive. Save it as CSV, or unpack it.'
-    case 'notText':
-      return 'The file is not UTF-8 text. Save it as "CSV UTF-8".'
-    case 'notSensorFile':
-      return 'The file has no time, temperature or humidity column.'
-    case 'noTimeColumn':
-      return 'The file has no column with a date and time.'
-    case 'noMeasureColumn':
-      return 'The file has times and no readings: no column holds air temperature or humidity.'
-    case 'tooManySensors':
-      return 'The file names too many sensors. Export fewer at once.'
-    case 'noReadings':
-      return [
-        refusal.skipped[0]?.reason === 'noReading'
-          ? 'The file has times and no readings.'
-          : 'The file has no readings.',
-        ...refusal.skipped.map(wordSkipped),
-      ].join('\n')
-  }
+const wordRefusal = (refusal: Refusal) =>
+  [
+    refusalText(t, refusal),
+    ...('skipped' in refusal ? refusal.skipped.map(wordSkipped) : []),
+  ].join('\n')
+
+const FLAGS = {
+  dayOrder: '--day-first or --month-first',
+  tempUnit: '--celsius or --fahrenheit',
 }
 
-function wordQuestion(question: Question) {
-  const found = `Line ${question.line} has ${JSON.stringify(question.text)}`
-  if (question.code === 'tempUnit')
-    return `°C or °F? ${found}, and the file leaves its unit in doubt. Add --celsius or --fahrenheit.`
-  const { dayFirst, monthFirst } = question
-  const doubt =
-    dayFirst && monthFirst
-      ? `which is ${dayFirst} or ${monthFirst}`
-      : 'and other lines have the other order'
-  return `Day or month first? ${found}, ${doubt}. Add --day-first or --month-first.`
-}
+const wordQuestion = ({ code, line, text }: Question) =>
+  [
+    t(`sensor.question.${code}`),
+    t(`sensor.question.${code}Why`, { line, text }),
+    `Add ${FLAGS[code]}.`,
+  ].join(' ')
 
 const meanOf = (spread: Spread | undefined) =>
   spread ? round(spread.mean, 3) : null

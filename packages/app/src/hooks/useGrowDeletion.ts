@@ -20,10 +20,14 @@ export function useGrowDeletion() {
   return (grow: Grow) => {
     const plants = outline.plants.filter(({ growId }) => growId === grow.id)
     const { entries, photos } = contentsOf(outline, plants)
+    const imports = outline.sensorImports.filter(
+      ({ growId }) => growId === grow.id
+    ).length
     const contents = spoken(
       t('terms.plants', { count: plants.length }),
       t('terms.entries', { count: entries }),
-      t('terms.photos', { count: photos })
+      t('terms.photos', { count: photos }),
+      imports > 0 && t('sensor.imports', { count: imports })
     )
     const moved =
       outline.plants.filter((plant) => hasStoodIn(plant, grow.id)).length -

@@ -44,11 +44,14 @@ export const stageText = (t: TFunction, stage: HarvestStage) =>
     : t('harvest.curing', { week: stage.week })
 
 /** The phrases that cards and headers share about a plant. */
-export function usePlantWords({ plant, outlook, score }: PlantReport) {
+export function usePlantWords({ plant, outlook, score, gauges }: PlantReport) {
   const { t } = useTranslation()
   const format = useFormat()
   const stage = harvestStageOf(plant, useToday())
   const countdown = countdownText(t, outlook)
+  const sensors = new Set(
+    gauges.map(({ reading }) => score && reading?.isRecent && reading.sensor)
+  )
   return {
     phase: stage
       ? stageText(t, stage)
@@ -68,7 +71,8 @@ export function usePlantWords({ plant, outlook, score }: PlantReport) {
     causes: dotted(
       ...(score?.causes ?? []).map(({ metric, verdict }) =>
         t(`terms.cause.${verdict}`, { metric: t(`terms.metric.${metric}`) })
-      )
+      ),
+      ...[...sensors].map((name) => name && t('sensor.named', { name }))
     ),
   }
 }

@@ -1,6 +1,6 @@
 import { type Day, daysBetween } from '../calendar/day'
 import { dayOf } from '../calendar/moment'
-import { type Digest, EMPTY_DIGEST, type LatestReading } from '../entry/digest'
+import { type Digest, EMPTY_DIGEST } from '../entry/digest'
 import type { Grow } from '../grow/schema'
 import { isRunning } from '../plant/history'
 import { type Outlook, outlookOf } from '../plant/outlook'
@@ -8,11 +8,12 @@ import type { Plant } from '../plant/schema'
 import { Metric } from '../reading/metrics'
 import { SCORE_DAYS, type Score, scoreOf } from '../reading/score'
 import { type Verdict, verdictOf } from '../reading/verdict'
+import { latestReadings, type SourcedReading } from '../sensor/latest'
 import { type RangeOn, rangeFor, rangesOf } from '../target/lookup'
 import type { Range } from '../target/schema'
 import type { Outline } from './schema'
 
-export interface CurrentReading extends LatestReading {
+export interface CurrentReading extends SourcedReading {
   readonly metric: Metric
   readonly verdict: Verdict
   readonly ageDays: number
@@ -48,10 +49,16 @@ export function reportOn(
 ): PlantReport {
   const digest = digestFor(outline, plant.id)
   const phase = plant.phase === 'harvested' ? 'flowering' : plant.phase
+  const readings = latestReadings(
+    digest.latest,
+    outline.sensorImports,
+    plant,
+    today
+  )
 
   const gauges = Metric.literals.map((metric): Gauge => {
     const range = rangeFor(outline.targets, metric, phase, grow.medium)
-    const latest = digest.latest[metric]
+    const latest = readings[metric]
     if (!latest) return { metric, range, reading: undefined }
     const ageDays = Math.max(0, daysBetween(dayOf(latest.at), today))
     const verdict = verdictOf(metric, latest.value, range, outline.settings)

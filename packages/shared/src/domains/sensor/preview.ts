@@ -3,13 +3,23 @@ import type { Units } from '../units/schema'
 import type { HourSummary, Summary } from './summary'
 
 export type TempUnit = Units['tempUnit']
-export type DayOrder = 'dayFirst' | 'monthFirst'
+
+export const DAY_ORDERS = ['dayFirst', 'monthFirst'] as const
+export type DayOrder = (typeof DAY_ORDERS)[number]
 
 /**
  * `time` is a date, a time of day or both. `sensor` says whose row it is, and
  * `value` holds whichever measure the row's `sensor` cells name.
  */
-export type ColumnRole = 'time' | 'temp' | 'rh' | 'sensor' | 'value' | 'ignored'
+export const COLUMN_ROLES = [
+  'time',
+  'temp',
+  'rh',
+  'sensor',
+  'value',
+  'ignored',
+] as const
+export type ColumnRole = (typeof COLUMN_ROLES)[number]
 
 export interface Column {
   readonly header: string
@@ -40,6 +50,7 @@ export type Question =
 /** The two `Value` reasons drop one value; the others drop the whole row. */
 export type SkipReason =
   | 'unreadableTime'
+  | 'inFuture'
   | 'noReading'
   | 'extraCells'
   | 'otherMeasure'

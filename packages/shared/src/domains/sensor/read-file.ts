@@ -1,3 +1,4 @@
+import { instantOf, type Moment } from '../calendar/moment'
 import type { FileSource } from '../common/file-source'
 import { refused, SensorFileRefused } from './errors'
 import { Collector } from './file/collector'
@@ -24,6 +25,8 @@ const MAX_MEGABYTES = 64
 export interface ReadOptions extends Answers {
   /** The grow's, for each row's VPD. */
   readonly leafOffsetC?: number
+  /** Rows dated after it are skipped: the sensor's clock was wrong. */
+  readonly now?: Moment
   /** Called with the share done, rising to 1. */
   readonly onProgress?: (share: number) => void
   readonly signal?: AbortSignal
@@ -49,7 +52,8 @@ async function read(
   file: FileSource,
   options: ReadOptions
 ): Promise<ReadOutcome> {
-  const { leafOffsetC = 0 } = options
+  const { leafOffsetC = 0, now } = options
+  const lastSecond = now ? instantOf(now) / 1000 : Infinity
   const pause = pacer(options.onProgress, options.signal)
   const collector = await collect(file, options, between(pause, 0, 0.5))
   const { columns, device, dayOrder } = collector.layout
@@ -75,7 +79,12 @@ async function read(
   const each = 0.5 / settled.length
   for (const [index, { series, unit }] of settled.entries()) {
     const step = between(pause, 0.5 + index * each, 0.5 + (index + 1) * each)
-    const sampler = samplerOf(series, unit.unit ?? 'C', collector.skips)
+    const sampler = samplerOf(
+      series,
+      unit.unit ?? 'C',
+      lastSecond,
+      collector.skips
+    )
     const withVpd = (series.logsChanges ? vpdPerChange : vpdPerRow)(leafOffsetC)
     const result = await summarise(
       await hoursOf(series, order, collector, between(step, 0, 0.2)),

@@ -8,6 +8,7 @@ interface Destination {
   readonly growId: string
   /** The name to file it under: an earlier import's, to continue that sensor. */
   readonly name: string
+  readonly isElsewhere?: boolean
   readonly now: Moment
 }
 
@@ -17,7 +18,7 @@ const fitted = (name: string) => name.trim().slice(0, MAX_NAME_LENGTH)
 export function importRecords(
   preview: SensorPreview,
   sensor: PreviewSensor,
-  { id, growId, name, now }: Destination
+  { id, growId, name, isElsewhere = false, now }: Destination
 ): { sensorImport: SensorImport; sensorHours: SensorHour[] } {
   return {
     sensorImport: {
@@ -25,6 +26,8 @@ export function importRecords(
       growId,
       fileName: fitted(preview.fileName) || sensor.name,
       sensor: fitted(name) || sensor.name,
+      writtenName: sensor.name,
+      isElsewhere,
       leafOffsetC: preview.leafOffsetC,
       ...sensor.total,
       recent: sensor.recent,

@@ -37,6 +37,10 @@ export const SensorImport = Schema.Struct({
   fileName: Name,
   /** Imports into a grow under the same name are one sensor. */
   sensor: Name,
+  /** What the file called the sensor, by which its next export is recognised. */
+  writtenName: Schema.optionalKey(Name),
+  /** The sensor doesn't hang with the plants, so it says nothing about them. */
+  isElsewhere: Schema.optionalKey(Schema.Boolean),
   leafOffsetC: Measured('leafOffset'),
   ...summary,
   /** The import's last 24 hours, so that Home reads no sensor hours. */

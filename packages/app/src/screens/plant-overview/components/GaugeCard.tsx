@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card'
 import { Pill } from '@/components/ui/Pill'
 import { Text } from '@/components/ui/Text'
 import { useFormat } from '@/i18n/LocaleContext'
+import { SourceNote } from '@/screens/plant-overview/components/SourceNote'
 import { TrendLine } from '@/screens/plant-overview/components/TrendLine'
 import { dotted } from '@/utils/join'
 
@@ -50,6 +51,7 @@ export function GaugeCard({
             )
           : t('plant.noReading')}
       </Text>
+      {reading && <SourceNote reading={reading} />}
       <LeafOffsetNote offsetC={reading?.leafOffsetC} />
     </Card>
   )

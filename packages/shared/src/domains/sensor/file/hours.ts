@@ -64,6 +64,7 @@ export type Sampler = (runs: readonly Run[]) => Sample[]
 export function samplerOf(
   { lines, stamps, temps, rhs }: Series,
   unit: TempUnit,
+  lastSecond: number,
   skips: Skips
 ): Sampler {
   const { factor, offset } = tempScale(unit)
@@ -86,7 +87,9 @@ export function samplerOf(
         const rh = percent >= 0 && percent <= 100 ? percent : drop(rhs, i)
         if (temp === undefined && rh === undefined) continue
         const at = (stamps[i] as number) + toInstant
-        samples.push({ at, stretch, temp, rh, vpd: undefined })
+        if (at > lastSecond)
+          skips.add('inFuture', lines[i] as number, stretch.dateText)
+        else samples.push({ at, stretch, temp, rh, vpd: undefined })
       }
     }
     return samples
