@@ -1,3 +1,5 @@
+import { LIGHTS_ON_HOUR } from './sensor-log'
+
 /**
  * The sample's grows and plants. `age` is in days before today, and `phases`
  * in days after germination. `ph` and `ec` shift a plant's recent readings.
@@ -11,6 +13,7 @@ export const CAST = [
       photoperiod: '12/12',
       waterEveryDays: 3,
       lampWatts: 240,
+      lightsOnMinute: LIGHTS_ON_HOUR * 60,
     },
     plants: [
       {

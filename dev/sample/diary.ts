@@ -3,6 +3,7 @@ import { momentAt } from '@fanleaf/shared/calendar/moment'
 import { aDiary, aGrow, aPlant } from '@test/fixtures/records'
 import { CAST } from './cast'
 import { sampleEntries } from './entries'
+import { sampleSensorLog } from './sensor-log'
 
 /** A diary whose newest entries are from `now`. */
 export function sampleDiary(now) {
@@ -38,6 +39,7 @@ export function sampleDiary(now) {
   return aDiary({
     settings: { lastFullBackupAt: momentAt(now) },
     grows,
+    ...sampleSensorLog(today),
     plants: runs.map(({ plant }) => plant),
     entries: runs.flatMap(({ entries }) => entries),
   })

@@ -21,7 +21,7 @@ interface Props {
   children: ReactNode
 }
 
-function SaveBar({ form }: Pick<Props, 'form'>) {
+function SaveBar({ form, label }: Pick<Props, 'form'> & { label?: string }) {
   const { t } = useTranslation()
   return (
     <View className="gap-2">
@@ -31,7 +31,7 @@ function SaveBar({ form }: Pick<Props, 'form'>) {
       <View className="flex-row items-center gap-2">
         <KeyboardKeys />
         <Button
-          label={t('common.save')}
+          label={label ?? t('common.save')}
           aria-busy={form.isSaving}
           className="flex-1"
           onPress={form.submit}
@@ -43,9 +43,16 @@ function SaveBar({ form }: Pick<Props, 'form'>) {
 
 interface ScreenProps extends Props, HeaderProps {
   form: Submission & { release?: () => void }
+  /** In place of "Save". */
+  submitLabel?: string
 }
 
-export function FormScreen({ form, children, ...header }: ScreenProps) {
+export function FormScreen({
+  form,
+  submitLabel,
+  children,
+  ...header
+}: ScreenProps) {
   return (
     <Screen>
       <FormReleaseContext value={form.release}>
@@ -57,7 +64,7 @@ export function FormScreen({ form, children, ...header }: ScreenProps) {
       <AboveKeyboard>
         <View className="bg-page">
           <Footer>
-            <SaveBar form={form} />
+            <SaveBar form={form} label={submitLabel} />
           </Footer>
         </View>
       </AboveKeyboard>

@@ -14,6 +14,7 @@ import { usePlantReports } from '@/hooks/usePlantReports'
 import { useFormat } from '@/i18n/LocaleContext'
 import { GrowMenu } from '@/screens/grow-detail/components/GrowMenu'
 import { GrowTodos } from '@/screens/grow-detail/components/GrowTodos'
+import { ImportRow } from '@/screens/grow-detail/components/ImportRow'
 import { dotted } from '@/utils/join'
 
 export function GrowDetailScreen() {
@@ -61,6 +62,7 @@ function GrowDetail({ grow }: { grow: Grow }) {
           <PlantCard key={report.plant.id} report={report} />
         ))}
         <GrowTodos growId={grow.id} />
+        <ImportRow growId={grow.id} />
       </ScreenScroll>
       <Footer>
         <View className="flex-row flex-wrap gap-2">

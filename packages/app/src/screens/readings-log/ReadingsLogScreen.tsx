@@ -16,7 +16,9 @@ import { MenuSheet } from '@/components/ui/Menu'
 import { Notice } from '@/components/ui/Notice'
 import { useGrowReadings } from '@/hooks/useEntries'
 import { useOutline } from '@/hooks/useOutline'
+import { useSensorImports } from '@/hooks/useSensorImports'
 import { useFormat } from '@/i18n/LocaleContext'
+import { SensorWeeks } from '@/screens/readings-log/components/SensorWeeks'
 import { openEntry, openNewEntry } from '@/utils/entry-routes'
 import { dotted } from '@/utils/join'
 
@@ -29,6 +31,8 @@ function ReadingsLog({ grow }: { grow: Grow }) {
   const format = useFormat()
   const { plants, targets } = useOutline()
   const readings = useGrowReadings(grow.id)
+  const { sensors } = useSensorImports(grow.id)
+  const hasSensor = sensors.length > 0
   const [choosing, setChoosing] = useState<Round>()
   const canLog = plants.some(
     (plant) => plant.growId === grow.id && isRunning(plant)
@@ -62,10 +66,15 @@ function ReadingsLog({ grow }: { grow: Grow }) {
             entryOf={([{ entry }]) => entry}
             headingOf={(day) => ({ title: format.day(day, 'weekday') })}
             renderCard={card}
+            header={
+              hasSensor ? (
+                <SensorWeeks grow={grow} sensors={sensors} />
+              ) : undefined
+            }
             empty={
               <Notice
                 icon="edit-note"
-                title={t('entry.log.empty')}
+                title={t(hasSensor ? 'sensor.week.noTyped' : 'entry.log.empty')}
                 message={t(canLog ? 'entry.log.emptyHint' : 'entry.needsPlant')}
               />
             }

@@ -80,7 +80,8 @@ export interface Stats {
   readonly percentInRange: number | undefined
 }
 
-function percentOf(part: number, whole: number) {
+/** 0 and 100 mean none and all. */
+export function percentOf(part: number, whole: number) {
   const percent = Math.round((100 * part) / whole)
   return part > 0 && part < whole ? Math.min(99, Math.max(1, percent)) : percent
 }

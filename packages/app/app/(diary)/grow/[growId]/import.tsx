@@ -1,0 +1,1 @@
+export { SensorImportScreen as default } from '@/screens/sensor-import/SensorImportScreen'

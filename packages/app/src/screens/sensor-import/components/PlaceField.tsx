@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next'
+import { ChoiceField } from '@/components/ui/ChoiceChips'
+
+interface Props {
+  isElsewhere: boolean
+  onChange: (isElsewhere: boolean) => void
+}
+
+export function PlaceField({ isElsewhere, onChange }: Props) {
+  const { t } = useTranslation()
+  const place = isElsewhere ? 'elsewhere' : 'plants'
+  return (
+    <ChoiceField
+      label={t('sensor.place.label')}
+      hint={t(`sensor.place.${place}Hint`)}
+      options={['plants', 'elsewhere'] as const}
+      labelOf={(option) => t(`sensor.place.${option}`)}
+      value={place}
+      onChange={(option) => onChange(option === 'elsewhere')}
+    />
+  )
+}
