@@ -10,6 +10,8 @@ export const queryKeys = {
     ['diary', 'photoUri', folder, name] as const,
   recentEntries: (growId: string) =>
     ['diary', 'recentEntries', growId] as const,
+  sensedRuns: (plantIds: readonly string[]) =>
+    ['diary', 'sensedRuns', plantIds] as const,
   growReadings: (growId: string) => ['diary', 'growReadings', growId] as const,
   sensorLogs: (growId: string) => ['diary', 'sensorLogs', growId] as const,
   plantRecords: (plantId: string) =>

@@ -1,6 +1,20 @@
+import { hasStoodIn } from '@fanleaf/shared/plant/history'
+import type { Plant } from '@fanleaf/shared/plant/schema'
 import { queryKeys } from '@/hooks/query-keys'
+import { useOutline } from '@/hooks/useOutline'
 import { useRead } from '@/hooks/useRead'
 import { listRuns } from '@/services/runs/list-runs'
+import { listSensedRuns } from '@/services/runs/list-sensed-runs'
 
-export const useRuns = (plantIds: readonly string[]) =>
-  useRead(queryKeys.runs(plantIds), listRuns(plantIds))
+/** The plants' runs. Sensor hours can be many, so they follow the entries. */
+export function useRuns(plants: readonly Plant[]) {
+  const ids = plants.map(({ id }) => id)
+  const hasSensors = useOutline().sensorImports.some(({ growId }) =>
+    plants.some((plant) => hasStoodIn(plant, growId))
+  )
+  const plain = useRead(queryKeys.runs(ids), listRuns(ids))
+  const sensed = useRead(queryKeys.sensedRuns(ids), listSensedRuns(ids), {
+    enabled: hasSensors && plain.isSuccess,
+  })
+  return hasSensors && !sensed.isPending ? sensed : plain
+}

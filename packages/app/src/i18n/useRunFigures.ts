@@ -1,9 +1,11 @@
+import { percentOf } from '@fanleaf/shared/chart/points'
 import { round } from '@fanleaf/shared/common/round'
 import type { Grow } from '@fanleaf/shared/grow/schema'
 import { countedRecordOf } from '@fanleaf/shared/harvest/record'
 import { gramsPerWattOf, weighingOf } from '@fanleaf/shared/harvest/yield'
-import type { Plant } from '@fanleaf/shared/plant/schema'
-import { percentOf, type Tally } from '@fanleaf/shared/run/shares'
+import { GrowingPhase, type Plant } from '@fanleaf/shared/plant/schema'
+import type { Metric } from '@fanleaf/shared/reading/metrics'
+import type { Shares, Tally } from '@fanleaf/shared/run/shares'
 import type { RunSummary } from '@fanleaf/shared/run/summary'
 import type { Supply } from '@fanleaf/shared/run/supplies'
 import {
@@ -15,6 +17,7 @@ import { useTranslation } from 'react-i18next'
 import { useToday } from '@/contexts/TodayContext'
 import { useOutline } from '@/hooks/useOutline'
 import { useFormat } from '@/i18n/LocaleContext'
+import { NO_VALUE } from '@/i18n/number-formats'
 import { dotted } from '@/utils/join'
 
 /** One figure in words. What wasn't recorded has no text. */
@@ -28,6 +31,9 @@ export interface RunFigure {
 /** From here on, millilitres of water read better as litres. */
 const MANY_ML = 10_000
 
+const percentText = (tally: Tally | undefined) =>
+  tally && `${percentOf(tally.inRange, tally.of)} %`
+
 /** The figures that summaries and comparisons share. */
 export function useRunFigures() {
   const { t } = useTranslation()
@@ -35,7 +41,7 @@ export function useRunFigures() {
   const today = useToday()
   const outline = useOutline()
 
-  const weight = (plants: readonly Plant[], key: 'wetG' | 'dryG') => {
+  const weightOf = (plants: readonly Plant[], key: 'wetG' | 'dryG') => {
     const weighing = weighingOf(plants, key)
     const bearing = plants.filter((plant) => !plant.ended).length
     return {
@@ -98,9 +104,10 @@ export function useRunFigures() {
 
   return {
     stars,
+    weightOf,
     yieldOf: (plants: readonly Plant[], grow: Grow): RunFigure[] => [
-      weight(plants, 'dryG'),
-      weight(plants, 'wetG'),
+      weightOf(plants, 'dryG'),
+      weightOf(plants, 'wetG'),
       perWatt(plants, grow),
     ],
     ratingOf: (plant: Plant): RunFigure => ({
@@ -145,9 +152,15 @@ export function useRunFigures() {
         ...supply(used, product),
       })),
     ],
-    shareOf: (tally: Tally | undefined) => ({
-      text: tally && `${percentOf(tally)} %`,
-      detail: tally && t('run.tally', { ...tally }),
-    }),
+    shareOf(metric: Metric, { [metric]: tallies }: Shares) {
+      const byPhase = (phase: GrowingPhase) =>
+        `${t(`terms.phase.${phase}`)} ${percentText(tallies?.[phase]) ?? NO_VALUE}`
+      return {
+        key: metric,
+        label: t(`terms.metric.${metric}`),
+        text: percentText(tallies?.total),
+        phases: tallies ? GrowingPhase.literals.map(byPhase) : [],
+      }
+    },
   }
 }

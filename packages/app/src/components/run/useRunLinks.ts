@@ -13,5 +13,11 @@ export function useRunLinks({ id }: Plant): MenuItem[] {
       detail: t('run.teaser'),
       onPress: () => router.navigate(`/summary/${id}`),
     },
+    {
+      icon: 'compare-arrows',
+      label: t('run.compare.action'),
+      detail: t('run.compare.teaser'),
+      onPress: () => router.navigate(`/compare/${id}`),
+    },
   ]
 }

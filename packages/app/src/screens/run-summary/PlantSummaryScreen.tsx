@@ -1,7 +1,9 @@
 import type { PlantReport } from '@fanleaf/shared/diary/plant-report'
+import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { PlantFromRoute } from '@/components/layout/FromRoute'
 import { FigureCards, FigureRows } from '@/components/run/Figures'
+import { IconButton } from '@/components/ui/IconButton'
 import { Aside } from '@/components/ui/Notice'
 import { Group } from '@/components/ui/Rows'
 import { useRunFigures } from '@/i18n/useRunFigures'
@@ -18,7 +20,17 @@ function PlantSummary({ plant, grow }: PlantReport) {
   const { t } = useTranslation()
   const figures = useRunFigures()
   return (
-    <SummaryFrame plants={[plant]} subtitle={dotted(plant.name, grow.name)}>
+    <SummaryFrame
+      plants={[plant]}
+      subtitle={dotted(plant.name, grow.name)}
+      action={
+        <IconButton
+          icon="compare-arrows"
+          label={t('run.compare.action')}
+          onPress={() => router.navigate(`/compare/${plant.id}`)}
+        />
+      }
+    >
       {plant.ended ? (
         <Aside icon="block" text={t('run.noYield')} />
       ) : (

@@ -4,7 +4,7 @@ import type { Plant } from '../plant/schema'
 import { countedRecordOf } from './record'
 
 /** A sum of weights, and how many plants had one. */
-export interface Weighing {
+interface Weighing {
   readonly grams: number
   readonly plants: number
 }
@@ -22,7 +22,7 @@ export function weighingOf(
 }
 
 /** Why grams per watt would mislead, or can't be had. */
-export type WattGap = 'noLamp' | 'running' | 'unweighed' | 'severalRuns'
+type WattGap = 'noLamp' | 'running' | 'unweighed' | 'severalRuns'
 
 /** The plants' dry weight over a lamp's power, once all of one run is weighed. */
 export function gramsPerWattOf(

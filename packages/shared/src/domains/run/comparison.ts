@@ -1,6 +1,8 @@
-import { type Day, daysBetween } from '../calendar/day'
+import type { Day } from '../calendar/day'
 import { dayOf } from '../calendar/moment'
-import type { Entry } from '../entry/schema'
+import { xOfDay } from '../chart/position'
+import type { ChartPoint } from '../chart/series'
+import { type PhotoEntry, photosOf } from '../photo/entry'
 import { lastDayOf, startOfPhase } from '../plant/history'
 import type { Plant } from '../plant/schema'
 import { METRICS, type Metric } from '../reading/metrics'
@@ -11,16 +13,6 @@ import { youngestFirst } from './strain-results'
 /** The phase whose start is day 1 for both plants. */
 export const ALIGNMENTS = ['seedling', 'flowering'] as const
 export type Alignment = (typeof ALIGNMENTS)[number]
-
-export interface DayValue {
-  readonly day: number
-  readonly value: number
-}
-
-export interface DayPhoto {
-  readonly day: number
-  readonly entry: Entry
-}
 
 /** The plants to compare one with: its own strain first, then the youngest. */
 export function rivalsOf(plant: Plant, plants: readonly Plant[]) {
@@ -60,41 +52,27 @@ function dailyMeansOf({ entries, sensors }: Run, metric: Metric) {
 export function aligned(run: Run, alignment: Alignment, today: Day) {
   const { plant, entries } = run
   const start = startOfPhase(plant, alignment) ?? plant.germinationDate
-  const numbers = new Map<Day, number>()
-  const numberOf = (day: Day) => {
-    const number = numbers.get(day) ?? daysBetween(start, day) + 1
-    numbers.set(day, number)
-    return number
-  }
-  const onAxis = <T extends { day: number }>(items: T[]) =>
-    items.filter(({ day }) => day >= 1).sort((a, b) => a.day - b.day)
+  const dayZero = xOfDay(start) - 1
+  const numberOf = (day: Day) => xOfDay(day) - dayZero
 
   return {
     plant,
     lastDay: Math.max(1, numberOf(lastDayOf(plant) ?? today)),
-    curveOf: (metric: Metric): DayValue[] =>
-      onAxis(
-        [...dailyMeansOf(run, metric)].map(([day, { sum, count }]) => ({
-          day: numberOf(day),
-          value: sum / count,
-        }))
-      ),
-    photos: onAxis(
-      entries
-        .filter((entry) => entry.photoUri)
-        .map((entry): DayPhoto => ({ day: numberOf(dayOf(entry.at)), entry }))
-    ),
+    curveOf: (metric: Metric): ChartPoint[] =>
+      [...dailyMeansOf(run, metric)]
+        .filter(([day]) => day >= start)
+        .map(([day, { sum, count }]) => ({ x: numberOf(day), y: sum / count }))
+        .sort((a, b) => a.x - b.x),
+    /** Oldest first. */
+    photos: photosOf(entries).filter(({ at }) => dayOf(at) >= start),
+    dayOfPhoto: ({ at }: PhotoEntry) => numberOf(dayOf(at)),
   }
 }
 
 export type AlignedRun = ReturnType<typeof aligned>
 
 /** Of two equally near, the earlier. */
-export const photoNearest = (photos: readonly DayPhoto[], day: number) =>
-  photos.reduce<DayPhoto | undefined>(
-    (best, photo) =>
-      best && Math.abs(best.day - day) <= Math.abs(photo.day - day)
-        ? best
-        : photo,
-    undefined
-  )
+export function photoNearest({ photos, dayOfPhoto }: AlignedRun, day: number) {
+  const gaps = photos.map((photo) => Math.abs(dayOfPhoto(photo) - day))
+  return photos[gaps.indexOf(Math.min(...gaps))]
+}

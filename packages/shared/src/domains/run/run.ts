@@ -16,7 +16,7 @@ export interface Run {
 }
 
 /** Whether a plant was growing in that grow when its sensor logged the hour. */
-export function wasBeside(plant: Plant, growId: string, { at }: HourSummary) {
+function wasBeside(plant: Plant, growId: string, { at }: HourSummary) {
   const day = dayOf(at)
   return (
     day >= plant.germinationDate &&

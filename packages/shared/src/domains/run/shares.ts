@@ -17,12 +17,6 @@ export interface Tally {
 /** A metric or stretch without a value is absent. */
 export type Shares = { [M in Metric]?: { [S in Stretch]?: Tally } }
 
-/** In percent. Only all is 100, and only none is 0. */
-export const percentOf = ({ inRange, of }: Tally) =>
-  inRange % of === 0
-    ? (100 * inRange) / of
-    : Math.min(99, Math.max(1, Math.round((100 * inRange) / of)))
-
 /** Counts the values of one day of a run into `shares`. */
 function counterOn(day: Day, run: Run, shares: Shares, units: Units) {
   const phase = phaseOn(run.plant, day)
@@ -79,5 +73,5 @@ export function sensorSharesOf(runs: readonly Run[], units: Units) {
       }
     }
   }
-  return [...bySensor].map(([sensor, shares]) => ({ sensor, shares }))
+  return bySensor
 }

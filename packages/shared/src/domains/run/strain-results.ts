@@ -4,7 +4,7 @@ import type { Plant } from '../plant/schema'
 import { isInBounds } from '../units/quantities'
 import { daysIn } from './timing'
 
-export interface Mean {
+interface Mean {
   readonly value: number
   /** How many plants it rests on. */
   readonly plants: number

@@ -1,19 +1,17 @@
 import { instantOf } from '../calendar/moment'
-import type { PlantEntry } from '../entry/rounds'
+import { photosOf } from '../photo/entry'
 import type { Units } from '../units/schema'
 import type { Run } from './run'
 import { entrySharesOf, sensorSharesOf } from './shares'
 import { suppliesOf } from './supplies'
 
 /** The first and the last photo; one if there is only one. */
-function outerPhotosOf(runs: readonly Run[]): PlantEntry[] {
+function outerPhotosOf(runs: readonly Run[]) {
   const photos = runs
     .flatMap(({ plant, entries }) =>
-      entries
-        .filter((entry) => entry.photoUri)
-        .map((entry) => ({ plant, entry, instant: instantOf(entry.at) }))
+      photosOf(entries).map((photo) => ({ plant, photo }))
     )
-    .sort((a, b) => a.instant - b.instant)
+    .sort((a, b) => instantOf(a.photo.at) - instantOf(b.photo.at))
   return photos.filter((_, at) => at === 0 || at === photos.length - 1)
 }
 

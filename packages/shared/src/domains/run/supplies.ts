@@ -8,7 +8,7 @@ export interface Supply {
   withoutAmount: number
 }
 
-export interface ProductSupply extends Supply {
+interface ProductSupply extends Supply {
   /** The same for every spelling of the name. */
   readonly key: string
   readonly name: string

@@ -46,8 +46,9 @@ export const run: Translation<typeof en.run> = {
   finished: {
     title: 'Abgeschlossen',
     on: 'Ende am {{date}}',
-    showAll: 'Alle {{count}} zeigen',
-    showLatest: 'Nur den letzten zeigen',
+    dry: '{{weight}} trocken',
+    earlier_one: '{{count}} früherer Grow',
+    earlier_other: '{{count}} frühere Grows',
   },
   compare: {
     action: 'Mit anderer Pflanze vergleichen',
@@ -83,16 +84,11 @@ export const run: Translation<typeof en.run> = {
       'Nach Tag seit Keimung ausgerichtet, da {{name}} kein Blütedatum hat.',
     curvesHint:
       'Jeder Punkt ist ein Tagesmittel: vom Sensor, falls es einen gab, sonst aus dem Tagebuch.',
-    noReadings: {
-      title: 'Noch zu wenige Messwerte',
-      message:
-        'Kurven erscheinen, sobald eine Pflanze Messwerte von zwei Tagen hat.',
-    },
     noPhotos: {
-      title: 'Noch keine Fotos',
-      message: 'Fotos aus beiden Tagebüchern erscheinen hier, Tag für Tag.',
+      title: 'Keine Fotos von {{name}}',
+      message:
+        'Fotos erscheinen hier, sobald beide Pflanzen welche aus dieser Zeit haben.',
     },
-    noPhoto: 'Kein Foto',
     earlier: 'Früherer Tag',
     later: 'Späterer Tag',
   },

@@ -44,8 +44,9 @@ export const run = {
   finished: {
     title: 'Finished',
     on: 'Finished {{date}}',
-    showAll: 'Show all {{count}}',
-    showLatest: 'Show only the latest',
+    dry: '{{weight}} dry',
+    earlier_one: '{{count}} earlier grow',
+    earlier_other: '{{count}} earlier grows',
   },
   compare: {
     action: 'Compare with another plant',
@@ -79,15 +80,10 @@ export const run = {
     notFlowering: 'Aligned by grow day, since {{name}} has no flowering date.',
     curvesHint:
       'Each point is a day’s mean: from the sensor if there was one, else from the diary.',
-    noReadings: {
-      title: 'Not enough readings yet',
-      message: 'Curves appear once a plant has readings on two days.',
-    },
     noPhotos: {
-      title: 'No photos yet',
-      message: 'Photos in either plant’s diary appear here, day by day.',
+      title: 'No photos of {{name}}',
+      message: 'Photos appear here once both plants have some from this time.',
     },
-    noPhoto: 'No photo',
     earlier: 'Earlier day',
     later: 'Later day',
   },

@@ -1,6 +1,6 @@
-import { GrowingPhase } from '@fanleaf/shared/plant/schema'
+import { percentOf } from '@fanleaf/shared/chart/points'
 import type { Metric } from '@fanleaf/shared/reading/metrics'
-import { percentOf, type Shares } from '@fanleaf/shared/run/shares'
+import type { Shares } from '@fanleaf/shared/run/shares'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ProgressBar } from '@/components/ui/ProgressBar'
@@ -27,37 +27,36 @@ export function ShareGroup({ title, hint, metrics, shares }: Props) {
         {hint}
       </Text>
       {metrics.map((metric) => {
-        const name = t(`terms.metric.${metric}`)
-        const tallies = shares[metric]
-        const { text, detail } = shareOf(tallies?.total)
+        const tally = shares[metric]?.total
+        const { label, text, phases } = shareOf(metric, shares)
         return (
           <View
             key={metric}
             role="group"
-            aria-label={spoken(title, name)}
+            aria-label={spoken(title, label)}
             className="gap-1.5"
           >
             <View className="flex-row flex-wrap items-baseline gap-x-2">
               <Text tone="secondary" className="grow">
-                {name}
+                {label}
               </Text>
               <Text variant="caption" tone="muted">
-                {detail}
+                {tally && t('run.tally', { ...tally })}
               </Text>
               <Text variant="strong" tone={text ? 'ink' : 'muted'}>
                 {text ?? NO_VALUE}
               </Text>
             </View>
-            {tallies?.total && (
+            {tally && (
               <>
                 <ProgressBar
-                  label={name}
-                  value={percentOf(tallies.total) / 100}
+                  label={label}
+                  value={percentOf(tally.inRange, tally.of) / 100}
                 />
                 <View className="flex-row flex-wrap gap-x-3">
-                  {GrowingPhase.literals.map((phase) => (
+                  {phases.map((phase) => (
                     <Text key={phase} variant="caption" tone="muted">
-                      {`${t(`terms.phase.${phase}`)} ${shareOf(tallies[phase]).text ?? NO_VALUE}`}
+                      {phase}
                     </Text>
                   ))}
                 </View>

@@ -15,6 +15,7 @@ import { Group } from '@/components/ui/Rows'
 import { useRuns } from '@/hooks/useRuns'
 import { useFormat } from '@/i18n/LocaleContext'
 import { useRunFigures } from '@/i18n/useRunFigures'
+import { OuterPhotos } from '@/screens/run-summary/components/OuterPhotos'
 import { ShareGroup } from '@/screens/run-summary/components/ShareGroup'
 
 interface Props extends Omit<HeaderProps, 'title'> {
@@ -25,7 +26,7 @@ interface Props extends Omit<HeaderProps, 'title'> {
 
 export function SummaryFrame({ plants, children, ...header }: Props) {
   const { t } = useTranslation()
-  const query = useRuns(plants.map(({ id }) => id))
+  const query = useRuns(plants)
   return (
     <Screen>
       <Header title={t('run.summary')} {...header} />
@@ -60,6 +61,7 @@ function Course({ runs }: { runs: readonly Run[] }) {
       <Group title={t('run.phases')}>
         <FigureRows figures={figures.daysOf(runs.map(({ plant }) => plant))} />
       </Group>
+      <OuterPhotos photos={summary.photos} />
       <Group title={t('run.supplies')}>
         <FigureRows figures={figures.suppliesOf(summary)} />
       </Group>
@@ -69,7 +71,7 @@ function Course({ runs }: { runs: readonly Run[] }) {
         metrics={Metric.literals}
         shares={summary.entryShares}
       />
-      {summary.sensorShares.map(({ sensor, shares }) => (
+      {[...summary.sensorShares].map(([sensor, shares]) => (
         <ShareGroup
           key={sensor}
           title={t('run.sensorShares')}

@@ -1,0 +1,1 @@
+export { RivalPickerScreen as default } from '@/screens/run-comparison/RivalPickerScreen'
