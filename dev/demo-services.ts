@@ -6,6 +6,7 @@ import { DeviceFileExchange } from '@/services/files/device-file-exchange'
 import { DeviceIds } from '@/services/ids/device-ids'
 import { DeviceOwnerCheck } from '@/services/lock/device-owner-check'
 import { DevicePhotoPicker } from '@/services/photos/device-photo-picker'
+import { BundledCatalogue } from '@/services/strains/bundled-catalogue'
 import { sampleDiary } from './sample/diary'
 import { withSamplePhotos } from './sample/photos'
 
@@ -17,6 +18,7 @@ export function demoServices() {
     memoryRepository(diary).layer,
     memoryKeyValue().layer,
     memoryFileStore(files).layer,
+    BundledCatalogue,
     DeviceFileExchange,
     DevicePhotoPicker,
     DeviceOwnerCheck,

@@ -19,6 +19,7 @@ export const CAST = [
       {
         id: 'haze-1',
         name: 'Haze 1',
+        strainId: 's3629',
         strainName: 'Super Silver Haze',
         age: 68,
         phases: { vegetative: 14, flowering: 35 },
@@ -26,6 +27,7 @@ export const CAST = [
       {
         id: 'haze-2',
         name: 'Haze 2',
+        strainId: 's3629',
         strainName: 'Super Silver Haze',
         age: 68,
         phases: { vegetative: 15, flowering: 35 },
@@ -33,6 +35,7 @@ export const CAST = [
       {
         id: 'northern',
         name: 'Northern',
+        strainId: 's2565',
         strainName: 'Northern Lights',
         age: 66,
         phases: { vegetative: 13, flowering: 33 },
@@ -53,6 +56,7 @@ export const CAST = [
       {
         id: 'auto',
         name: 'Little auto',
+        strainId: 's2247',
         strainName: 'Lowryder',
         type: 'autoflower',
         age: 8,
@@ -71,6 +75,7 @@ export const CAST = [
       {
         id: 'widow',
         name: 'Widow',
+        strainId: 's4031',
         strainName: 'White Widow',
         age: 126,
         phases: { vegetative: 14, flowering: 42, harvested: 102 },
@@ -79,6 +84,7 @@ export const CAST = [
       {
         id: 'lights',
         name: 'Lights',
+        strainId: 's2565',
         strainName: 'Northern Lights',
         age: 126,
         phases: { vegetative: 16, flowering: 42, harvested: 96 },

@@ -4,6 +4,7 @@ import { aDiary, aGrow, aPlant } from '@test/fixtures/records'
 import { CAST } from './cast'
 import { sampleEntries } from './entries'
 import { sampleSensorLog } from './sensor-log'
+import { SAMPLE_STRAINS } from './strains'
 
 /** A diary whose newest entries are from `now`. */
 export function sampleDiary(now) {
@@ -38,6 +39,7 @@ export function sampleDiary(now) {
 
   return aDiary({
     settings: { lastFullBackupAt: momentAt(now) },
+    ...SAMPLE_STRAINS,
     grows,
     ...sampleSensorLog(today),
     plants: runs.map(({ plant }) => plant),

@@ -2,6 +2,7 @@ import * as Effect from 'effect/Effect'
 import * as Layer from 'effect/Layer'
 import { Ids } from '@/services/ids/ids'
 import { OwnerCheck } from '@/services/lock/owner-check'
+import { memoryCatalogue } from './memory-catalogue'
 import { memoryFileExchange, memoryFileStore } from './memory-files'
 import { memoryKeyValue } from './memory-key-value'
 import { memoryPhotoPicker } from './memory-photo-picker'
@@ -29,6 +30,7 @@ export function standInServices({ diary, files }: any = {}) {
     repository: memoryRepository(diary),
     fileStore: memoryFileStore(files),
     fileExchange: memoryFileExchange(),
+    catalogue: memoryCatalogue(),
     ids: countingIds(),
     photoPicker: memoryPhotoPicker(),
     ownerCheck: presentOwner(),

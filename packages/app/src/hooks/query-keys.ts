@@ -1,5 +1,7 @@
 /** Every query key. A finished command refreshes all that lie under `diary`. */
 export const queryKeys = {
+  catalogue: ['strains', 'catalogue'] as const,
+  typoIndex: ['strains', 'typoIndex'] as const,
   diary: ['diary'] as const,
   outline: ['diary', 'outline'] as const,
   entries: (plantId: string, filter: string) =>

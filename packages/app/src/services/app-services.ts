@@ -5,6 +5,7 @@ import type { Ids } from '@/services/ids/ids'
 import type { OwnerCheck } from '@/services/lock/owner-check'
 import type { PhotoPicker } from '@/services/photos/photo-picker'
 import type { KeyValue } from '@/services/store/key-value'
+import type { StrainCatalogue } from '@/services/strains/catalogue'
 
 /** The ports that an entry point hands in. */
 export type AppServices =
@@ -15,3 +16,4 @@ export type AppServices =
   | KeyValue
   | OwnerCheck
   | PhotoPicker
+  | StrainCatalogue

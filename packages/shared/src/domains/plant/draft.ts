@@ -2,6 +2,8 @@ import { type Day, earlierDay, laterDay, shiftDay } from '../calendar/day'
 import type { Unstamped } from '../common/fields'
 import { formReader } from '../common/form-reader'
 import type { Digest } from '../entry/digest'
+import { plantTypeOf } from '../strain/draft'
+import type { Strain } from '../strain/schema'
 import { type NumberInput, readNumber } from '../units/number-input'
 import { STORED_UNITS } from '../units/schema'
 import { currentPhaseSince } from './history'
@@ -18,6 +20,8 @@ export type PlantInput = Unstamped<Plant>
 
 export interface PlantDraft
   extends Pick<Plant, 'name' | 'strainId' | 'strainName' | 'type' | 'phase'> {
+  /** Whether the type is the grower's choice, which no strain overrules. */
+  readonly isTypeChosen: boolean
   readonly germinationDate: Day | undefined
   /** The phase dates that the grower knows. One left blank is undefined. */
   readonly since: Partial<Record<Phase, Day | undefined>>
@@ -41,6 +45,7 @@ export function plantDraftOf(plant: Plant | undefined, today: Day): PlantDraft {
     strainId: plant?.strainId,
     strainName: plant?.strainName,
     type: plant?.type ?? 'photoperiod',
+    isTypeChosen: plant !== undefined,
     germinationDate: plant?.germinationDate ?? today,
     phase: plant?.phase ?? 'seedling',
     since: Object.fromEntries(
@@ -50,6 +55,35 @@ export function plantDraftOf(plant: Plant | undefined, today: Day): PlantDraft {
     flowerDaysPlanned,
     autoTotalDays,
     waterEveryDays: plant?.waterEveryDays ?? '',
+  }
+}
+
+/**
+ * Links a strain, or none, and lets it fill in what the grower left alone. Of
+ * a saved plant, that is only days still at their default before the harvest.
+ */
+export function withStrain(
+  draft: PlantDraft,
+  strain: Strain | undefined,
+  original: Plant | undefined
+): PlantDraft {
+  const type = plantTypeOf(strain)
+  const days = (key: keyof typeof DEFAULT_PLAN, ofType: Plant['type']) => {
+    const isSettled =
+      typeof draft[key] === 'string'
+        ? draft[key].trim() !== ''
+        : original &&
+          (original.harvestedAt || original[key] !== DEFAULT_PLAN[key])
+    if (isSettled) return draft[key]
+    return (type === ofType && strain?.floweringDays) || DEFAULT_PLAN[key]
+  }
+  return {
+    ...draft,
+    strainId: strain?.id,
+    strainName: strain?.name,
+    type: draft.isTypeChosen ? draft.type : type,
+    flowerDaysPlanned: days('flowerDaysPlanned', 'photoperiod'),
+    autoTotalDays: days('autoTotalDays', 'autoflower'),
   }
 }
 

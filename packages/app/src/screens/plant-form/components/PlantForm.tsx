@@ -4,6 +4,7 @@ import {
   type PlantDraft,
   plantDraftOf,
   readPlantDraft,
+  withStrain,
 } from '@fanleaf/shared/plant/draft'
 import { expectedHarvestOf } from '@fanleaf/shared/plant/outlook'
 import { Plant } from '@fanleaf/shared/plant/schema'
@@ -21,6 +22,7 @@ import { useToday } from '@/contexts/TodayContext'
 import { useScreenForm } from '@/hooks/useScreenForm'
 import { useFormat } from '@/i18n/LocaleContext'
 import { PhaseFields } from '@/screens/plant-form/components/PhaseFields'
+import { StrainLinkField } from '@/screens/plant-form/components/StrainLinkField'
 import { savePlant } from '@/services/plants/save-plant'
 import { goBack } from '@/utils/go-back'
 import { notifyDone } from '@/utils/notify'
@@ -46,6 +48,7 @@ export function PlantForm({
   const form = useScreenForm({
     initial: () => plantDraftOf(plant, today),
     read,
+    trivial: ['isTypeChosen'],
     save: savePlant,
     onSaved: () => {
       goBack()
@@ -68,11 +71,16 @@ export function PlantForm({
         autoFocus={!plant}
         {...form.bind('name')}
       />
+      <StrainLinkField
+        name={form.draft.strainName}
+        onChange={(strain) => form.patch(withStrain(form.draft, strain, plant))}
+      />
       <ChoiceField
         label={t('plant.type')}
         options={Plant.fields.type.literals}
         labelOf={(type) => t(`terms.plantType.${type}`)}
-        {...form.bind('type')}
+        value={form.draft.type}
+        onChange={(type) => form.patch({ type, isTypeChosen: true })}
       />
       <DayField
         label={t('plant.germinationDate')}

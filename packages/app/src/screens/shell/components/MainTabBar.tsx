@@ -12,6 +12,12 @@ import { cx } from '@/utils/join'
 export const MAIN_TABS = [
   { name: 'index', href: '/', label: 'shell.tabs.grows', icon: 'yard' },
   {
+    name: 'strains',
+    href: '/strains',
+    label: 'strain.title',
+    icon: 'menu-book',
+  },
+  {
     name: 'settings',
     href: '/settings',
     label: 'shell.tabs.settings',

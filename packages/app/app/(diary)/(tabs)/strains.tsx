@@ -1,0 +1,1 @@
+export { StrainSearchScreen as default } from '@/screens/strain-search/StrainSearchScreen'

@@ -1,0 +1,1 @@
+export { EditStrainScreen as default } from '@/screens/strain-form/EditStrainScreen'

@@ -1,0 +1,1 @@
+export { StrainDetailScreen as default } from '@/screens/strain-detail/StrainDetailScreen'

@@ -1,0 +1,1 @@
+export { StrainFormScreen as default } from '@/screens/strain-form/StrainFormScreen'

@@ -1,0 +1,27 @@
+import type { Strain } from '@fanleaf/shared/strain/schema'
+import { useTranslation } from 'react-i18next'
+import { IconButton } from '@/components/ui/IconButton'
+import type { Favorites } from '@/hooks/useFavorites'
+
+interface Props {
+  strain: Strain
+  favorites: Favorites
+  isBare?: boolean
+}
+
+export function FavoriteButton({ strain, favorites, isBare }: Props) {
+  const { t } = useTranslation()
+  const isFavorite = favorites.ids.has(strain.id)
+  return (
+    <IconButton
+      isBare={isBare}
+      role="checkbox"
+      aria-checked={isFavorite}
+      icon={isFavorite ? 'favorite' : 'favorite-border'}
+      label={t('strain.favorite', { name: strain.name })}
+      onPress={() =>
+        favorites.set({ strainId: strain.id, isFavorite: !isFavorite })
+      }
+    />
+  )
+}

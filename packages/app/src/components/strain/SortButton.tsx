@@ -1,0 +1,44 @@
+import { type Criteria, SORTS } from '@fanleaf/shared/strain/search'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ChoiceSheet } from '@/components/strain/ChoiceSheet'
+import { Text } from '@/components/ui/Text'
+import { Touchable } from '@/components/ui/Touchable'
+
+interface Props {
+  sort: Criteria['sort']
+  hasQuery: boolean
+  onChange: (sort: Criteria['sort']) => void
+}
+
+export function SortButton({ sort, hasQuery, onChange }: Props) {
+  const { t } = useTranslation()
+  const [isOpen, setOpen] = useState(false)
+  const options = SORTS.filter((one) => hasQuery || one !== 'relevance')
+  const shown = options.includes(sort) ? sort : 'name'
+  const label = t('strain.sort.current', { order: t(`strain.sort.${shown}`) })
+
+  return (
+    <>
+      <Touchable
+        label={label}
+        className="max-w-full justify-center"
+        onPress={() => setOpen(true)}
+      >
+        <Text variant="label" tone="accent">
+          {label}
+        </Text>
+      </Touchable>
+      {isOpen && (
+        <ChoiceSheet
+          label={t('strain.sort.label')}
+          options={options}
+          labelOf={(one) => t(`strain.sort.${one}`)}
+          value={shown}
+          onChange={onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  )
+}

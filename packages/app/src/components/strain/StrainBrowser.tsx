@@ -1,0 +1,44 @@
+import { ALL_STRAINS, type Criteria } from '@fanleaf/shared/strain/search'
+import { useDeferredValue, useReducer } from 'react'
+import { View } from 'react-native'
+import { Loaded } from '@/components/layout/Loaded'
+import { COLUMN } from '@/components/layout/Screen'
+import { SearchField } from '@/components/strain/SearchField'
+import { type StrainActions, StrainList } from '@/components/strain/StrainList'
+import { useCatalogue } from '@/hooks/useCatalogue'
+import { cx } from '@/utils/join'
+
+/** The search field above its filters and results. */
+export function StrainBrowser({
+  autoFocus,
+  ...actions
+}: StrainActions & { autoFocus?: boolean }) {
+  const [criteria, change] = useReducer(
+    (old: Criteria, part: Partial<Criteria>) => ({ ...old, ...part }),
+    ALL_STRAINS
+  )
+  // A letter shows at once; the list follows, and gives way to the next letter.
+  const listed = useDeferredValue(criteria)
+
+  return (
+    <>
+      <View className={cx(COLUMN, 'pb-3')}>
+        <SearchField
+          autoFocus={autoFocus}
+          value={criteria.text}
+          onChange={(text) => change({ text })}
+        />
+      </View>
+      <Loaded query={useCatalogue()} rowHeight={104}>
+        {(catalogue) => (
+          <StrainList
+            catalogue={catalogue}
+            criteria={listed}
+            onChange={change}
+            {...actions}
+          />
+        )}
+      </Loaded>
+    </>
+  )
+}

@@ -1,0 +1,21 @@
+import type { StrainNoteChange } from '@fanleaf/shared/strain/draft'
+import * as Effect from 'effect/Effect'
+import { now } from '@/services/diary/now'
+import { DiaryRepository } from '@/services/diary/repository'
+
+export const changeStrainNote = Effect.fnUntraced(function* (
+  change: StrainNoteChange
+) {
+  const diary = yield* DiaryRepository
+  const { strainNotes } = yield* diary.getOutline
+  const changed = {
+    ...strainNotes.find(({ strainId }) => strainId === change.strainId),
+    ...change,
+    updatedAt: yield* now,
+  }
+  yield* diary.commit(
+    changed.rating === undefined && changed.note === undefined
+      ? { remove: { strainNotes: [change.strainId] } }
+      : { put: { strainNotes: [changed] } }
+  )
+})
