@@ -8,12 +8,16 @@ import { DeviceOwnerCheck } from '@/services/lock/device-owner-check'
 import { DevicePhotoPicker } from '@/services/photos/device-photo-picker'
 import { BundledCatalogue } from '@/services/strains/bundled-catalogue'
 import { sampleDiary } from './sample/diary'
+import { withSampleHarvests } from './sample/harvests'
 import { withSamplePhotos } from './sample/photos'
 
 /** Whatever stores is in memory, so the demo never touches a real diary. */
 export function demoServices() {
   const now = new Date()
-  const { diary, files } = withSamplePhotos(sampleDiary(now), now)
+  const { diary, files } = withSamplePhotos(
+    withSampleHarvests(sampleDiary(now)),
+    now
+  )
   return Layer.mergeAll(
     memoryRepository(diary).layer,
     memoryKeyValue().layer,

@@ -32,13 +32,9 @@ export function useGrowDeletion() {
     const moved =
       outline.plants.filter((plant) => hasStoodIn(plant, grow.id)).length -
       plants.length
-    const hasSensors = outline.sensorImports.some(
-      ({ growId }) => growId === grow.id
-    )
     const sentences = [
       t('common.deletesAlso', { contents }),
       moved > 0 && t('harvest.move.stay', { count: moved }),
-      moved > 0 && hasSensors && t('harvest.move.sensorsGo'),
     ]
     ask(grow.id, {
       title: t('common.deleteNamed', { name: grow.name }),

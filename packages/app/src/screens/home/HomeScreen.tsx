@@ -1,3 +1,4 @@
+import { splitFinished } from '@fanleaf/shared/run/finished'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { TabTitle } from '@/components/layout/Headers'
@@ -8,11 +9,13 @@ import { useToday } from '@/contexts/TodayContext'
 import { useOutline } from '@/hooks/useOutline'
 import { useFormat } from '@/i18n/LocaleContext'
 import { DueList } from '@/screens/home/components/DueList'
+import { FinishedGrows } from '@/screens/home/components/FinishedGrows'
 import { GrowCard } from '@/screens/home/components/GrowCard'
 
 export function HomeScreen() {
   const { t } = useTranslation()
-  const { grows } = useOutline()
+  const { grows, plants } = useOutline()
+  const { current, finished } = splitFinished({ grows, plants })
   const today = useFormat().day(useToday(), 'long')
 
   return (
@@ -32,9 +35,10 @@ export function HomeScreen() {
             />
           </Notice>
         )}
-        {grows.map((grow) => (
+        {current.map((grow) => (
           <GrowCard key={grow.id} grow={grow} />
         ))}
+        {finished.length > 0 && <FinishedGrows finished={finished} />}
       </ScreenScroll>
     </Screen>
   )

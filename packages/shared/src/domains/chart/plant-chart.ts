@@ -1,7 +1,7 @@
 import { dayOf } from '../calendar/moment'
 import type { PlantReport } from '../diary/plant-report'
 import type { Entry } from '../entry/schema'
-import { formerPlaceOn } from '../plant/history'
+import { growIdOn } from '../plant/history'
 import type { Plant } from '../plant/schema'
 import { METRICS, type Metric } from '../reading/metrics'
 import type { SensorLog } from '../sensor/merge'
@@ -41,10 +41,9 @@ export const recordsIn = (
   entries: placed([...entries].reverse(), period),
   logs: logs.map(({ hours, ...source }) => ({
     source,
-    hours: placed(hours, period).filter(({ record }) => {
-      const former = formerPlaceOn(plant, dayOf(record.at))
-      return (former?.fromGrowId ?? plant.growId) === source.growId
-    }),
+    hours: placed(hours, period).filter(
+      ({ record }) => growIdOn(plant, dayOf(record.at)) === source.growId
+    ),
   })),
 })
 export type PeriodRecords = ReturnType<typeof recordsIn>

@@ -63,6 +63,5 @@ export const harvest: Translation<typeof en.harvest> = {
     undone: 'Umzug zurückgenommen',
     stay_one: '{{count}} umgezogene Pflanze behält ihr Tagebuch.',
     stay_other: '{{count}} umgezogene Pflanzen behalten ihre Tagebücher.',
-    sensorsGo: 'Sensordaten aus der Zeit hier werden mit dem Grow gelöscht.',
   },
 }

@@ -61,6 +61,5 @@ export const harvest = {
     stay_one: '{{count}} plant that moved to another grow keeps its diary.',
     stay_other:
       '{{count}} plants that moved to other grows keep their diaries.',
-    sensorsGo: 'Sensor data from the time here goes with the grow.',
   },
 } as const

@@ -1,0 +1,38 @@
+import type { FinishedGrow } from '@fanleaf/shared/run/finished'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Button } from '@/components/ui/Button'
+import { SectionTitle } from '@/components/ui/Rows'
+import { FinishedCard } from '@/screens/home/components/FinishedCard'
+
+const STEP = 12
+
+/** Only the latest is drawn at launch, so that years of runs cost Home nothing. */
+export function FinishedGrows({
+  finished,
+}: {
+  finished: readonly FinishedGrow[]
+}) {
+  const { t } = useTranslation()
+  const [count, setCount] = useState(1)
+  const title = t('run.finished.title')
+  return (
+    <View role="group" aria-label={title} className="gap-3">
+      <SectionTitle title={title} />
+      {finished.slice(0, count).map((past) => (
+        <FinishedCard key={past.grow.id} {...past} />
+      ))}
+      {finished.length > count && (
+        <Button
+          isCompact
+          variant="tinted"
+          icon="expand-more"
+          label={t('run.finished.earlier', { count: finished.length - count })}
+          className="self-center"
+          onPress={() => setCount(count + STEP)}
+        />
+      )}
+    </View>
+  )
+}
