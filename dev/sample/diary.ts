@@ -2,6 +2,7 @@ import { dayAt, shiftDay } from '@fanleaf/shared/calendar/day'
 import { momentAt } from '@fanleaf/shared/calendar/moment'
 import { aDiary, aGrow, aPlant } from '@test/fixtures/records'
 import { CAST } from './cast'
+import { sampleChores } from './chores'
 import { sampleEntries } from './entries'
 import { sampleSensorLog } from './sensor-log'
 import { SAMPLE_STRAINS } from './strains'
@@ -40,6 +41,7 @@ export function sampleDiary(now) {
   return aDiary({
     settings: { lastFullBackupAt: momentAt(now) },
     ...SAMPLE_STRAINS,
+    ...sampleChores(now),
     grows,
     ...sampleSensorLog(today),
     plants: runs.map(({ plant }) => plant),

@@ -1,10 +1,11 @@
 import { ALL_STRAINS, type Criteria } from '@fanleaf/shared/strain/search'
 import { useDeferredValue, useReducer } from 'react'
+import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Loaded } from '@/components/layout/Loaded'
 import { COLUMN } from '@/components/layout/Screen'
-import { SearchField } from '@/components/strain/SearchField'
 import { type StrainActions, StrainList } from '@/components/strain/StrainList'
+import { SearchField } from '@/components/ui/SearchField'
 import { useCatalogue } from '@/hooks/useCatalogue'
 import { cx } from '@/utils/join'
 
@@ -13,6 +14,7 @@ export function StrainBrowser({
   autoFocus,
   ...actions
 }: StrainActions & { autoFocus?: boolean }) {
+  const { t } = useTranslation()
   const [criteria, change] = useReducer(
     (old: Criteria, part: Partial<Criteria>) => ({ ...old, ...part }),
     ALL_STRAINS
@@ -24,6 +26,9 @@ export function StrainBrowser({
     <>
       <View className={cx(COLUMN, 'pb-3')}>
         <SearchField
+          label={t('strain.search.label')}
+          placeholder={t('strain.search.placeholder')}
+          clearLabel={t('strain.search.clear')}
           autoFocus={autoFocus}
           value={criteria.text}
           onChange={(text) => change({ text })}

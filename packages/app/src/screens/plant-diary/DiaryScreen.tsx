@@ -1,6 +1,7 @@
+import { searchEntries } from '@fanleaf/shared/entry/search'
 import { DIARY_FILTERS, type DiaryFilter } from '@fanleaf/shared/entry/types'
 import { growDayOn, isRunning } from '@fanleaf/shared/plant/history'
-import { useState } from 'react'
+import { useDeferredValue, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Loaded } from '@/components/layout/Loaded'
@@ -11,6 +12,7 @@ import { EntryCard } from '@/components/timeline/EntryCard'
 import { Timeline } from '@/components/timeline/Timeline'
 import { ChoiceChips } from '@/components/ui/ChoiceChips'
 import { Aside, Notice } from '@/components/ui/Notice'
+import { SearchField } from '@/components/ui/SearchField'
 import { useOpenPlant } from '@/contexts/PlantContext'
 import { useEntries } from '@/hooks/useEntries'
 import { useFormat } from '@/i18n/LocaleContext'
@@ -22,12 +24,23 @@ export function DiaryScreen() {
   const format = useFormat()
   const { plant, digest, rangeOn } = useOpenPlant()
   const [filter, setFilter] = useState<DiaryFilter>('all')
+  const [typed, setTyped] = useState('')
+  const query = useDeferredValue(typed).trim()
   const entries = useEntries(plant.id, filter)
   const isOpen = isRunning(plant)
   const why = digest.entryCount > 0 ? 'filtered' : isOpen ? 'new' : 'closed'
 
   const header = (
     <View className={cx(COLUMN, 'gap-3 pb-1')}>
+      {digest.entryCount > 0 && (
+        <SearchField
+          label={t('logging.search.label')}
+          placeholder={t('logging.search.placeholder')}
+          clearLabel={t('logging.search.clear')}
+          value={typed}
+          onChange={setTyped}
+        />
+      )}
       <ChoiceChips
         label={t('entry.filter.label')}
         options={DIARY_FILTERS}
@@ -44,7 +57,7 @@ export function DiaryScreen() {
       <Loaded query={entries}>
         {(items) => (
           <Timeline
-            items={items}
+            items={searchEntries(items, query)}
             entryOf={(entry) => entry}
             headingOf={(day) => ({
               title: t('plant.day', { day: growDayOn(plant, day) }),
@@ -62,7 +75,11 @@ export function DiaryScreen() {
               <Notice
                 icon="menu-book"
                 title={t(`entry.empty.${why}.title`)}
-                message={t(`entry.empty.${why}.message`)}
+                message={t(
+                  why === 'filtered' && query
+                    ? 'logging.search.noMatch'
+                    : `entry.empty.${why}.message`
+                )}
               />
             }
           />

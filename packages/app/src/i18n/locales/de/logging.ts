@@ -24,6 +24,8 @@ export const logging: Translation<typeof en.logging> = {
   },
   search: {
     label: 'Notizen und Produkte suchen',
+    placeholder: 'Notiz oder Produkt',
+    clear: 'Suche leeren',
     noMatch: 'Keine Notiz und kein Produkt enthält diese Wörter.',
   },
   trend: {

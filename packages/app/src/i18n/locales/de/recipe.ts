@@ -11,6 +11,6 @@ export const recipe: Translation<typeof en.recipe> = {
   saved: 'Rezept gespeichert',
   deleted: 'Rezept gelöscht',
   pastStays: 'Einträge mit diesem Rezept bleiben, wie sie sind.',
-  measure: 'Mengen berechnen',
+  measure: 'Abmessen',
   volume: 'Wasser zum Anmischen',
 }

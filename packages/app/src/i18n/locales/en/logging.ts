@@ -21,6 +21,8 @@ export const logging = {
   },
   search: {
     label: 'Search notes and products',
+    placeholder: 'Note or product',
+    clear: 'Clear search',
     noMatch: 'No note or product holds those words.',
   },
   trend: {

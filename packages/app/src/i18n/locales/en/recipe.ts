@@ -8,6 +8,6 @@ export const recipe = {
   saved: 'Recipe saved',
   deleted: 'Recipe deleted',
   pastStays: 'Entries made with this recipe stay as they are.',
-  measure: 'How much to measure',
+  measure: 'Measure out',
   volume: 'Water to mix',
 } as const

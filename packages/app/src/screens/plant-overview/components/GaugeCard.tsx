@@ -42,7 +42,6 @@ export function GaugeCard({
           text={t(`terms.verdict.${reading.verdict}`)}
         />
       )}
-      <TrendLine metric={metric} range={range} reading={reading} />
       <Text variant="caption" tone="muted">
         {reading
           ? dotted(
@@ -53,6 +52,7 @@ export function GaugeCard({
       </Text>
       {reading && <SourceNote reading={reading} />}
       <LeafOffsetNote offsetC={reading?.leafOffsetC} />
+      <TrendLine metric={metric} range={range} reading={reading} />
     </Card>
   )
 }

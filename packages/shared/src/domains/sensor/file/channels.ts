@@ -1,5 +1,6 @@
+import { folded } from '../../common/folded'
 import type { TempUnit } from '../preview'
-import { folded, type Meaning } from './words'
+import type { Meaning } from './words'
 
 /** A column with its meaning and its first cells. */
 export interface Field extends Meaning {

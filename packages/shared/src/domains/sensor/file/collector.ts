@@ -1,3 +1,4 @@
+import { folded } from '../../common/folded'
 import { refused } from '../errors'
 import type { Channel } from './channels'
 import type { Layout } from './layout'
@@ -5,7 +6,7 @@ import { Skips } from './skips'
 import { isBlank, type Row, rowsOf } from './slices'
 import { Timeline } from './timeline'
 import { type CellValue, converted, type Series, valueIn } from './values'
-import { folded, meaningOf } from './words'
+import { meaningOf } from './words'
 
 /** Leads two of a row's cells into a series. */
 type Route = Pick<Channel, 'temp' | 'rh'> & { readonly series: Series }

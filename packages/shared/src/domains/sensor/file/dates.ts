@@ -1,5 +1,5 @@
+import { folded } from '../../common/folded'
 import type { DayOrder } from '../preview'
-import { folded } from './words'
 
 export const DAY_SECONDS = 86_400
 

@@ -1,3 +1,4 @@
+import { folded } from '../../common/folded'
 import { refused } from '../errors'
 import type {
   Answers,
@@ -9,14 +10,7 @@ import type {
 import { type Channel, channelsOf, type Field } from './channels'
 import { clockIn, countedTime, dateIn, orderShownBy, zoneIn } from './dates'
 import type { Head } from './header'
-import {
-  dayOrderIn,
-  folded,
-  isDecoy,
-  meaningOf,
-  namesKind,
-  unitIn,
-} from './words'
+import { dayOrderIn, isDecoy, meaningOf, namesKind, unitIn } from './words'
 
 /** Where a file keeps what. Column numbers are -1 where there is none. */
 export interface Layout {

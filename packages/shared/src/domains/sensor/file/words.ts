@@ -1,11 +1,5 @@
+import { folded } from '../../common/folded'
 import type { ColumnRole, DayOrder, TempUnit } from '../preview'
-
-/** Lower case without accents, or the mark that stands for a lost one. */
-export const folded = (text: string) =>
-  text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]|\ufffd/g, '')
-    .toLowerCase()
 
 const anyOf = (...patterns: string[]) => new RegExp(patterns.join('|'))
 const word = (patterns: string) => `\\b(?:${patterns})\\b`

@@ -1,6 +1,5 @@
 import { MAX_NAME_LENGTH } from '@fanleaf/shared/common/fields'
 import { type ComponentRef, useRef, useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { TextInput, View } from 'react-native'
 import { fieldBox } from '@/components/ui/Field'
 import { Icon } from '@/components/ui/Icon'
@@ -9,13 +8,22 @@ import { useColors } from '@/theme/ThemeContext'
 import { cx } from '@/utils/join'
 
 interface Props {
+  label: string
+  placeholder: string
+  clearLabel: string
   value: string
   onChange: (text: string) => void
   autoFocus?: boolean
 }
 
-export function SearchField({ value, onChange, autoFocus }: Props) {
-  const { t } = useTranslation()
+export function SearchField({
+  label,
+  placeholder,
+  clearLabel,
+  value,
+  onChange,
+  autoFocus,
+}: Props) {
   const colors = useColors()
   const input = useRef<ComponentRef<typeof TextInput>>(null)
   const [isFocused, setFocused] = useState(false)
@@ -24,8 +32,8 @@ export function SearchField({ value, onChange, autoFocus }: Props) {
       <Icon name="search" size={22} color="muted" />
       <TextInput
         ref={input}
-        aria-label={t('strain.search.label')}
-        placeholder={t('strain.search.placeholder')}
+        aria-label={label}
+        placeholder={placeholder}
         placeholderTextColor={colors.muted}
         cursorColor={colors.accent}
         autoFocus={autoFocus}
@@ -44,7 +52,7 @@ export function SearchField({ value, onChange, autoFocus }: Props) {
         <IconButton
           isBare
           icon="close"
-          label={t('strain.search.clear')}
+          label={clearLabel}
           onPress={() => {
             onChange('')
             input.current?.focus()
