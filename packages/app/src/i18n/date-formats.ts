@@ -11,6 +11,8 @@ const STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>
 type Style = keyof typeof STYLES
 
+const utcNoonOf = (day: Day) => new Date(`${day}T12:00:00Z`)
+
 export function dateFormats(
   locale: string,
   today: Day,
@@ -36,7 +38,9 @@ export function dateFormats(
     day: (day: Day, style: Style = 'short') =>
       (day.slice(0, 4) === today.slice(0, 4) ? thisYear : otherYear)(
         style
-      ).format(new Date(`${day}T12:00:00Z`)),
+      ).format(utcNoonOf(day)),
+    /** "7 Jun" in any year, for where room is short. */
+    yearless: (day: Day) => thisYear('short').format(utcNoonOf(day)),
     time: (moment: Moment) =>
       clock(uses24hourClock).format(new Date(`${moment.slice(0, 19)}Z`)),
   }

@@ -28,7 +28,7 @@ interface Props<Point extends ChartPoint>
     AxisProps {
   /** What a screen reader hears in place of the picture. */
   label: string
-  /** Stands above the plot, and gives way to a chosen point's words. */
+  /** Stands above the plot, where a chosen point's words cover it. */
   heading?: ReactNode
   /** Lets points be chosen. Without it, the chart is a picture. */
   describe?: (point: Point, series: Series<Point>) => PointWords
@@ -70,8 +70,9 @@ function Plot<Point extends ChartPoint>(props: Props<Point>) {
         if (nativeEvent.pointerType === 'mouse') clear()
       }}
     >
-      <View className={cx('justify-center pb-1', words && 'min-h-[48px]')}>
-        {isShown && words ? <Readout {...words} onClose={clear} /> : heading}
+      <View className={cx('mb-1 justify-center', words && 'min-h-[44px]')}>
+        {heading}
+        {isShown && words && <Readout {...words} onClose={clear} />}
       </View>
       <View
         onLayout={measureWidth}

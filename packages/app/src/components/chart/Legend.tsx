@@ -1,4 +1,4 @@
-import type { Curve } from '@fanleaf/shared/chart/geometry'
+import type { Curve } from '@fanleaf/shared/chart/curve'
 import type { Series } from '@fanleaf/shared/chart/series'
 import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
@@ -11,13 +11,14 @@ const HEIGHT = 12
 
 function sampleOf(look: Series['look']): Curve {
   const dotAt = (x: number) => ({ index: 0, x, y: HEIGHT / 2 })
-  const sliceAt = (x: number) => ({ x, top: 0, bottom: HEIGHT })
+  const whole = { left: 0, right: WIDTH, top: 0, bottom: HEIGHT }
   return {
     look,
     isDense: false,
+    dots: [],
     lines: [[0, WIDTH].map(dotAt)],
     marks: look === 'envelope' ? [] : [dotAt(WIDTH / 2)],
-    envelopes: look === 'envelope' ? [[0, WIDTH].map(sliceAt)] : [],
+    envelopes: look === 'envelope' ? [[whole]] : [],
   }
 }
 

@@ -20,7 +20,7 @@ export interface PointWords {
 
 const ROW = 'shrink flex-row items-center gap-1'
 
-/** Says what the chosen point is. */
+/** Says what the chosen point is. It grows upwards, so the plot never moves under a finger. */
 export function Readout({
   value,
   verdict,
@@ -44,7 +44,7 @@ export function Readout({
     </View>
   )
   return (
-    <View className="flex-row items-center justify-between gap-1">
+    <View className="absolute inset-x-[-8px] bottom-0 min-h-full flex-row items-center justify-between rounded-[20px] bg-tint py-[5px] pl-[12px]">
       {onOpen ? (
         <Touchable
           label={spoken(t('chart.openEntry'), value, status, detail)}

@@ -1,4 +1,4 @@
-import type { Curve } from '@fanleaf/shared/chart/geometry'
+import type { Curve, Place } from '@fanleaf/shared/chart/curve'
 import { markAt, nearestTo } from '@fanleaf/shared/chart/nearest'
 import { View } from 'react-native'
 import {
@@ -7,7 +7,6 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler'
-import type { Place } from '@/components/chart/paths'
 import type { Selection } from '@/components/chart/useSelection'
 
 /** How far a finger moves before its direction decides between reading and scrolling. */

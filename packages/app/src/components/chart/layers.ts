@@ -1,4 +1,5 @@
-import type { Curve, Geometry } from '@fanleaf/shared/chart/geometry'
+import type { Curve } from '@fanleaf/shared/chart/curve'
+import type { Geometry } from '@fanleaf/shared/chart/geometry'
 import type { Series } from '@fanleaf/shared/chart/series'
 import { box, envelope, line, SHAPES } from '@/components/chart/paths'
 import type { ColorName } from '@/theme/tokens'
@@ -67,7 +68,7 @@ export const curveLayers = (curve: Curve, pen: Pen): Layer[] =>
     {
       ...pen,
       path: curve.lines.map(line).join(''),
-      stroke: curve.isDense || curve.look === 'envelope' ? 1 : 2,
+      stroke: curve.look === 'envelope' ? 1.25 : curve.isDense ? 1 : 2,
     },
     ...markLayers(curve, pen),
   ].filter(({ path }) => path)

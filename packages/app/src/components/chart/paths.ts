@@ -1,28 +1,21 @@
-import type { Curve, Geometry } from '@fanleaf/shared/chart/geometry'
-
-export interface Place {
-  readonly x: number
-  readonly y: number
-}
+import type { Box, Place } from '@fanleaf/shared/chart/curve'
 
 export const line = (places: readonly Place[]) =>
   places
     .map(({ x, y }, at) => `${at ? 'L' : 'M'}${x.toFixed(1)} ${y.toFixed(1)}`)
     .join('')
 
-export const box = ({ left, right, top, bottom }: Geometry['plot']) =>
+export const box = ({ left, right, top, bottom }: Box) =>
   `M${left} ${top}H${right}V${bottom}H${left}Z`
 
-export function envelope(slices: Curve['envelopes'][number]) {
-  const [first, second] = slices
-  // A lone hour has no width of its own.
-  if (first && !second) {
-    const { x, top, bottom } = first
-    return box({ left: x - 1, right: x + 1, top: top - 1, bottom: bottom + 1 })
-  }
-  const upper = slices.map(({ x, top }) => ({ x, y: top }))
-  const lower = slices.map(({ x, bottom }) => ({ x, y: bottom }))
-  return `${line([...upper, ...lower.reverse()])}Z`
+export function envelope(slices: readonly Box[]) {
+  // The ends reach a pixel further, so that a lone hour has a width.
+  const edge = (side: 'top' | 'bottom') =>
+    slices.flatMap((slice, at) => [
+      { x: slice.left - (at === 0 ? 1 : 0), y: slice[side] },
+      { x: slice.right + (at === slices.length - 1 ? 1 : 0), y: slice[side] },
+    ])
+  return `${line([...edge('top'), ...edge('bottom').reverse()])}Z`
 }
 
 /** Sized to look as heavy as a circle of radius `r`. */

@@ -2,8 +2,9 @@ import { dayOf } from '@fanleaf/shared/calendar/moment'
 import { dateTicks, dayTicks } from '@fanleaf/shared/chart/axes'
 import { geometryOf } from '@fanleaf/shared/chart/geometry'
 import { momentAtX } from '@fanleaf/shared/chart/position'
-import type { ChartContent } from '@fanleaf/shared/chart/series'
+import type { ChartContent, Span } from '@fanleaf/shared/chart/series'
 import { type Quantity, scaleOf } from '@fanleaf/shared/units/quantities'
+import { daysInYear } from 'date-fns/constants'
 import { useMemo, useState } from 'react'
 import type { LayoutChangeEvent } from 'react-native'
 import { useFormat } from '@/i18n/LocaleContext'
@@ -33,10 +34,12 @@ export function useGeometry({
 
   const geometry = useMemo(() => {
     if (width === 0) return undefined
-    const dateLabel = (x: number) =>
-      Number.isInteger(x)
-        ? format.day(dayOf(momentAtX(x)))
-        : format.time(momentAtX(x))
+    function tickLabel(x: number, { from, to }: Span) {
+      if (dayLabel) return dayLabel(x)
+      if (!Number.isInteger(x)) return format.time(momentAtX(x))
+      const day = dayOf(momentAtX(x))
+      return to - from < daysInYear ? format.yearless(day) : format.day(day)
+    }
     return geometryOf(
       { series, span, band, markers },
       {
@@ -46,7 +49,7 @@ export function useGeometry({
         unit: scaleOf(quantity, format.units),
         valueLabel: format.number,
         ticksOver: dayLabel ? dayTicks : dateTicks,
-        tickLabel: dayLabel ?? dateLabel,
+        tickLabel,
       }
     )
   }, [

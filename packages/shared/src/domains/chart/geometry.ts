@@ -1,17 +1,14 @@
 import { scaleLinear } from 'd3-scale'
-import type { Light } from '../reading/verdict'
 import type { Scale } from '../units/quantities'
 import { spaced, spanOf, stacked, valueAxis } from './axes'
-import type { ChartContent, ChartPoint, Series, Span } from './series'
-import { stretchesOf, thinned } from './thin'
+import { curveOf } from './curve'
+import type { ChartContent, ChartPoint, Span } from './series'
 
 /** Room for a mark that sits on the plot's edge. */
 const INSET = 6
 /** A label's widest usual character, as a share of its line height. */
 const CHARACTER_WIDTH = 0.46
 const TICK_DISTANCE = 56
-/** Marks are thinned to columns this wide once they can't all be told apart. */
-const MARK_COLUMN = 10
 
 export interface Frame {
   readonly width: number
@@ -21,66 +18,7 @@ export interface Frame {
   readonly unit: Scale
   readonly valueLabel: (shown: number, decimals: number) => string
   readonly ticksOver: (span: Span, count: number) => number[]
-  readonly tickLabel: (x: number) => string
-}
-
-/** A point in pixels, with its index in its series. */
-export interface Dot {
-  readonly index: number
-  readonly x: number
-  readonly y: number
-  readonly light?: Light
-}
-
-export interface Curve {
-  readonly look: Series['look']
-  /** The line's unbroken parts. */
-  readonly lines: readonly (readonly Dot[])[]
-  readonly marks: readonly Dot[]
-  readonly isDense: boolean
-  readonly envelopes: readonly { x: number; top: number; bottom: number }[][]
-}
-
-type ToPixel = (value: number) => number
-
-function curveOf(
-  { look, points }: Series,
-  toX: ToPixel,
-  toY: ToPixel,
-  plotWidth: number
-): Curve {
-  const pixelDays = 1 / (toX(1) - toX(0))
-  const dotsIn = (columnWidth: number) =>
-    thinned(points, pixelDays * columnWidth).map(dotAt)
-  function dotAt(index: number): Dot {
-    const { x, y, light } = points[index] as ChartPoint
-    return { index, x: toX(x), y: toY(y), light }
-  }
-
-  const isDense = points.length > plotWidth / 3
-  const dots = isDense ? dotsIn(1) : points.map((_, index) => dotAt(index))
-  if (look !== 'envelope') {
-    const marks = isDense ? dotsIn(MARK_COLUMN) : dots
-    return { look, isDense, lines: [dots], marks, envelopes: [] }
-  }
-
-  const stretches = stretchesOf(points, pixelDays)
-  return {
-    look,
-    isDense,
-    marks: [],
-    lines: stretches.map(({ start }, at) => {
-      const end = stretches[at + 1]?.start ?? points.length
-      return dots.filter(({ index }) => index >= start && index < end)
-    }),
-    envelopes: stretches.map(({ slices }) =>
-      slices.map(({ x, min, max }) => ({
-        x: toX(x),
-        top: toY(max),
-        bottom: toY(min),
-      }))
-    ),
-  }
+  readonly tickLabel: (x: number, span: Span) => string
 }
 
 /** Where everything of a chart lies, in pixels from its top left corner. */
@@ -135,7 +73,7 @@ export function geometryOf(content: ChartContent, frame: Frame) {
     valueTicks: values.map(({ text, stored }) => ({ text, y: toY(stored) })),
     timeTicks: spaced(
       frame.ticksOver(span, tickCount).map((x) => {
-        const text = frame.tickLabel(x)
+        const text = frame.tickLabel(x, span)
         return labelAt(text, toX(x), toX(x) - widthOf(text) / 2)
       })
     ),

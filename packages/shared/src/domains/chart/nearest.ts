@@ -1,4 +1,4 @@
-import type { Curve, Dot } from './geometry'
+import type { Curve, Dot } from './curve'
 
 /** A mark this close to a finger wins over any line that passes by. */
 const REACH = 16
@@ -33,7 +33,7 @@ export const markAt = (curves: readonly Curve[], x: number, y: number) =>
 export const nearestTo = (curves: readonly Curve[], x: number, y: number) =>
   markAt(curves, x, y) ??
   closest(
-    curves.map(({ lines }) => lines.flat()),
+    curves.map(({ dots }) => dots),
     (dot) => Math.hypot(dot.x - x, (dot.y - y) * HEIGHT_WEIGHT),
     Infinity
   )

@@ -1,8 +1,4 @@
-import { HOUR } from './position'
 import type { ChartPoint } from './series'
-
-/** Hourly summaries further apart than this have missing hours between them. */
-const LONGEST_STEP = 3.5 * HOUR
 
 /**
  * The indexes of the points worth drawing in columns that are `columnDays`
@@ -44,41 +40,4 @@ export function thinned(points: readonly ChartPoint[], columnDays: number) {
     }
   }
   return kept
-}
-
-export interface Slice {
-  readonly x: number
-  min: number
-  max: number
-}
-
-export interface Stretch {
-  /** The index of its first point. */
-  readonly start: number
-  readonly slices: Slice[]
-}
-
-/** An envelope's unbroken stretches, with the extremes of each column. */
-export function stretchesOf(points: readonly ChartPoint[], columnDays: number) {
-  const longestStep = Math.max(LONGEST_STEP, 2 * columnDays)
-  const stretches: Stretch[] = []
-  let slices: Slice[] = []
-  let previous = -Infinity
-
-  points.forEach(({ x, y, spread }, start) => {
-    if (x - previous > longestStep) {
-      slices = []
-      stretches.push({ start, slices })
-    }
-    previous = x
-    const min = spread?.min ?? y
-    const max = spread?.max ?? y
-    const slice = slices[slices.length - 1]
-    if (!slice || x - slice.x >= columnDays) slices.push({ x, min, max })
-    else {
-      if (min < slice.min) slice.min = min
-      if (max > slice.max) slice.max = max
-    }
-  })
-  return stretches
 }
