@@ -2,7 +2,11 @@
 export const queryKeys = {
   catalogue: ['strains', 'catalogue'] as const,
   typoIndex: ['strains', 'typoIndex'] as const,
+  launch: ['launch'] as const,
   diary: ['diary'] as const,
+  pendingUndo: ['diary', 'pendingUndo'] as const,
+  damage: ['diary', 'damage'] as const,
+  foundPhotos: ['diary', 'foundPhotos'] as const,
   outline: ['diary', 'outline'] as const,
   entries: (plantId: string, filter: string) =>
     ['diary', 'entries', plantId, filter] as const,

@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query'
+import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -56,6 +57,11 @@ export function Loaded<Data>({ query, rowHeight = 80, children }: Props<Data>) {
           <Button
             label={t('common.tryAgain')}
             onPress={() => void query.refetch()}
+          />
+          <Button
+            variant="outlined"
+            label={t('recovery.repair.title')}
+            onPress={() => router.navigate('/repair')}
           />
         </Notice>
       ) : (

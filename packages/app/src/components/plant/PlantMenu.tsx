@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next'
 import { useRunLinks } from '@/components/run/useRunLinks'
 import { MenuButton, type MenuItem } from '@/components/ui/Menu'
 import { useOpenPlant } from '@/contexts/PlantContext'
+import { useCsvMenuItem } from '@/hooks/useCsvMenuItem'
 import { usePlantDeletion } from '@/hooks/usePlantDeletion'
 
 export function PlantMenu() {
   const { t } = useTranslation()
   const report = useOpenPlant()
+  const csvExport = useCsvMenuItem(report.plant)
   const askToDelete = usePlantDeletion(report)
   const { plant } = report
   const runLinks = useRunLinks(plant)
@@ -35,6 +37,7 @@ export function PlantMenu() {
         },
         ...runLinks,
         ...(isRunning(plant) ? turns : []),
+        csvExport,
         {
           icon: 'delete-outline',
           label: t('plant.delete'),

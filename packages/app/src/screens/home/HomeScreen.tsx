@@ -1,6 +1,7 @@
 import { splitFinished } from '@fanleaf/shared/run/finished'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
+import { Restore } from '@/components/backup/Restore'
 import { TabTitle } from '@/components/layout/Headers'
 import { Screen, ScreenScroll } from '@/components/layout/Screen'
 import { Button } from '@/components/ui/Button'
@@ -11,6 +12,10 @@ import { useFormat } from '@/i18n/LocaleContext'
 import { DueList } from '@/screens/home/components/DueList'
 import { FinishedGrows } from '@/screens/home/components/FinishedGrows'
 import { GrowCard } from '@/screens/home/components/GrowCard'
+import {
+  BackupReminder,
+  FoundPhotosNotice,
+} from '@/screens/home/components/SafetyNotices'
 
 export function HomeScreen() {
   const { t } = useTranslation()
@@ -23,6 +28,8 @@ export function HomeScreen() {
       <ScreenScroll>
         <TabTitle title={t('home.title')} subtitle={today} />
         <DueList />
+        <FoundPhotosNotice />
+        <BackupReminder />
         {grows.length === 0 && (
           <Notice
             icon="yard"
@@ -33,6 +40,15 @@ export function HomeScreen() {
               label={t('home.empty.action')}
               onPress={() => router.navigate('/grow/new')}
             />
+            <Restore>
+              {(pick) => (
+                <Button
+                  variant="plain"
+                  label={t('backup.restore.label')}
+                  onPress={pick}
+                />
+              )}
+            </Restore>
           </Notice>
         )}
         {current.map((grow) => (

@@ -4,6 +4,7 @@ import { Screen, ScreenScroll } from '@/components/layout/Screen'
 import { Button } from '@/components/ui/Button'
 import { Notice } from '@/components/ui/Notice'
 import { useJsonExport } from '@/hooks/useJsonExport'
+import { useLaunch } from '@/hooks/useLaunch'
 import { AppFrame } from '@/screens/shell/components/AppFrame'
 
 export function DiaryCrash({ retry }: ErrorBoundaryProps) {
@@ -29,10 +30,12 @@ export function DiaryCrash({ retry }: ErrorBoundaryProps) {
   )
 }
 
-/** Stands in for the root layout, so it brings its own frame. */
+/** Stands in for the root layout, so it brings its own frame and lock. */
 export function RootCrash(props: ErrorBoundaryProps) {
+  const { isOpened, settings } = useLaunch()
+  if (!isOpened) return null
   return (
-    <AppFrame>
+    <AppFrame settings={settings}>
       <DiaryCrash {...props} />
     </AppFrame>
   )

@@ -1,13 +1,13 @@
 import '@/theme/global.css'
-import { useQuery } from '@tanstack/react-query'
 import { SplashScreen, Stack } from 'expo-router'
 import { useEffect } from 'react'
 import { Platform } from 'react-native'
 import { enableScreens } from 'react-native-screens'
-import { useRun } from '@/contexts/ServicesContext'
-import { outlineQuery } from '@/hooks/useOutline'
+import { useLaunch } from '@/hooks/useLaunch'
+import { OtherTabScreen } from '@/screens/recovery/OtherTabScreen'
+import { RecoveryScreen } from '@/screens/recovery/RecoveryScreen'
 import { AppFrame } from '@/screens/shell/components/AppFrame'
-import { UnreadableScreen } from '@/screens/shell/UnreadableScreen'
+import { SnapshotKeeper } from '@/screens/shell/components/SnapshotKeeper'
 import { useAppFonts } from '@/theme/useAppFonts'
 
 void SplashScreen.preventAutoHideAsync()
@@ -16,9 +16,9 @@ if (Platform.OS === 'web') enableScreens()
 
 export function RootLayout() {
   const hasFonts = useAppFonts()
-  const outline = useQuery(outlineQuery(useRun()))
-  const isReady = hasFonts && outline.isFetched
-  const isAdult = outline.data?.settings.ageConfirmedAt !== undefined
+  const { isOpened, trouble, settings } = useLaunch()
+  const isReady = hasFonts && isOpened
+  const isAdult = settings?.ageConfirmedAt !== undefined
 
   useEffect(() => {
     if (isReady) SplashScreen.hide()
@@ -26,8 +26,13 @@ export function RootLayout() {
 
   if (!isReady) return null
   return (
-    <AppFrame settings={outline.data?.settings}>
-      {outline.data ? (
+    <AppFrame settings={settings}>
+      {!trouble && <SnapshotKeeper />}
+      {trouble?.reason === 'openElsewhere' ? (
+        <OtherTabScreen />
+      ) : trouble ? (
+        <RecoveryScreen {...trouble} />
+      ) : (
         <Stack screenOptions={{ headerShown: false, animation: 'none' }}>
           <Stack.Protected guard={isAdult} redirectTo="welcome">
             <Stack.Screen name="(diary)" />
@@ -37,8 +42,6 @@ export function RootLayout() {
             <Stack.Screen name="welcome" />
           </Stack.Protected>
         </Stack>
-      ) : (
-        <UnreadableScreen onRetry={() => void outline.refetch()} />
       )}
     </AppFrame>
   )

@@ -5,6 +5,7 @@ import {
   type PhotoFolder,
   photoNamesOf,
 } from '@fanleaf/shared/backup/format'
+import { totalSizeOf } from '@fanleaf/shared/backup/limits'
 import type { Entry } from '@fanleaf/shared/entry/schema'
 import * as Effect from 'effect/Effect'
 import { attempt } from '@/services/backup/attempt'
@@ -66,6 +67,8 @@ const copyPhotos = Effect.fnUntraced(function* (
     advance(file)
   }
 
+  // The commit comes next, which a caller can tell by the progress.
+  if (totalSizeOf(files) === 0) onProgress(1)
   return incoming.map((entry) => {
     const photoUri = entry.photoUri && renamed.get(entry.photoUri)
     return photoUri ? { ...entry, photoUri } : entry

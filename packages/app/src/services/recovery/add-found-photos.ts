@@ -7,7 +7,7 @@ import { now } from '@/services/diary/now'
 import { DiaryRepository } from '@/services/diary/repository'
 import type { StoredFile } from '@/services/files/file-store'
 import { Ids } from '@/services/ids/ids'
-import { releaseFoundPhotos } from '@/services/recovery/found-photos'
+import { tidyFoundPhotos } from '@/services/recovery/found-photos'
 
 /** When the file was stored, or else the nearest day of the plant's life. */
 function momentFor({ modifiedAt }: StoredFile, plant: Plant) {
@@ -37,5 +37,5 @@ export const addFoundPhotos = Effect.fnUntraced(function* (
     })
   )
   yield* (yield* DiaryRepository).commit({ put: { entries } })
-  yield* Effect.ignore(releaseFoundPhotos([]))
+  yield* Effect.ignore(tidyFoundPhotos)
 })

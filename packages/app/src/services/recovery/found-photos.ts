@@ -47,12 +47,8 @@ export const listFoundPhotos = Effect.gen(function* () {
     .sort((a, b) => a.modifiedAt - b.modifiedAt)
 })
 
-/** Stops keeping these photos, and those that an entry shows by now. */
-export const releaseFoundPhotos = Effect.fnUntraced(function* (
-  names: readonly string[]
-) {
-  const rest = (yield* listFoundPhotos)
-    .map(({ name }) => name)
-    .filter((name) => !names.includes(name))
+/** Stops keeping the photos that are gone, or that an entry shows by now. */
+export const tidyFoundPhotos = Effect.gen(function* () {
+  const rest = (yield* listFoundPhotos).map(({ name }) => name)
   if (rest.length < (yield* readFoundNames).size) yield* writeFoundNames(rest)
 })

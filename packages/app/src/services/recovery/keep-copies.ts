@@ -1,7 +1,7 @@
 import * as Effect from 'effect/Effect'
 import { dropExpiredUndo } from '@/services/backup/drop-expired-undo'
 import { finishDeletions } from '@/services/recovery/deletions'
-import { releaseFoundPhotos } from '@/services/recovery/found-photos'
+import { tidyFoundPhotos } from '@/services/recovery/found-photos'
 import { inTurn } from '@/services/recovery/snapshot-files'
 import { takeSnapshot } from '@/services/recovery/take-snapshot'
 
@@ -11,6 +11,6 @@ export const keepCopies = inTurn(
     Effect.ignore(dropExpiredUndo),
     Effect.ignore(finishDeletions),
     Effect.ignore(takeSnapshot),
-    Effect.ignore(releaseFoundPhotos([])),
+    Effect.ignore(tidyFoundPhotos),
   ])
 )

@@ -16,10 +16,6 @@ export const shell: Translation<typeof en.shell> = {
     message:
       'Diese Ansicht funktioniert gerade nicht. Alles Gespeicherte ist noch da.',
   },
-  unreadable: {
-    title: 'Dein Tagebuch lässt sich nicht lesen',
-    message: 'Es wurde nichts geändert oder gelöscht.',
-  },
   unreadablePart: {
     title: 'Laden fehlgeschlagen',
     message:

@@ -13,10 +13,6 @@ export const shell = {
     message:
       'This screen stopped working. Everything you saved is still there.',
   },
-  unreadable: {
-    title: 'Your diary could not be read',
-    message: 'Nothing has been changed or deleted.',
-  },
   unreadablePart: {
     title: 'Could not load this',
     message:

@@ -2,10 +2,12 @@ import type { Grow } from '@fanleaf/shared/grow/schema'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { MenuButton } from '@/components/ui/Menu'
+import { useCsvMenuItem } from '@/hooks/useCsvMenuItem'
 import { useGrowDeletion } from '@/hooks/useGrowDeletion'
 
 export function GrowMenu({ grow }: { grow: Grow }) {
   const { t } = useTranslation()
+  const csvExport = useCsvMenuItem(grow)
   const askToDelete = useGrowDeletion()
   return (
     <MenuButton
@@ -21,6 +23,7 @@ export function GrowMenu({ grow }: { grow: Grow }) {
           label: t('run.summary'),
           onPress: () => router.navigate(`/grow/${grow.id}/summary`),
         },
+        csvExport,
         {
           icon: 'delete-outline',
           label: t('grow.delete'),

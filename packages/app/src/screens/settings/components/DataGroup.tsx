@@ -1,17 +1,25 @@
 import { contentsOf } from '@fanleaf/shared/diary/contents'
 import { useTranslation } from 'react-i18next'
+import { FullBackup } from '@/components/backup/FullBackup'
+import { Restore } from '@/components/backup/Restore'
 import { Group, Row } from '@/components/ui/Rows'
-import { useDeletion } from '@/hooks/useDeletion'
+import { useEraseAll } from '@/hooks/useEraseAll'
 import { useJsonExport } from '@/hooks/useJsonExport'
 import { useOutline } from '@/hooks/useOutline'
-import { deleteAllData } from '@/services/settings/delete-all-data'
+import { useMomentText } from '@/i18n/useMomentText'
+import { UndoRestoreRow } from '@/screens/settings/components/UndoRestoreRow'
 import { spoken } from '@/utils/join'
 
 export function DataGroup() {
   const { t } = useTranslation()
   const outline = useOutline()
   const exportBackup = useJsonExport()
-  const ask = useDeletion(() => deleteAllData)
+  const ask = useEraseAll()
+  const momentText = useMomentText()
+  const { lastFullBackupAt } = outline.settings
+  const lastBackup = lastFullBackupAt
+    ? t('backup.full.last', { date: momentText(lastFullBackupAt) })
+    : t('backup.full.never')
 
   const askToErase = () => {
     const { entries, photos } = contentsOf(outline, outline.plants)
@@ -21,20 +29,38 @@ export function DataGroup() {
       t('terms.entries', { count: entries }),
       t('terms.photos', { count: photos })
     )
-    ask(undefined, {
-      title: t('settings.erase.title'),
-      message: t('settings.erase.message', { contents }),
-    })
+    ask(t('settings.erase.message', { contents }))
   }
 
   return (
     <Group title={t('settings.data')}>
+      <FullBackup>
+        {(start) => (
+          <Row
+            icon="inventory-2"
+            label={t('backup.full.label')}
+            detail={`${lastBackup} ${t('backup.full.why')}`}
+            onPress={start}
+          />
+        )}
+      </FullBackup>
       <Row
         icon="file-download"
         label={t('settings.export.label')}
         detail={t('settings.export.detail')}
         onPress={exportBackup}
       />
+      <Restore>
+        {(pick) => (
+          <Row
+            icon="settings-backup-restore"
+            label={t('backup.restore.label')}
+            detail={t('backup.restore.detail')}
+            onPress={pick}
+          />
+        )}
+      </Restore>
+      <UndoRestoreRow />
       <Row
         isDestructive
         icon="delete-forever"

@@ -1,0 +1,1 @@
+export { FoundPhotosScreen as default } from '@/screens/recovery/FoundPhotosScreen'

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next'
+import { Button } from '@/components/ui/Button'
+import { Card } from '@/components/ui/Card'
+import { ProgressBar } from '@/components/ui/ProgressBar'
+import { Sheet } from '@/components/ui/Sheet'
+import { Text } from '@/components/ui/Text'
+import type { Progress } from '@/hooks/useLongCommand'
+
+export function ProgressSheet({
+  title,
+  share,
+  cancel,
+}: Progress & { title: string }) {
+  const { t } = useTranslation()
+  const isFinishing = share === 1
+  return (
+    <Sheet
+      title={title}
+      onClose={cancel}
+      footer={
+        <Button
+          variant="outlined"
+          label={t('common.cancel')}
+          disabled={isFinishing}
+          onPress={cancel}
+        />
+      }
+    >
+      <Card className="gap-3">
+        <Text variant="figure">
+          {isFinishing
+            ? t('backup.progress.finishing')
+            : t('backup.progress.percent', {
+                percent: Math.round(share * 100),
+              })}
+        </Text>
+        <ProgressBar label={title} value={share} />
+        <Text variant="small" tone="muted">
+          {t('backup.progress.stay')}
+        </Text>
+      </Card>
+    </Sheet>
+  )
+}

@@ -1,0 +1,64 @@
+import type { RestorePlan } from '@fanleaf/shared/backup/plan'
+import { type Lists, STAMPED_LISTS } from '@fanleaf/shared/backup/records'
+import { useTranslation } from 'react-i18next'
+import { Fact, Group } from '@/components/ui/Rows'
+import { dotted, spoken } from '@/utils/join'
+
+const KINDS = [
+  { kind: 'added', icon: 'add' },
+  { kind: 'changed', icon: 'edit' },
+  { kind: 'removed', icon: 'remove' },
+] as const
+
+const MAX_NAMES = 5
+
+export function RestoreChanges({ plan }: { plan: RestorePlan }) {
+  const { t } = useTranslation()
+
+  const describe = (lists: Lists) => {
+    const { grows, plants, entries } = lists
+    const names = spoken(
+      ...grows.slice(0, MAX_NAMES).map(({ name }) => name),
+      grows.length > MAX_NAMES && '…'
+    )
+    const others = STAMPED_LISTS.filter(
+      (name) => name !== 'grows' && name !== 'plants' && name !== 'entries'
+    ).filter((name) => lists[name].length > 0)
+    return dotted(
+      names && `${t('terms.grows', { count: grows.length })} (${names})`,
+      plants.length > 0 && t('terms.plants', { count: plants.length }),
+      entries.length > 0 && t('terms.entries', { count: entries.length }),
+      ...others.map((name) =>
+        t(`backup.count.${name}`, { count: lists[name].length })
+      )
+    )
+  }
+  const changes = KINDS.map((row) => ({
+    ...row,
+    detail: describe(plan[row.kind]),
+  })).filter(({ detail }) => detail)
+
+  return (
+    <Group>
+      {changes.map(({ kind, icon, detail }) => (
+        <Fact
+          key={kind}
+          icon={icon}
+          label={t(`backup.restore.${kind}`)}
+          detail={detail}
+          isDestructive={kind === 'removed'}
+        />
+      ))}
+      {changes.length === 0 && (
+        <Fact icon="check" label={t('backup.restore.nothingNew')} />
+      )}
+      {plan.changesSettings && (
+        <Fact
+          icon="settings"
+          label={t('backup.restore.settings')}
+          detail={t('backup.restore.settingsDetail')}
+        />
+      )}
+    </Group>
+  )
+}

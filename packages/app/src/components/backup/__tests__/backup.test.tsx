@@ -1,0 +1,159 @@
+import { aDiary, aGrow, anEntry } from '@test/fixtures/records'
+import { press, settle } from '@test/screens/actions'
+import { openApp } from '@test/screens/open-app'
+import { screen } from '@testing-library/react-native'
+import * as Effect from 'effect/Effect'
+import * as Layer from 'effect/Layer'
+import {
+  photoFiles,
+  sorted,
+  tentDiary,
+} from '@/services/backup/__tests__/phone'
+import { FileExchange } from '@/services/files/file-exchange'
+
+const shows = (text) => expect(screen.getByText(text)).toBeOnTheScreen()
+
+const openTent = (options) =>
+  openApp({
+    diary: tentDiary(),
+    files: photoFiles('a', 'b'),
+    url: '/settings',
+    ...options,
+  })
+
+const asBackup = (diary, version = 1) =>
+  JSON.stringify({
+    format: 'fanleaf-backup',
+    version,
+    exportedAt: '2026-04-01T10:00:00Z',
+    ...diary,
+  })
+
+test('a full backup restores from the empty Home of a new phone', async () => {
+  const old = await openTent()
+  shows(/^None made yet\. A new phone needs one/)
+  await press('Full backup')
+  shows(/^Last made Apr 10, 2026/)
+  expect(old.fileExchange.sent).toHaveLength(1)
+  const [{ name, bytes }] = old.fileExchange.sent
+  await old.close()
+
+  const app = await openApp()
+  app.fileExchange.offer(name, bytes)
+  await press('Restore a backup')
+  shows('fanleaf-backup-2026-04-10.zip · 2 photos')
+  shows('1 grow (Spring tent) · 1 plant · 3 entries')
+  expect((await app.stored()).grows).toEqual([])
+  await press('Restore')
+
+  shows('Spring tent')
+  expect((await app.stored()).entries).toEqual(tentDiary().entries)
+  expect(app.fileStore.namesIn('photos')).toEqual(['a.jpg', 'b.jpg'])
+  expect(app.fileExchange.open.size).toBe(0)
+})
+
+test('a cancelled backup says so, and its date stays', async () => {
+  await openTent({
+    layer: Layer.succeed(FileExchange, { send: () => Effect.never }),
+  })
+  await press('Full backup')
+  expect(
+    screen.getByRole('progressbar', { name: 'Making a full backup' })
+  ).toBeOnTheScreen()
+  await press('Cancel')
+  shows('Export cancelled')
+  shows(/^None made yet/)
+})
+
+test('a failed backup says so, and its date stays', async () => {
+  const app = await openTent()
+  app.fileExchange.failNextSend()
+  await press('Full backup')
+  shows('Could not export')
+  shows(/^None made yet/)
+})
+
+test('a replace names what goes, survives a full disk, and can be undone', async () => {
+  const app = await openTent()
+  const before = sorted(await app.stored())
+  const grows = [aGrow({ id: 'roof', name: 'Roof' })]
+  app.fileExchange.offer('other.json', asBackup(aDiary({ grows })))
+  await press('Restore a backup')
+  expect(screen.queryByText('Will be removed')).toBeNull()
+  await press('Replace')
+  shows('1 grow (Spring tent) · 1 plant · 3 entries')
+
+  app.repository.failNextWrite()
+  await press('Replace diary')
+  shows('Could not save')
+  expect(sorted(await app.stored())).toEqual(before)
+
+  await press('Replace diary')
+  expect((await app.stored()).grows).toEqual(grows)
+  shows(/^Possible until Apr 17, 2026/)
+  await press('Undo the restore')
+  await press('Bring it back')
+  expect(sorted(await app.stored())).toEqual(before)
+  expect(app.fileStore.namesIn('photos')).toEqual(['a.jpg', 'b.jpg'])
+  expect(screen.queryByText('Undo the restore')).toBeNull()
+})
+
+test.each([
+  ['', /is empty/],
+  ['Date,pH', /not a Fanleaf backup/],
+  [asBackup(aDiary()).slice(0, 99), /end of the file is missing/],
+  [asBackup({}, 2), /newer version of Fanleaf/],
+])('file %# is refused with its cause', async (content, cause) => {
+  const app = await openTent()
+  app.fileExchange.offer('backup.json', content)
+  await press('Restore a backup')
+  shows(cause)
+  expect(app.fileExchange.open.size).toBe(0)
+
+  app.fileExchange.offer('backup.json', asBackup(tentDiary()))
+  await press('Choose another file')
+  shows('Your diary already has all its records')
+  await press('Close')
+  expect(app.fileExchange.open.size).toBe(0)
+})
+
+test.each([
+  ['Back up now', 1],
+  ['Remind me later', 0],
+])('"%s" ends the reminder on Home', async (label, sent) => {
+  const app = await openTent({ url: '/' })
+  shows('Your entries since Mar 10 are in no full backup.')
+  await press(label)
+  await settle()
+  expect(screen.queryByText('Time for a backup')).toBeNull()
+  expect(app.fileExchange.sent).toHaveLength(sent)
+})
+
+test.each([
+  [
+    'en',
+    '/grow/tent',
+    'More options',
+    'Export as CSV',
+    /Haze 1,10,Seedling,Watering,500,6\.2/,
+  ],
+  [
+    'de',
+    '/plant/haze',
+    'Weitere Optionen',
+    'Als CSV exportieren',
+    /Haze 1;10;Keimling;Gießen;500;6,2/,
+  ],
+])(
+  'a CSV in %s comes from the menu of %s',
+  async (language, url, menu, item, line) => {
+    const diary = tentDiary({
+      settings: { language },
+      entries: [anEntry({ ph: 6.2 })],
+    })
+    const app = await openApp({ diary, url })
+    await press(menu)
+    await press(item)
+    expect(app.fileExchange.sent[0].text).toMatch(line)
+  }
+)

@@ -1,0 +1,25 @@
+import type { CsvStyle } from '@fanleaf/shared/backup/csv'
+import type { Grow } from '@fanleaf/shared/grow/schema'
+import type { Plant } from '@fanleaf/shared/plant/schema'
+import { useTranslation } from 'react-i18next'
+import type { MenuItem } from '@/components/ui/Menu'
+import { useExport } from '@/hooks/useExport'
+import { exportCsv } from '@/services/backup/export-csv'
+
+export function useCsvMenuItem(subject: Grow | Plant): MenuItem {
+  const { t, i18n } = useTranslation()
+  const style: CsvStyle = {
+    ...(i18n.language === 'de'
+      ? { separator: ';', decimalMark: ',' }
+      : { separator: ',', decimalMark: '.' }),
+    header: (column) => t(`backup.csv.column.${column}`),
+    type: (type) => t(`terms.entryType.${type}`),
+    phase: (phase) => t(`terms.phase.${phase}`),
+    careKind: (kind) => t(`terms.careKind.${kind}`),
+  }
+  return {
+    icon: 'table-chart',
+    label: t('backup.csv.label'),
+    onPress: useExport(() => exportCsv(subject, style), t('backup.csv.done')),
+  }
+}
