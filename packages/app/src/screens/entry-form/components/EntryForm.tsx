@@ -74,9 +74,9 @@ export function EntryForm({ initial, onSaved, action, ...place }: Props) {
     >
       <TypePicker {...form.bind('type')} />
       {plants.length !== 1 && <PlantChooser form={form} plants={plants} />}
-      {type === 'feeding' && <FeedingFields {...fields} recent={recent} />}
       <Fragment key={type}>
         {isWatering({ type }) && <AmountFields {...fields} />}
+        {type === 'feeding' && <FeedingFields {...fields} recent={recent} />}
         <MeasurementFields {...fields} />
       </Fragment>
       {type === 'care' && (

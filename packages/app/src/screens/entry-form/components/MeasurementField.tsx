@@ -29,6 +29,7 @@ export function MeasurementField({
   const { draft } = form
   const quantity = ENTRY_NUMBERS[name]
   const label = t(`entry.number.${name}`)
+  const isNeeded = isRequired(draft.type, name)
   const isEmpty = draft[name] === ''
   const metric = Metric.literals.find((each) => METRICS[each].field === name)
   const [last] = recentValuesOf(recent, name)
@@ -38,11 +39,10 @@ export function MeasurementField({
     <NumberField
       quantity={quantity}
       label={label}
-      className={HALF}
+      // Wider where the placeholder must fit beside the unit.
+      className={isNeeded ? HALF : 'grow basis-[9.5rem]'}
       autoFocus={isEmpty && name === ENTRY_TYPES[draft.type].required[0]}
-      placeholder={
-        isRequired(draft.type, name) ? undefined : t('common.optional')
-      }
+      placeholder={isNeeded ? undefined : t('common.optional')}
       {...form.bind(name)}
     >
       {(metric || hasLast) && (
