@@ -10,6 +10,7 @@ import { useCatalogue } from '@/hooks/useCatalogue'
 import { useFavorites } from '@/hooks/useFavorites'
 import { useOutline } from '@/hooks/useOutline'
 import { Opinion } from '@/screens/strain-detail/components/Opinion'
+import { OwnResults } from '@/screens/strain-detail/components/OwnResults'
 import { OwnStrainMenu } from '@/screens/strain-detail/components/OwnStrainMenu'
 import { StrainFacts } from '@/screens/strain-detail/components/StrainFacts'
 import { StrainFigures } from '@/screens/strain-detail/components/StrainFigures'
@@ -66,6 +67,7 @@ export function StrainDetailScreen() {
         />
         <StrainFacts strain={strain} />
         <Opinion strain={strain} opinion={opinion} />
+        <OwnResults strainId={strain.id} />
         <StrainPlants strainId={strain.id} />
       </ScreenScroll>
     </Screen>

@@ -2,6 +2,7 @@ import { type Day, earlierDay, laterDay, shiftDay } from '../calendar/day'
 import type { Unstamped } from '../common/fields'
 import { formReader } from '../common/form-reader'
 import type { Digest } from '../entry/digest'
+import { resultsOf } from '../run/strain-results'
 import { plantTypeOf } from '../strain/draft'
 import type { Strain } from '../strain/schema'
 import { type NumberInput, readNumber } from '../units/number-input'
@@ -61,12 +62,15 @@ export function plantDraftOf(plant: Plant | undefined, today: Day): PlantDraft {
 /**
  * Links a strain, or none, and lets it fill in what the grower left alone. Of
  * a saved plant, that is only days still at their default before the harvest.
+ * The days that the grower's own plants took come before the catalogue's.
  */
 export function withStrain(
   draft: PlantDraft,
   strain: Strain | undefined,
-  original: Plant | undefined
+  original: Plant | undefined,
+  grown: readonly Plant[] = []
 ): PlantDraft {
+  const own = resultsOf(grown, strain?.id)
   const type = plantTypeOf(strain)
   const days = (key: keyof typeof DEFAULT_PLAN, ofType: Plant['type']) => {
     const isSettled =
@@ -75,7 +79,11 @@ export function withStrain(
         : original &&
           (original.harvestedAt || original[key] !== DEFAULT_PLAN[key])
     if (isSettled) return draft[key]
-    return (type === ofType && strain?.floweringDays) || DEFAULT_PLAN[key]
+    return (
+      own[ofType]?.value ||
+      (type === ofType && strain?.floweringDays) ||
+      DEFAULT_PLAN[key]
+    )
   }
   return {
     ...draft,

@@ -8,7 +8,6 @@ import type { Plant } from '../plant/schema'
 import { METRICS, type Metric } from '../reading/metrics'
 import { SENSOR_METRICS } from '../sensor/summary'
 import type { Run } from './run'
-import { youngestFirst } from './strain-results'
 
 /** The phase whose start is day 1 for both plants. */
 export const ALIGNMENTS = ['seedling', 'flowering'] as const
@@ -20,7 +19,11 @@ export function rivalsOf(plant: Plant, plants: readonly Plant[]) {
     strainName !== undefined && strainName === plant.strainName
   return plants
     .filter(({ id }) => id !== plant.id)
-    .sort((a, b) => +isKin(b) - +isKin(a) || youngestFirst(a, b))
+    .sort(
+      (a, b) =>
+        +isKin(b) - +isKin(a) ||
+        xOfDay(b.germinationDate) - xOfDay(a.germinationDate)
+    )
 }
 
 /** A day's mean comes from the first sensor that logged it, else from the diary. */

@@ -21,29 +21,21 @@ function meanOver(
   return { value: round(sum / values.length, decimals), plants: values.length }
 }
 
-export const youngestFirst = (a: Plant, b: Plant) =>
-  +(a.germinationDate < b.germinationDate) -
-  +(a.germinationDate > b.germinationDate)
+/** Days of flowering; for an autoflower, days from seed to harvest. */
+const daysOfType = (type: Plant['type']) => (plant: Plant) => {
+  if (plant.type !== type || !plant.harvestedAt) return undefined
+  const stretch = type === 'autoflower' ? 'total' : 'flowering'
+  const days = daysIn(plant, stretch, plant.harvestedAt) ?? 0
+  return isInBounds('days', days) ? days : undefined
+}
 
-export const plantsOfStrain = (plants: readonly Plant[], strainId: string) =>
-  plants.filter((plant) => plant.strainId === strainId).sort(youngestFirst)
-
-/** The days that harvested plants of a type flowered; for autoflowers, from seed. */
-export const ownDaysOf = (plants: readonly Plant[], type: Plant['type']) =>
-  meanOver(
-    plants,
-    (plant) => {
-      if (plant.type !== type || !plant.harvestedAt) return undefined
-      const stretch = type === 'autoflower' ? 'total' : 'flowering'
-      const days = daysIn(plant, stretch, plant.harvestedAt) ?? 0
-      return isInBounds('days', days) ? days : undefined
-    },
-    0
-  )
-
-export const resultsOf = (plants: readonly Plant[]) => ({
-  floweringDays: ownDaysOf(plants, 'photoperiod'),
-  autoflowerDays: ownDaysOf(plants, 'autoflower'),
-  dryG: meanOver(plants, (plant) => countedRecordOf(plant)?.dryG, 4),
-  rating: meanOver(plants, (plant) => countedRecordOf(plant)?.rating, 1),
-})
+/** The means over the harvested plants of a strain, with days by plant type. */
+export function resultsOf(all: readonly Plant[], strainId: string | undefined) {
+  const plants = all.filter((plant) => strainId && plant.strainId === strainId)
+  return {
+    photoperiod: meanOver(plants, daysOfType('photoperiod'), 0),
+    autoflower: meanOver(plants, daysOfType('autoflower'), 0),
+    dryG: meanOver(plants, (plant) => countedRecordOf(plant)?.dryG, 4),
+    rating: meanOver(plants, (plant) => countedRecordOf(plant)?.rating, 1),
+  }
+}

@@ -92,10 +92,18 @@ export const run: Translation<typeof en.run> = {
     earlier: 'Früherer Tag',
     later: 'Späterer Tag',
   },
+  ownDays: {
+    photoperiod_one: 'Deine Pflanze dieser Sorte hat {{days}} geblüht.',
+    photoperiod_other:
+      'Deine {{count}} Pflanzen dieser Sorte haben im Mittel {{days}} geblüht.',
+    autoflower_one: 'Deine Pflanze dieser Sorte hat {{days}} gebraucht.',
+    autoflower_other:
+      'Deine {{count}} Pflanzen dieser Sorte haben im Mittel {{days}} gebraucht.',
+  },
   strain: {
     title: 'Deine Ergebnisse',
-    floweringDays: 'Blütezeit',
-    autoflowerDays: 'Keimung bis Ernte',
+    photoperiod: 'Blütezeit',
+    autoflower: 'Keimung bis Ernte',
     dryG: 'Trockengewicht je Pflanze',
     rating: 'Bewertung der Ernte',
     meanOf_one: 'Aus {{count}} Pflanze',

@@ -87,10 +87,18 @@ export const run = {
     earlier: 'Earlier day',
     later: 'Later day',
   },
+  ownDays: {
+    photoperiod_one: 'Your plant of this strain flowered for {{days}}.',
+    photoperiod_other:
+      'Your {{count}} plants of this strain flowered for {{days}} on average.',
+    autoflower_one: 'Your plant of this strain took {{days}}.',
+    autoflower_other:
+      'Your {{count}} plants of this strain took {{days}} on average.',
+  },
   strain: {
     title: 'Your results',
-    floweringDays: 'Flowering time',
-    autoflowerDays: 'Seed to harvest',
+    photoperiod: 'Flowering time',
+    autoflower: 'Seed to harvest',
     dryG: 'Dry weight per plant',
     rating: 'Harvest rating',
     meanOf_one: 'From {{count}} plant',

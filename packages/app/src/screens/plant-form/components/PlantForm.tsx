@@ -19,8 +19,10 @@ import { Aside } from '@/components/ui/Notice'
 import { NumberField } from '@/components/ui/NumberField'
 import { TextField } from '@/components/ui/TextField'
 import { useToday } from '@/contexts/TodayContext'
+import { useOutline } from '@/hooks/useOutline'
 import { useScreenForm } from '@/hooks/useScreenForm'
 import { useFormat } from '@/i18n/LocaleContext'
+import { OwnDays } from '@/screens/plant-form/components/OwnDays'
 import { PhaseFields } from '@/screens/plant-form/components/PhaseFields'
 import { StrainLinkField } from '@/screens/plant-form/components/StrainLinkField'
 import { savePlant } from '@/services/plants/save-plant'
@@ -42,6 +44,7 @@ export function PlantForm({
 }: Props) {
   const { t } = useTranslation()
   const format = useFormat()
+  const { plants } = useOutline()
   const today = useToday()
   const read = (draft: PlantDraft) =>
     readPlantDraft(draft, { growId: grow.id, original: plant, digest, today })
@@ -73,7 +76,9 @@ export function PlantForm({
       />
       <StrainLinkField
         name={form.draft.strainName}
-        onChange={(strain) => form.patch(withStrain(form.draft, strain, plant))}
+        onChange={(strain) =>
+          form.patch(withStrain(form.draft, strain, plant, plants))
+        }
       />
       <ChoiceField
         label={t('plant.type')}
@@ -109,6 +114,7 @@ export function PlantForm({
           {...form.bind('autoTotalDays')}
         />
       )}
+      <OwnDays strainId={form.draft.strainId} type={form.draft.type} />
       {plan && !plan.harvestedAt && !plan.ended && (
         <Aside
           icon="event"

@@ -11,6 +11,9 @@ import { useTranslation } from 'react-i18next'
 import { ChoiceField } from '@/components/ui/ChoiceChips'
 import { Aside } from '@/components/ui/Notice'
 import { useToday } from '@/contexts/TodayContext'
+import { useOutline } from '@/hooks/useOutline'
+import { useFormat } from '@/i18n/LocaleContext'
+import { dotted } from '@/utils/join'
 
 export interface AlignedPair {
   sides: readonly AlignedRun[]
@@ -27,13 +30,23 @@ interface Props {
 /** Lets the grower choose day 1, and hands over the runs on that axis. */
 export function Aligned({ runs, value, onChange, children }: Props) {
   const { t } = useTranslation()
+  const format = useFormat()
+  const { grows } = useOutline()
   const today = useToday()
   const unflowered = runs.find(({ plant }) => !startOfPhase(plant, 'flowering'))
   const alignment = unflowered ? 'seedling' : value
-  const sides = useMemo(
-    () => runs.map((run) => aligned(run, alignment, today)),
-    [runs, alignment, today]
-  )
+  const sides = useMemo(() => {
+    // Every run may have its "Back left", and a legend must tell them apart.
+    const areNamesakes = new Set(runs.map(({ plant }) => plant.name)).size === 1
+    return runs.map(({ plant, ...run }) => {
+      const origin = dotted(
+        grows.find(({ id }) => id === plant.growId)?.name,
+        format.day(plant.germinationDate)
+      )
+      const name = areNamesakes ? `${plant.name} (${origin})` : plant.name
+      return aligned({ ...run, plant: { ...plant, name } }, alignment, today)
+    })
+  }, [runs, alignment, today, grows, format])
   return (
     <>
       {unflowered ? (

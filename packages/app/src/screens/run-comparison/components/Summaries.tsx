@@ -7,6 +7,7 @@ import { SENSOR_METRICS } from '@fanleaf/shared/sensor/summary'
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { PlantPicture } from '@/components/plant/PlantPicture'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
 import { useFormat } from '@/i18n/LocaleContext'
@@ -91,16 +92,17 @@ export function Summaries({ reports, runs }: Props) {
 }
 
 function Contender({ report }: { report: PlantReport }) {
-  const { plant, grow } = report
+  const { plant, grow, digest } = report
   const words = usePlantWords(report)
   return (
     <View className="flex-1 gap-1">
+      <PlantPicture photo={digest.lastPhoto} />
       <Text variant="title">{plant.name}</Text>
       <Text variant="small" tone="accent">
-        {dotted(words.phase, words.day)}
+        {words.phase}
       </Text>
       <Text variant="caption" tone="muted">
-        {dotted(plant.strainName, grow.name)}
+        {dotted(words.day, plant.strainName, grow.name)}
       </Text>
     </View>
   )

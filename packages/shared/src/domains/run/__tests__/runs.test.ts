@@ -66,9 +66,14 @@ test('own results are means over harvested plants, by type', () => {
     harvest: { dryG: 41 },
   })
   const reverted = aPlant({ harvest: { dryG: 500, rating: 1 } })
-  expect(resultsOf([haze, kush, auto, male, reverted])).toEqual({
-    floweringDays: { value: Math.round((63 + 76) / 2), plants: 2 },
-    autoflowerDays: { value: 98, plants: 1 },
+  const linked = [haze, kush, auto, male, reverted].map((plant) => ({
+    ...plant,
+    strainId: 's1',
+  }))
+  expect(resultsOf([haze], undefined).photoperiod).toBeUndefined()
+  expect(resultsOf([...linked, haze], 's1')).toEqual({
+    photoperiod: { value: Math.round((63 + 76) / 2), plants: 2 },
+    autoflower: { value: 98, plants: 1 },
     dryG: { value: 65.5, plants: 2 },
     rating: { value: 4, plants: 1 },
   })
