@@ -12,6 +12,9 @@ import type { Selection } from '@/components/chart/useSelection'
 /** How far a finger moves before its direction decides between reading and scrolling. */
 const SLOP = 8
 
+// "pan-y" lets a browser scroll. Given to the detector, it is lost on the next render.
+const EVERY_GESTURE = { runOnJS: true, touchAction: 'pan-y' } as const
+
 interface Props {
   label: string
   valueText: string
@@ -43,13 +46,13 @@ export function Scrubber({
 
   const gesture = useCompetingGestures(
     usePanGesture({
-      runOnJS: true,
+      ...EVERY_GESTURE,
       activeOffsetX: [-SLOP, SLOP],
       failOffsetY: [-SLOP, SLOP],
       onUpdate: (event) => follow(event),
     }),
     useTapGesture({
-      runOnJS: true,
+      ...EVERY_GESTURE,
       maxDistance: SLOP,
       onActivate: (event) => tap(event),
     })
@@ -76,7 +79,7 @@ export function Scrubber({
   }
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View
         accessible
         accessibilityRole="adjustable"
