@@ -56,6 +56,11 @@ function logOf(plant, day, daysAgo, { medium, ph = 0, ec = 0 }) {
     amountMl,
     ph: round((medium === 'soil' ? 6.5 : 6) + sway * 0.3 + ph * drift, 1),
     ec: round(usual.ec * (1 + sway * 0.12) + ec * drift, 1),
+    ...(medium === 'coco' &&
+      product && {
+        runoffPh: round(6.3 + sway * 0.15 + ph * drift, 1),
+        runoffEc: round(usual.ec * 1.25 + sway * 0.1 + 1.5 * ec * drift, 1),
+      }),
     ...(product && daysAgo % 6 === 3
       ? {
           type: 'feeding',
