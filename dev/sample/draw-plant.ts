@@ -37,7 +37,7 @@ const TENT = `<rect width="600" height="800" fill="url(#lamp)"/><path d="M70 0V6
 const BALCONY = `<rect width="600" height="800" fill="url(#sky)"/><path d="M0 380H600${times(9, (bar) => `M${20 + bar * 70} 380V700`)}" stroke="#f7f7f2" stroke-width="12"/><rect y="690" width="600" height="110" fill="#a98562"/>`
 const POT = `<ellipse cx="300" cy="774" rx="125" ry="18" opacity=".35"/><path d="M188 640L206 764Q300 792 394 764L412 640Z" fill="url(#pot)"/><ellipse cx="300" cy="640" rx="112" ry="22" fill="#3d2b1d" stroke="#555a57" stroke-width="6"/>`
 
-/** A plant in its pot on a grow day, as an SVG of 600 by 800. */
+/** A plant in its pot on a grow day, as an SVG. */
 export function drawPlant({ seed, day, flowerDays, isOutdoor }) {
   const { between } = randomFrom(seed)
   const speckle = randomFrom(seed + day).between
@@ -77,8 +77,8 @@ export function drawPlant({ seed, day, flowerDays, isOutdoor }) {
         x: Math.round(joint.x + side * outward * vigour),
         y: Math.round(joint.y - upward * vigour),
       })
-      const fan = reach(between(95, 135), between(5, 40))
-      const tip = reach(between(110, 190), between(130, 190))
+      const fan = reach(between(35, 135), between(5, 40))
+      const tip = reach(between(60, 200), between(70, 170))
       const droop = between(-12, 12) + 112 - 55 * level
       layers.stalks += stalk(joint, fan, 2.5)
       layers.leaves += leaf(fan, side * droop, 0.3 + 0.9 * vigour, level)
@@ -89,7 +89,21 @@ export function drawPlant({ seed, day, flowerDays, isOutdoor }) {
       )
       layers.buds += bud(tip, 0.7)
     }
+    if (node === nodes) break
+    layers.leaves += leaf(joint, between(135, 225), 0.2 + 0.75 * vigour, level)
+    if (node > 4) layers.buds += bud(joint, 0.6)
   }
 
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="1536" height="2048" viewBox="0 0 600 800"><defs>${SHAPES}</defs>${isOutdoor ? BALCONY : TENT}${POT}${layers.stalks}${layers.leaves}${leaf(top, 0, 0.2 + height / 1300, 1)}${layers.buds}${bud(top, 1.2)}</svg>`
+  // The camera steps back as the plant grows.
+  const view = Math.min(800, 260 + 1.25 * height)
+  const viewBox = [
+    300 - view * 0.375,
+    Math.min(800 - view, SOIL.y - height / 2 - view / 2 + 10),
+    view * 0.75,
+    view,
+  ]
+    .map((side) => Math.max(0, side))
+    .join(' ')
+
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="1536" height="2048" viewBox="${viewBox}"><defs>${SHAPES}</defs>${isOutdoor ? BALCONY : TENT}${POT}${layers.stalks}${layers.leaves}${leaf(top, 0, 0.2 + height / 1300, 1)}${layers.buds}${bud(top, 1.2)}</svg>`
 }

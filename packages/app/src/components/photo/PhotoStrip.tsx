@@ -26,22 +26,27 @@ export function PhotoStrip({
 }: PhotoChoice & { label: string }) {
   const list = useRef<FlashListRef<PhotoEntry>>(null)
   const [isLoaded, setLoaded] = useState(false)
-  const animated = !useReducedMotion()
+  const isReduced = useReducedMotion()
   const index = photos.findIndex(({ id }) => id === choice.shown.id)
-  const [firstIndex] = useState(index)
+  const isPlaced = useRef(false)
 
   useEffect(() => {
-    if (isLoaded)
-      void list.current?.scrollToIndex({ index, viewPosition: 0.5, animated })
-  }, [isLoaded, index, animated])
+    if (!isLoaded) return
+    const animated = isPlaced.current && !isReduced
+    isPlaced.current = true
+    void list.current?.scrollToIndex({ index, viewPosition: 0.5, animated })
+  }, [isLoaded, index, isReduced])
 
   return (
-    <View role="radiogroup" aria-label={label} className="h-[52px]">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="h-[60px] overflow-hidden rounded-[18px] bg-tint p-[4px]"
+    >
       <FlashList
         ref={list}
         horizontal
         data={photos}
-        initialScrollIndex={firstIndex}
         keyExtractor={({ id }) => id}
         showsHorizontalScrollIndicator={false}
         onLoad={() => setLoaded(true)}

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
 import { type SharedValue, useSharedValue } from 'react-native-reanimated'
-import { Photo } from '@/components/photo/Photo'
+import { PhotoBackdrop } from '@/components/photo/PhotoPreview'
 import { type PhotoChoice, PhotoStrip } from '@/components/photo/PhotoStrip'
 import { usePhotoWords } from '@/components/photo/usePhotoWords'
 import { ZoomablePhoto } from '@/components/photo/ZoomablePhoto'
@@ -64,7 +64,7 @@ function Side({ side, isNamed, zoom, ...choice }: SideProps) {
   const { plant, shown } = choice
   const words = usePhotoWords(plant, shown)
   const window = useWindowDimensions()
-  const height = Math.min(window.width, 0.6 * window.height)
+  const height = Math.min(1.15 * window.width, 0.55 * window.height)
   const whose = isNamed && plant.name
 
   return (
@@ -73,9 +73,7 @@ function Side({ side, isNamed, zoom, ...choice }: SideProps) {
         className="w-full overflow-hidden rounded-[20px] bg-night"
         style={{ height }}
       >
-        <View className="absolute inset-0 opacity-50">
-          <Photo name={shown.photoUri} blurRadius={24} placeholder={null} />
-        </View>
+        <PhotoBackdrop name={shown.photoUri} />
         <ZoomablePhoto
           name={shown.photoUri}
           label={spoken(whose, words.label)}

@@ -4,6 +4,7 @@ import { readingsOf } from '@fanleaf/shared/reading/metrics'
 import { verdictOf } from '@fanleaf/shared/reading/verdict'
 import type { RangeOn } from '@fanleaf/shared/target/lookup'
 import { View } from 'react-native'
+import { PhotoPreview } from '@/components/photo/PhotoPreview'
 import { LeafOffsetNote } from '@/components/reading/LeafOffsetNote'
 import { ReadingPill } from '@/components/reading/ReadingPill'
 import { useEntryWords } from '@/components/timeline/useEntryWords'
@@ -60,6 +61,9 @@ export function EntryCard({ entry, rangeOn, caption, onPress }: Props) {
           ))}
         </View>
       )}
+      {entry.photoUri ? (
+        <PhotoPreview name={entry.photoUri} className="h-[150px]" />
+      ) : null}
       <LeafOffsetNote offsetC={entry.leafOffsetC} />
       {entry.note ? (
         <Text variant="small" tone="muted">

@@ -1,3 +1,4 @@
+import { PhotosAtLaunch } from '@/screens/shell/components/PhotosAtLaunch'
 import '@/theme/global.css'
 import { SplashScreen, Stack } from 'expo-router'
 import { useEffect } from 'react'
@@ -28,6 +29,7 @@ export function RootLayout() {
   return (
     <AppFrame settings={settings}>
       {!trouble && <SnapshotKeeper />}
+      {!trouble && <PhotosAtLaunch />}
       {trouble?.reason === 'openElsewhere' ? (
         <OtherTabScreen />
       ) : trouble ? (

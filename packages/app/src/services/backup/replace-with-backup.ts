@@ -1,3 +1,4 @@
+import { photoNamesOf } from '@fanleaf/shared/backup/format'
 import { settingsAfterReplace } from '@fanleaf/shared/backup/merge'
 import * as Effect from 'effect/Effect'
 import type { Inspection } from '@/services/backup/inspect-backup'
@@ -5,6 +6,7 @@ import type { OnProgress } from '@/services/backup/progress'
 import { withUndo } from '@/services/backup/undo-files'
 import { withRestoredPhotos } from '@/services/backup/with-restored-photos'
 import { DiaryRepository } from '@/services/diary/repository'
+import { releasePhotos } from '@/services/photos/release-photos'
 import { keepPhotosBesides } from '@/services/recovery/found-photos'
 import { mendDiary } from '@/services/recovery/mend-diary'
 import { readRemainingSettings } from '@/services/recovery/read-remains'
@@ -29,6 +31,8 @@ export const replaceWithBackup = (
         entries,
         settings: settingsAfterReplace(device, backup),
       })
-      yield* before ? withUndo(before, replace) : replace
+      yield* before
+        ? releasePhotos(photoNamesOf(before.entries), withUndo(before, replace))
+        : replace
     })
   )

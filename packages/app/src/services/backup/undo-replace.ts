@@ -1,3 +1,4 @@
+import { photoNamesOf } from '@fanleaf/shared/backup/format'
 import { diaryAfterUndo } from '@fanleaf/shared/backup/undo'
 import * as Effect from 'effect/Effect'
 import * as Schema from 'effect/Schema'
@@ -7,6 +8,7 @@ import {
   removeUndo,
 } from '@/services/backup/undo-files'
 import { DiaryRepository } from '@/services/diary/repository'
+import { releasePhotos } from '@/services/photos/release-photos'
 import { mendDiary } from '@/services/recovery/mend-diary'
 
 export class NothingToUndo extends Schema.TaggedError<NothingToUndo>()(
@@ -21,10 +23,11 @@ export const undoReplace = Effect.gen(function* () {
   const { replacedAt } = undo ?? (yield* new NothingToUndo())
   const before = yield* readUndoDiary(replacedAt)
   const present = yield* mendDiary
-  yield* repository
+  const undoing = repository
     .replaceAll(diaryAfterUndo(before, present, replacedAt, Date.now()))
     .pipe(
       Effect.andThen(Effect.ignore(removeUndo(replacedAt))),
       Effect.uninterruptible
     )
+  yield* releasePhotos(photoNamesOf(present.entries), undoing)
 })

@@ -3,6 +3,7 @@ import * as Effect from 'effect/Effect'
 import { now } from '@/services/diary/now'
 import { DiaryRepository } from '@/services/diary/repository'
 import { requireOpenDiary } from '@/services/entries/require-open-diary'
+import { releasePhotosOfEntries } from '@/services/photos/release-photos'
 
 /** A new entry has nothing before it, and a deleted one nothing after. */
 export interface EntryChange {
@@ -21,8 +22,11 @@ export const revertEntries = Effect.fnUntraced(function* ({
   const diary = yield* DiaryRepository
   const updatedAt = yield* now
   yield* requireOpenDiary([...before, ...after])
-  yield* diary.commit({
-    remove: { entries: after },
-    put: { entries: before.map((entry) => ({ ...entry, updatedAt })) },
-  })
+  yield* releasePhotosOfEntries(
+    [...before, ...after],
+    diary.commit({
+      remove: { entries: after },
+      put: { entries: before.map((entry) => ({ ...entry, updatedAt })) },
+    })
+  )
 })

@@ -1,5 +1,6 @@
 import * as Effect from 'effect/Effect'
-import { getParkedDraft } from '@/services/photos/parked-draft'
+import { getOutline } from '@/services/diary/get-outline'
+import { dropParkedDraft, getParkedDraft } from '@/services/photos/parked-draft'
 import { PhotoPicker } from '@/services/photos/photo-picker'
 
 /**
@@ -8,6 +9,9 @@ import { PhotoPicker } from '@/services/photos/photo-picker'
  */
 export const findInterruptedPick = Effect.gen(function* () {
   const parked = yield* getParkedDraft
-  if (!parked) yield* (yield* PhotoPicker).discardLeftCopies
-  return parked
+  const { grows } = yield* getOutline
+  if (grows.some(({ id }) => id === parked?.growId)) return parked
+  if (parked) yield* dropParkedDraft
+  yield* (yield* PhotoPicker).discardLeftCopies
+  return undefined
 }).pipe(Effect.orElseSucceed(() => undefined))

@@ -18,6 +18,8 @@ const SIZES: Record<PhotoFolder, JpegSize> = {
 export interface Intake {
   /** How many more photos the form takes. */
   readonly room: number
+  /** Told when pictures have come, and copying them begins. */
+  readonly onStart: () => void
   /** Gets each photo once it is stored, and has to hold it from then on. */
   readonly onPhoto: (photo: DraftPhoto) => void
 }
@@ -33,21 +35,19 @@ const storePicture = (picture: Picture, { onPhoto }: Intake) =>
         yield* files.write(folder, name, [yield* picture.toJpeg(SIZES[folder])])
       onPhoto({ name, at: takenAt(yield* picture.exif, yield* now) })
     })
-  )
+  ).pipe(Effect.onError(() => sweepPhotos))
 
 /** Copies pictures into the app one by one, and tells which it left out. */
 export const storePictures = (pictures: readonly Picture[], intake: Intake) =>
   Effect.gen(function* () {
     const unreadable: Picture['fileName'][] = []
+    if (pictures.length > 0) intake.onStart()
     for (const picture of pictures.slice(0, intake.room)) {
       yield* Effect.catchTag(storePicture(picture, intake), 'PhotoError', () =>
         Effect.sync(() => unreadable.push(picture.fileName))
       )
     }
     return { unreadable, wereTooMany: pictures.length > intake.room }
-  }).pipe(
-    Effect.ensuring(Effect.forEach(pictures, ({ release }) => release)),
-    Effect.ensuring(sweepPhotos)
-  )
+  }).pipe(Effect.ensuring(Effect.forEach(pictures, ({ release }) => release)))
 
 export type LeftOut = Effect.Success<ReturnType<typeof storePictures>>

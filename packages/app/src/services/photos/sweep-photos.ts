@@ -33,9 +33,11 @@ export const sweepPhotos = Effect.gen(function* () {
   const files = yield* FileStore
   for (const folder of PHOTO_FOLDERS) yield* files.remove(folder, unnamed)
 
-  const settled = notes.filter(
-    ({ names }) => !names.some((name) => held.has(name))
-  )
-  if (settled.length > 0)
-    yield* (yield* KeyValue).remove(settled.map(({ key }) => key))
+  const storage = yield* KeyValue
+  for (const { key, names } of notes) {
+    const open = names.filter((name) => held.has(name))
+    if (open.length === 0) yield* storage.remove([key])
+    else if (open.length < names.length)
+      yield* storage.set(key, JSON.stringify(open))
+  }
 }).pipe(Effect.ignore)

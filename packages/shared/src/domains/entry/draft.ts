@@ -1,5 +1,6 @@
 import type { Moment } from '../calendar/moment'
 import { type Grow, LIGHT_HOURS } from '../grow/schema'
+import type { DraftPhoto } from '../photo/draft'
 import type { NumberInput } from '../units/number-input'
 import { type CareKind, dosesOf, type Entry, type EntryType } from './schema'
 import { ENTRY_NUMBERS, type EntryNumber } from './types'
@@ -23,6 +24,9 @@ export interface EntryDraft extends Readonly<Record<EntryNumber, NumberInput>> {
   readonly amountByPlant?: Readonly<Record<string, NumberInput>>
   readonly doses: readonly DoseDraft[]
   readonly careKind: CareKind
+  readonly photos?: readonly DraftPhoto[]
+  /** Saving now would leave the rest of them behind. */
+  readonly isAddingPhotos?: boolean
   readonly note: string
 }
 

@@ -124,6 +124,7 @@ export function readEntryDraft(
     moreDoses: moreDoses.length > 0 ? moreDoses : undefined,
     ...measurementsOf(draft, surroundings, read),
     careKind: type === 'care' ? draft.careKind : undefined,
+    photoUri: original?.photoUri,
     note: read.note('note', draft.note),
   }
 

@@ -13,7 +13,11 @@ export const photo: Translation<typeof en.photo> = {
   library: 'Galerie',
   privacy: 'Fotos werden ohne ihren Standort in Fanleaf kopiert.',
   adding: 'Fotos werden hinzugefügt …',
-  numbered: 'Foto {{number}}',
+  add: 'Fotos hinzufügen',
+  required: 'Nimm ein Foto auf oder wähle eins.',
+  stillAdding:
+    'Es werden noch Fotos hinzugefügt. Speichere, sobald alle da sind.',
+  remove: 'Foto {{number}} entfernen',
   atOf: 'Datum und Uhrzeit von Foto {{number}}',
   openSettings: 'Einstellungen öffnen',
   useLibrary: 'Aus der Galerie wählen',

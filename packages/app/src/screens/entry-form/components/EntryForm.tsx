@@ -6,10 +6,12 @@ import {
 } from '@fanleaf/shared/entry/read-draft'
 import { CareKind } from '@fanleaf/shared/entry/schema'
 import { isWatering } from '@fanleaf/shared/entry/types'
+import { readPhotoDraft } from '@fanleaf/shared/photo/read-draft'
 import { Fragment, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { FormScreen } from '@/components/layout/Forms'
+import { PhotoPreview } from '@/components/photo/PhotoPreview'
 import { ChoiceField } from '@/components/ui/ChoiceChips'
 import { MomentField } from '@/components/ui/DateFields'
 import { TextField } from '@/components/ui/TextField'
@@ -23,6 +25,7 @@ import {
   MeasurementFields,
   RunoffFields,
 } from '@/screens/entry-form/components/MeasurementFields'
+import { PhotoFields } from '@/screens/entry-form/components/PhotoFields'
 import { PlantChooser } from '@/screens/entry-form/components/PlantChooser'
 import { TypePicker } from '@/screens/entry-form/components/TypePicker'
 import { revertEntries } from '@/services/entries/revert-entries'
@@ -43,7 +46,12 @@ export function EntryForm({ initial, onSaved, action, ...place }: Props) {
   const offerUndo = useUndo(revertEntries)
   const form = useScreenForm({
     initial,
-    read: (draft) => readEntryDraft(draft, surroundings, momentAt(new Date())),
+    read: (draft) =>
+      (draft.type === 'photo' && !original ? readPhotoDraft : readEntryDraft)(
+        draft,
+        surroundings,
+        momentAt(new Date())
+      ),
     // Looking through the types of a new entry leaves nothing to lose.
     trivial: original ? [] : ['type', 'plantIds'],
     save: saveEntries,
@@ -72,10 +80,19 @@ export function EntryForm({ initial, onSaved, action, ...place }: Props) {
       subtitle={dotted(plants.length === 1 && plants[0]?.name, grow.name)}
       action={action}
     >
-      <TypePicker {...form.bind('type')} />
+      {original?.photoUri ? (
+        <PhotoPreview
+          name={original.photoUri}
+          folder="photos"
+          className="h-[320px]"
+        />
+      ) : (
+        <TypePicker isNew={!original} {...form.bind('type')} />
+      )}
       {plants.length !== 1 && <PlantChooser form={form} plants={plants} />}
       <Fragment key={type}>
         {isWatering({ type }) && <AmountFields {...fields} />}
+        {!original && <PhotoFields form={form} />}
         {type === 'feeding' && <FeedingFields {...fields} recent={recent} />}
         <MeasurementFields {...fields} />
       </Fragment>
@@ -89,11 +106,13 @@ export function EntryForm({ initial, onSaved, action, ...place }: Props) {
       )}
       <View className="flex-row-reverse flex-wrap gap-x-3 gap-y-4">
         {isWatering({ type }) && <RunoffFields {...fields} />}
-        <MomentField
-          label={t('entry.at')}
-          className="max-w-full grow basis-60"
-          {...form.bind('at')}
-        />
+        {!(type === 'photo' && form.draft.photos) && (
+          <MomentField
+            label={t('entry.at')}
+            className="max-w-full grow basis-60"
+            {...form.bind('at')}
+          />
+        )}
       </View>
       <TextField
         multiline

@@ -10,7 +10,11 @@ import { cx } from '@/utils/join'
 export function TypePicker({
   value,
   onChange,
+  isNew,
 }: {
+  /** Only a new entry can become a photo. */
+  isNew: boolean
+
   value: EntryType
   onChange: (type: EntryType) => void
 }) {
@@ -22,7 +26,7 @@ export function TypePicker({
       className="flex-row flex-wrap gap-2"
     >
       {EntryType.literals
-        .filter((type) => type !== 'photo')
+        .filter((type) => isNew || type !== 'photo')
         .map((type) => {
           const tone = type === value ? 'on-fill' : 'ink'
           const label = t(`terms.entryType.${type}`)

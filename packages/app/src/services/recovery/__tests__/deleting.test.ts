@@ -4,6 +4,7 @@ import { launch } from '@/services/backup/__tests__/phone'
 import { replaceWithBackup } from '@/services/backup/replace-with-backup'
 import { undoReplace } from '@/services/backup/undo-replace'
 import { deleteGrow } from '@/services/grows/delete-grow'
+import { sweepPhotos } from '@/services/photos/sweep-photos'
 import { deletePlant } from '@/services/plants/delete-plant'
 import { findTrouble } from '@/services/recovery/find-trouble'
 import { keepCopies } from '@/services/recovery/keep-copies'
@@ -44,9 +45,10 @@ test.each([
       const next = relaunch(stopped)
       const isKept = plantsOf(await next.diary()).includes('kush')
       await next.run(keepCopies)
+      await next.run(sweepPhotos)
       await settle()
       if (!isKept) {
-        expect(everyText(next)).not.toMatch(trace)
+        await expect.poll(() => everyText(next)).not.toMatch(trace)
         const emptied = launch(new Map(), stopped.contents())
         expect(plantsOf(await emptied.run(readRemains('Lost')))).toEqual([
           'haze',
