@@ -14,6 +14,11 @@ export function PlantMenu() {
   const askToDelete = usePlantDeletion(report)
   const { plant } = report
   const runLinks = useRunLinks(plant)
+  const strainLink: MenuItem = {
+    icon: 'menu-book',
+    label: t('strain.link.about'),
+    onPress: () => router.navigate(`/strain/${plant.strainId}`),
+  }
   const turns: MenuItem[] = [
     {
       icon: 'swap-horiz',
@@ -35,6 +40,7 @@ export function PlantMenu() {
           label: t('plant.edit'),
           onPress: () => router.navigate(`/edit-plant/${plant.id}`),
         },
+        ...(plant.strainId ? [strainLink] : []),
         ...runLinks,
         ...(isRunning(plant) ? turns : []),
         csvExport,

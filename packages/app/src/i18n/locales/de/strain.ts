@@ -79,7 +79,12 @@ export const strain: Translation<typeof en.strain> = {
     older_one: '{{count}} ältere Pflanze',
     older_other: '{{count, number}} ältere Pflanzen',
   },
-  link: { label: 'Sorte', choose: 'Sorte wählen', remove: 'Sorte entfernen' },
+  link: {
+    label: 'Sorte',
+    choose: 'Sorte wählen',
+    remove: 'Sorte entfernen',
+    about: 'Über die Sorte',
+  },
   own: {
     mark: 'Eigene Sorte',
     add: 'Eigene Sorte anlegen',

@@ -80,7 +80,12 @@ export const strain = {
     older_one: '{{count}} older plant',
     older_other: '{{count, number}} older plants',
   },
-  link: { label: 'Strain', choose: 'Choose a strain', remove: 'Remove strain' },
+  link: {
+    label: 'Strain',
+    choose: 'Choose a strain',
+    remove: 'Remove strain',
+    about: 'About the strain',
+  },
   own: {
     mark: 'Your own strain',
     add: 'Add your own strain',

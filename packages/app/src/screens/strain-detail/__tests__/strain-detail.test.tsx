@@ -22,6 +22,9 @@ test('shows the record, where it comes from, and the grower’s plants', async (
   expect(screen.queryByText('Other')).toBeNull()
   await press(/^Haze 1/)
   expect(app.pathname()).toBe('/plant/haze')
+  await press('More options')
+  await press('About the strain')
+  expect(app.pathname()).toBe('/strain/silver')
 })
 
 test('shows a dash for everything unknown', async () => {
