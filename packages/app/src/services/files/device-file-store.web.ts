@@ -1,6 +1,13 @@
 import * as Effect from 'effect/Effect'
 import * as Layer from 'effect/Layer'
-import { clear, createStore, delMany, get, set, values } from 'idb-keyval'
+import {
+  clear,
+  createStore,
+  delMany,
+  get,
+  promisifyRequest,
+  set,
+} from 'idb-keyval'
 import { blobOf } from '@/services/files/blob-of'
 import { FileStore, type Folder } from '@/services/files/file-store'
 import { reading, saving } from '@/services/files/store-errors'
@@ -27,6 +34,15 @@ export const DeviceFileStore = Layer.sync(FileStore, () => {
         urls.delete(key)
       }
     }).pipe(Effect.uninterruptible)
+
+  const rowsIn = (folder: Folder) =>
+    rows('readonly', (all) => {
+      const range = IDBKeyRange.bound(
+        keyOf(folder, ''),
+        keyOf(folder, '\uffff')
+      )
+      return promisifyRequest<Row[]>(all.getAll(range))
+    })
 
   return FileStore.of({
     write: (folder, name, pieces) =>
@@ -55,13 +71,11 @@ export const DeviceFileStore = Layer.sync(FileStore, () => {
 
     list: (folder) =>
       reading(async () =>
-        (await values<Row>(rows))
-          .filter((row) => row.folder === folder)
-          .map(({ name, blob, modifiedAt }) => ({
-            name,
-            size: blob.size,
-            modifiedAt,
-          }))
+        (await rowsIn(folder)).map(({ name, blob, modifiedAt }) => ({
+          name,
+          size: blob.size,
+          modifiedAt,
+        }))
       ),
 
     remove: (folder, names) => {
