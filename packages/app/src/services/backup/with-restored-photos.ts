@@ -14,6 +14,7 @@ import { listPhotoFiles } from '@/services/backup/list-photo-files'
 import { type OnProgress, trackProgress } from '@/services/backup/progress'
 import { FileStore } from '@/services/files/file-store'
 import { Ids } from '@/services/ids/ids'
+import { noteLoosePhotos } from '@/services/photos/loose-photos'
 
 interface Job {
   readonly backup: Backup
@@ -41,6 +42,15 @@ const copyPhotos = Effect.fnUntraced(function* (
   const taken = new Set(
     (yield* listPhotoFiles).map(({ folder, name }) => `${folder}/${name}`)
   )
+  // Should the app be killed before the commit, a sweep finds the copies.
+  yield* noteLoosePhotos(
+    files
+      .filter(
+        ({ folder, name }) =>
+          folder === 'photos' && !taken.has(`photos/${name}`)
+      )
+      .map(({ name }) => name)
+  )
   const differs = (file: ArchivedFile) =>
     Effect.match(store.read(file.folder, file.name), {
       onSuccess: (bytes) => !bytes || !file.matches(bytes),
@@ -56,7 +66,9 @@ const copyPhotos = Effect.fnUntraced(function* (
       arriving.has(file.name) &&
       taken.has(`${folder}/${file.name}`)
     if (isRival && (yield* differs(file))) {
-      renamed.set(file.name, `${ids.next()}.jpg`)
+      const newName = `${ids.next()}.jpg`
+      yield* noteLoosePhotos([newName])
+      renamed.set(file.name, newName)
     }
     const name = renamed.get(file.name) ?? file.name
     if (!taken.has(`${folder}/${name}`)) {

@@ -1,4 +1,5 @@
 import { PhotoName } from '@fanleaf/shared/common/fields'
+import { chunksOf } from 'effect/Array'
 import * as Effect from 'effect/Effect'
 import * as Option from 'effect/Option'
 import * as Schema from 'effect/Schema'
@@ -11,6 +12,9 @@ import { KeyValue, sideKey } from '@/services/store/key-value'
 // key of its own, so no write can undo another.
 const PREFIX = sideKey('loose-photos/')
 
+/** A restore notes whole diaries, and Android can't read back a large value. */
+const NAMES_PER_NOTE = 3000
+
 const decode = Schema.decodeUnknownOption(
   Schema.fromJsonString(Schema.Array(PhotoName))
 )
@@ -18,9 +22,10 @@ const decode = Schema.decodeUnknownOption(
 export const noteLoosePhotos = Effect.fnUntraced(function* (
   names: readonly string[]
 ) {
-  if (names.length === 0) return
-  const key = PREFIX + (yield* Ids).next()
-  yield* (yield* KeyValue).set(key, JSON.stringify(names))
+  for (const some of chunksOf(names, NAMES_PER_NOTE)) {
+    const key = PREFIX + (yield* Ids).next()
+    yield* (yield* KeyValue).set(key, JSON.stringify(some))
+  }
 })
 
 export const listLoosePhotos = Effect.gen(function* () {

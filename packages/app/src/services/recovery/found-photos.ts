@@ -27,7 +27,7 @@ export const keepPhotosBesides = Effect.fnUntraced(function* (
 ) {
   const claimed = new Set([
     ...photoNamesOf(entries),
-    ...(yield* listUndoPhotos),
+    ...(yield* Effect.orElseSucceed(listUndoPhotos, () => [])),
   ])
   const photos = yield* (yield* FileStore).list('photos')
   yield* writeFoundNames(
