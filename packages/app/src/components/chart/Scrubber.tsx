@@ -12,9 +12,6 @@ import type { Selection } from '@/components/chart/useSelection'
 /** How far a finger moves before its direction decides between reading and scrolling. */
 const SLOP = 8
 
-// "pan-y" lets a browser scroll. Given to the detector, it is lost on the next render.
-const EVERY_GESTURE = { runOnJS: true, touchAction: 'pan-y' } as const
-
 interface Props {
   label: string
   valueText: string
@@ -46,13 +43,13 @@ export function Scrubber({
 
   const gesture = useCompetingGestures(
     usePanGesture({
-      ...EVERY_GESTURE,
+      runOnJS: true,
       activeOffsetX: [-SLOP, SLOP],
       failOffsetY: [-SLOP, SLOP],
       onUpdate: (event) => follow(event),
     }),
     useTapGesture({
-      ...EVERY_GESTURE,
+      runOnJS: true,
       maxDistance: SLOP,
       onActivate: (event) => tap(event),
     })
@@ -106,7 +103,8 @@ export function Scrubber({
         onPointerMove={({ nativeEvent: { pointerType, offsetX, offsetY } }) => {
           if (pointerType === 'mouse') follow({ x: offsetX, y: offsetY })
         }}
-        style={{ flex: 1 }}
+        // Lets a browser scroll. The detector's own `touchAction` doesn't hold.
+        className="web:!touch-pan-y flex-1"
       />
     </GestureDetector>
   )
