@@ -33,7 +33,7 @@ export function Photo({
   return (
     <Image
       source={{ uri }}
-      alt=""
+      accessibilityLabel=""
       accessible={false}
       draggable={false}
       recyclingKey={name}
