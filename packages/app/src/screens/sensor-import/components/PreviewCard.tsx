@@ -47,7 +47,7 @@ export function PreviewCard({ readings, leafOffsetC }: Props) {
       )}
       <LabelledValue label={t('sensor.week.all')} value={meansText(total)} />
       <LeafOffsetNote offsetC={total.vpd && leafOffsetC} />
-      <PreviewChart readings={readings} />
+      {readings.hours.length > 1 && <PreviewChart readings={readings} />}
     </Card>
   )
 }

@@ -97,6 +97,10 @@ it('skips rows dated after now, so that they are never the latest', async () => 
   )
   expect(sensors[0].recent).toMatchObject({ rows: 2, temp: { mean: 21 } })
   expect(skipped).toMatchObject([{ reason: 'inFuture', count: 2 }])
+  expect(skipped[0].examples).toContainEqual({
+    line: 5,
+    text: '2026-03-13 10:31',
+  })
 })
 
 it('splits day from night across midnight, without the hour of a switch', async () => {

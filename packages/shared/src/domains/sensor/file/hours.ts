@@ -2,7 +2,7 @@ import type { DayOrder, TempUnit } from '../preview'
 import type { Collector } from './collector'
 import type { Pause } from './pacer'
 import type { Skips } from './skips'
-import type { Stretch } from './timeline'
+import { type Stretch, writtenText } from './timeline'
 import { type Series, tempScale } from './values'
 
 /** Neighbouring rows of a series that lie in one stretch. */
@@ -73,6 +73,10 @@ export function samplerOf(
       skips.add('impossibleValue', lines[index] as number, `${values[index]}`)
     return undefined
   }
+  const skipFuture = (index: number, { toWritten }: Stretch) => {
+    const time = writtenText((stamps[index] as number) + toWritten)
+    skips.add('inFuture', lines[index] as number, time.replace('T', ' '))
+  }
   return (runs) => {
     const samples: Sample[] = []
     for (const { stretch, start, end } of runs) {
@@ -87,8 +91,7 @@ export function samplerOf(
         const rh = percent >= 0 && percent <= 100 ? percent : drop(rhs, i)
         if (temp === undefined && rh === undefined) continue
         const at = (stamps[i] as number) + toInstant
-        if (at > lastSecond)
-          skips.add('inFuture', lines[i] as number, stretch.dateText)
+        if (at > lastSecond) skipFuture(i, stretch)
         else samples.push({ at, stretch, temp, rh, vpd: undefined })
       }
     }
