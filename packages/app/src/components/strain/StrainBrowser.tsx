@@ -1,5 +1,5 @@
 import { ALL_STRAINS, type Criteria } from '@fanleaf/shared/strain/search'
-import { useDeferredValue, useReducer } from 'react'
+import { useReducer } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Loaded } from '@/components/layout/Loaded'
@@ -7,6 +7,7 @@ import { COLUMN } from '@/components/layout/Screen'
 import { type StrainActions, StrainList } from '@/components/strain/StrainList'
 import { SearchField } from '@/components/ui/SearchField'
 import { useCatalogue } from '@/hooks/useCatalogue'
+import { useSettled } from '@/hooks/useSettled'
 import { cx } from '@/utils/join'
 
 /** The search field above its filters and results. */
@@ -19,8 +20,9 @@ export function StrainBrowser({
     (old: Criteria, part: Partial<Criteria>) => ({ ...old, ...part }),
     ALL_STRAINS
   )
-  // A letter shows at once; the list follows, and gives way to the next letter.
-  const listed = useDeferredValue(criteria)
+  // A letter shows at once and the list follows. Not useDeferredValue: FlashList
+  // changes its layouts while rendering, so its render must not be interrupted.
+  const listed = useSettled(criteria, 0) ?? ALL_STRAINS
 
   return (
     <>

@@ -11,6 +11,7 @@ import { FilterChips } from '@/components/strain/FilterChips'
 import { SortButton } from '@/components/strain/SortButton'
 import { StrainCard } from '@/components/strain/StrainCard'
 import { Button } from '@/components/ui/Button'
+import { ListCell } from '@/components/ui/ListCell'
 import { Notice } from '@/components/ui/Notice'
 import { Text } from '@/components/ui/Text'
 import { useFavorites } from '@/hooks/useFavorites'
@@ -112,6 +113,7 @@ export const StrainList = memo(function StrainList({
       keyboardShouldPersistTaps="handled"
       // A browser takes the jump to the top for a drag, and would end the typing.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       renderItem={({ item }) => (
