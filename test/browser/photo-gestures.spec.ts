@@ -70,6 +70,8 @@ test('compared photos zoom together, or each alone', async ({ app, page }) => {
         .getByRole('radio', { name: neighbour })
     ).toBeInViewport({ ratio: 0.9 })
 
+  await expect(page.locator('img:not([alt])')).toHaveCount(0)
+
   await left.frame.dblclick()
   await expect.poll(right.scale).toBe(2.5)
   const before = await right.left()
