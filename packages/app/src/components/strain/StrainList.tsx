@@ -114,6 +114,8 @@ export const StrainList = memo(function StrainList({
       // A browser takes the jump to the top for a drag, and would end the typing.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       CellRendererComponent={ListCell}
+      // Every keystroke redraws the cards beyond the edge too.
+      drawDistance={100}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       renderItem={({ item }) => (
