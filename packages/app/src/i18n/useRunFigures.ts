@@ -2,7 +2,13 @@ import { percentOf } from '@fanleaf/shared/chart/points'
 import { round } from '@fanleaf/shared/common/round'
 import type { Grow } from '@fanleaf/shared/grow/schema'
 import { countedRecordOf } from '@fanleaf/shared/harvest/record'
-import { gramsPerWattOf, weighingOf } from '@fanleaf/shared/harvest/yield'
+import {
+  gramsPerWattOf,
+  stoodTogether,
+  weighingOf,
+} from '@fanleaf/shared/harvest/yield'
+import { isRunning } from '@fanleaf/shared/plant/history'
+import { expectedHarvestOf } from '@fanleaf/shared/plant/outlook'
 import { GrowingPhase, type Plant } from '@fanleaf/shared/plant/schema'
 import type { Metric } from '@fanleaf/shared/reading/metrics'
 import type { Shares, Tally } from '@fanleaf/shared/run/shares'
@@ -64,7 +70,8 @@ export function useRunFigures() {
       (other) =>
         other.growId === id &&
         !other.ended &&
-        !plants.some((plant) => plant.id === other.id)
+        !plants.some((plant) => plant.id === other.id) &&
+        stoodTogether([...plants, other])
     )
     return {
       ...figure,
@@ -118,6 +125,10 @@ export function useRunFigures() {
     daysOf: (plants: readonly Plant[]) =>
       STRETCHES.map((key): RunFigure => {
         const range = dayRangeOf(plants, key, today)
+        const isOpen = plants.some(
+          (plant) =>
+            isRunning(plant) && (key === 'total' || key === plant.phase)
+        )
         return {
           key,
           label: t(key === 'total' ? 'run.total' : `terms.phase.${key}`),
@@ -126,10 +137,14 @@ export function useRunFigures() {
             (range.min === range.max
               ? t('run.days', { count: range.min })
               : t('run.dayRange', { ...range })),
+          detail: isOpen ? t('run.untilToday') : undefined,
         }
       }),
     timingOf(plant: Plant): RunFigure[] {
       const { planned, actual, daysLate } = harvestTimingOf(plant) ?? {}
+      const expected =
+        planned &&
+        t('run.expected', { date: format.day(expectedHarvestOf(plant)) })
       return [
         {
           key: 'planned',
@@ -140,7 +155,7 @@ export function useRunFigures() {
           key: 'actual',
           label: t('run.actual'),
           text: actual && format.day(actual),
-          detail: daysLate === undefined ? undefined : lateness(daysLate),
+          detail: daysLate === undefined ? expected : lateness(daysLate),
         },
       ]
     },

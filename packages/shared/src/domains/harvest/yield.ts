@@ -1,5 +1,5 @@
-import { earlierDay, laterDay } from '../calendar/day'
 import { round } from '../common/round'
+import { isRunning } from '../plant/history'
 import type { Plant } from '../plant/schema'
 import { countedRecordOf } from './record'
 
@@ -21,6 +21,20 @@ export function weighingOf(
     : undefined
 }
 
+const arrivalOf = (plant: Plant) =>
+  plant.moves?.at(-1)?.date ?? plant.germinationDate
+
+/** Whether each of a grow's plants arrived before any other was harvested. */
+export const stoodTogether = (plants: readonly Plant[]) =>
+  plants.every((one) =>
+    plants.every(
+      (other) =>
+        one === other ||
+        !other.harvestedAt ||
+        arrivalOf(one) < other.harvestedAt
+    )
+  )
+
 /** Why grams per watt would mislead, or can't be had. */
 type WattGap = 'noLamp' | 'running' | 'unweighed' | 'severalRuns'
 
@@ -30,17 +44,11 @@ export function gramsPerWattOf(
   lampWatts: number | undefined
 ): number | WattGap {
   const bearing = plants.filter((plant) => !plant.ended)
-  const harvests = bearing.flatMap((plant) => plant.harvestedAt ?? [])
   const dry = weighingOf(bearing, 'dryG')
   if (!lampWatts) return 'noLamp'
-  if (harvests.length < bearing.length) return 'running'
+  if (bearing.some(isRunning)) return 'running'
   if (!dry || dry.plants < bearing.length) return 'unweighed'
-
-  const arrivals = bearing.map(
-    (plant) => plant.moves?.at(-1)?.date ?? plant.germinationDate
-  )
-  const stoodTogether =
-    bearing.length === 1 ||
-    arrivals.reduce(laterDay) < harvests.reduce(earlierDay)
-  return stoodTogether ? round(dry.grams / lampWatts, 2) : 'severalRuns'
+  return stoodTogether(bearing)
+    ? round(dry.grams / lampWatts, 2)
+    : 'severalRuns'
 }

@@ -27,6 +27,8 @@ export const run: Translation<typeof en.run> = {
   planned: 'Geplante Ernte',
   plannedOn: 'Geplant: {{date}}',
   actual: 'Tatsächliche Ernte',
+  expected: 'jetzt erwartet: {{date}}',
+  untilToday: 'bisher',
   asPlanned: 'wie geplant',
   late_one: '{{count}} Tag später',
   late_other: '{{count}} Tage später',

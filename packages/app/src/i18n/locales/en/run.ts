@@ -24,6 +24,8 @@ export const run = {
   planned: 'Planned harvest',
   plannedOn: 'Planned {{date}}',
   actual: 'Actual harvest',
+  expected: 'now expected {{date}}',
+  untilToday: 'so far',
   asPlanned: 'as planned',
   late_one: '{{count}} day later',
   late_other: '{{count}} days later',

@@ -47,6 +47,7 @@ test('a running plant is found among many, and compared by grow day', async () =
   expect(
     screen.getByLabelText('Dry weight, Haze 1: 90 g, Seed 7: —')
   ).toBeOnTheScreen()
+  expectShown('so far', 'now expected Jun 14')
 
   await press('Photos')
   expectShown(/Seed 7 has no flowering date/, 'No photos of Haze 1')
