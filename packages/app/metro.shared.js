@@ -15,6 +15,10 @@ Promise.withResolvers ??= () => {
 module.exports = (projectRoot) => {
   const config = getDefaultConfig(projectRoot)
   config.watchFolders = [path.resolve(__dirname, '../..')]
+  // A module runs when it is first used, so a launch pays for Home alone.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  })
   return withNativeWind(config, {
     input: path.join(__dirname, 'src/theme/global.css'),
     inlineRem: 16,
