@@ -1,10 +1,11 @@
 import type { PhotoEntry } from '@fanleaf/shared/photo/entry'
 import type { Plant } from '@fanleaf/shared/plant/schema'
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import type { FlashListRef } from '@shopify/flash-list'
 import { useEffect, useRef, useState } from 'react'
 import { View } from 'react-native'
 import { MissingPhoto, Photo } from '@/components/photo/Photo'
 import { usePhotoWords } from '@/components/photo/usePhotoWords'
+import { List } from '@/components/ui/List'
 import { Touchable } from '@/components/ui/Touchable'
 import { useReducedMotion } from '@/theme/MotionContext'
 import { cx } from '@/utils/join'
@@ -43,7 +44,7 @@ export function PhotoStrip({
       aria-label={label}
       className="h-[60px] overflow-hidden rounded-[18px] bg-tint p-[4px]"
     >
-      <FlashList
+      <List
         ref={list}
         horizontal
         data={photos}

@@ -2,16 +2,16 @@ import { matchedAliasOf } from '@fanleaf/shared/strain/relevance'
 import type { Strain } from '@fanleaf/shared/strain/schema'
 import { type Criteria, NO_FILTERS } from '@fanleaf/shared/strain/search'
 import type { Listing } from '@fanleaf/shared/strain/terms'
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import type { FlashListRef } from '@shopify/flash-list'
 import { memo, useLayoutEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Platform, View } from 'react-native'
+import { View } from 'react-native'
 import { COLUMN, DockSpace } from '@/components/layout/Screen'
 import { FilterChips } from '@/components/strain/FilterChips'
 import { SortButton } from '@/components/strain/SortButton'
 import { StrainCard } from '@/components/strain/StrainCard'
 import { Button } from '@/components/ui/Button'
-import { ListCell } from '@/components/ui/ListCell'
+import { List } from '@/components/ui/List'
 import { Notice } from '@/components/ui/Notice'
 import { Text } from '@/components/ui/Text'
 import { useFavorites } from '@/hooks/useFavorites'
@@ -105,15 +105,10 @@ export const StrainList = memo(function StrainList({
   )
 
   return (
-    <FlashList
+    <List
       ref={list}
       data={listings}
       keyExtractor={({ strain }) => strain.id}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      // A browser takes the jump to the top for a drag, and would end the typing.
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      CellRendererComponent={ListCell}
       // Every keystroke redraws the cards beyond the edge too.
       drawDistance={100}
       ListHeaderComponent={header}

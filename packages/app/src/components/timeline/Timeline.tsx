@@ -2,11 +2,11 @@ import type { Day } from '@fanleaf/shared/calendar/day'
 import { dayOf } from '@fanleaf/shared/calendar/moment'
 import type { Entry } from '@fanleaf/shared/entry/schema'
 import { ENTRY_TYPES } from '@fanleaf/shared/entry/types'
-import { FlashList } from '@shopify/flash-list'
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import { COLUMN, DockSpace } from '@/components/layout/Screen'
 import { IconCircle } from '@/components/ui/IconCircle'
+import { List } from '@/components/ui/List'
 import { Text } from '@/components/ui/Text'
 
 interface Props<Item> {
@@ -34,13 +34,10 @@ export function Timeline<Item>({
   }
 
   return (
-    <FlashList
+    <List
       data={items}
       keyExtractor={(item) => entryOf(item).id}
       getItemType={(item) => entryOf(item).type}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       ListFooterComponent={DockSpace}

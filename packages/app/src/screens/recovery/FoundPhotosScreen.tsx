@@ -1,5 +1,4 @@
 import type { Plant } from '@fanleaf/shared/plant/schema'
-import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -8,6 +7,7 @@ import { Loaded } from '@/components/layout/Loaded'
 import { COLUMN, Footer, Screen } from '@/components/layout/Screen'
 import { Button } from '@/components/ui/Button'
 import { IconButton } from '@/components/ui/IconButton'
+import { List } from '@/components/ui/List'
 import { MenuSheet } from '@/components/ui/Menu'
 import { Aside, Notice } from '@/components/ui/Notice'
 import { useCommand } from '@/hooks/useCommand'
@@ -74,7 +74,7 @@ export function FoundPhotosScreen() {
             </Notice>
           ) : (
             <View className={cx(COLUMN, 'flex-1')}>
-              <FlashList
+              <List
                 data={photos}
                 numColumns={2}
                 keyExtractor={({ name }) => name}

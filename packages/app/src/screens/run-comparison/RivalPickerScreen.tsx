@@ -1,6 +1,5 @@
 import type { Plant } from '@fanleaf/shared/plant/schema'
 import { rivalsOf } from '@fanleaf/shared/run/comparison'
-import { FlashList } from '@shopify/flash-list'
 import { router } from 'expo-router'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -9,6 +8,7 @@ import { PlantFromRoute } from '@/components/layout/FromRoute'
 import { Header } from '@/components/layout/Headers'
 import { COLUMN, DockSpace, Screen } from '@/components/layout/Screen'
 import { Card } from '@/components/ui/Card'
+import { List } from '@/components/ui/List'
 import { Notice } from '@/components/ui/Notice'
 import { Row } from '@/components/ui/Rows'
 import { TextField } from '@/components/ui/TextField'
@@ -57,12 +57,9 @@ function Picker({ plant }: { plant: Plant }) {
           onChange={setQuery}
         />
       )}
-      <FlashList
+      <List
         data={matches}
         keyExtractor={({ rival }) => rival.id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         ListFooterComponent={DockSpace}
         ListEmptyComponent={
           <Notice

@@ -1,11 +1,11 @@
 import type { PhotoEntry } from '@fanleaf/shared/photo/entry'
 import type { Plant } from '@fanleaf/shared/plant/schema'
-import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { COLUMN, DockSpace } from '@/components/layout/Screen'
 import { Button } from '@/components/ui/Button'
+import { List } from '@/components/ui/List'
 import { Text } from '@/components/ui/Text'
 import { PhotoTile } from '@/screens/plant-photos/components/PhotoTile'
 import { cx } from '@/utils/join'
@@ -60,11 +60,10 @@ export function PhotoGrid({ plant, photos }: Props) {
         )}
       </View>
       <View className="w-full max-w-column flex-1 self-center px-[13px]">
-        <FlashList
+        <List
           data={photos}
           numColumns={3}
           keyExtractor={({ id }) => id}
-          maintainVisibleContentPosition={{ disabled: true }}
           ListFooterComponent={DockSpace}
           renderItem={({ item }) => (
             <PhotoTile

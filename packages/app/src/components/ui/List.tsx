@@ -1,0 +1,40 @@
+import {
+  // biome-ignore lint/style/noRestrictedImports: the one place that may
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list'
+import { type Ref, useLayoutEffect, useRef } from 'react'
+import { Platform, View, type ViewProps } from 'react-native'
+
+/** A list of any length. Only the rows in view are drawn. */
+export function List<Item>(
+  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }
+) {
+  return (
+    <FlashList
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      // A browser takes any scrolling for a drag, and would end the typing
+      // that shortened the list.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      CellRendererComponent={Cell}
+      {...props}
+    />
+  )
+}
+
+/**
+ * A browser reports layouts late, and FlashList throws on one for a row that
+ * a shrunken list no longer has.
+ */
+function Cell({ onLayout, ...props }: ViewProps) {
+  const report = useRef(onLayout)
+  useLayoutEffect(() => {
+    report.current = onLayout
+    return () => {
+      report.current = undefined
+    }
+  }, [onLayout])
+  return <View {...props} onLayout={(event) => report.current?.(event)} />
+}
