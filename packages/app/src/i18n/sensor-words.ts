@@ -5,6 +5,8 @@ import type { TFunction } from 'i18next'
 export function refusalText(t: TFunction, refusal: Refusal) {
   if (refusal.code === 'tooLarge')
     return t('sensor.refusal.tooLarge', { maxMegabytes: refusal.maxMegabytes })
+  if (refusal.code === 'severalTables')
+    return t('sensor.refusal.severalTables', { line: refusal.line })
   if (refusal.code !== 'noReadings') return t(`sensor.refusal.${refusal.code}`)
   const reasons = refusal.skipped.map(({ reason }) => reason)
   if (reasons.includes('inFuture')) return t('sensor.refusal.onlyFuture')

@@ -9,6 +9,7 @@ export type Refusal =
   /** A ZIP archive, which an .xlsx workbook also is. */
   | { readonly code: 'archive' }
   | { readonly code: 'notText' }
+  | { readonly code: 'severalTables'; readonly line: number }
   /** Reassigning `columns` may still make the file readable. */
   | {
       readonly code:

@@ -116,6 +116,8 @@ export const sensor: Translation<typeof en.sensor> = {
     noTimeColumn: 'Die Datei hat keine Spalte mit Datum und Uhrzeit.',
     noMeasureColumn:
       'Die Datei enthält Zeiten, aber keine Spalte mit Lufttemperatur oder Luftfeuchte.',
+    severalTables:
+      'In Zeile {{line, number}} beginnt eine zweite Tabelle mit anderen Spalten oder Einheiten. Speichere jede Tabelle als eigene Datei.',
     tooManySensors:
       'Die Datei nennt zu viele Sensoren. Exportiere weniger auf einmal.',
     noReadings: 'Die Datei enthält keine Messwerte.',

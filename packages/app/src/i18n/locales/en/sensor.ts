@@ -111,6 +111,8 @@ export const sensor = {
     noTimeColumn: 'The file has no column with a date and time.',
     noMeasureColumn:
       'The file has times and no readings: no column holds air temperature or humidity.',
+    severalTables:
+      'Line {{line, number}} starts a second table with other columns or units. Save each table as its own file.',
     tooManySensors: 'The file names too many sensors. Export fewer at once.',
     noReadings: 'The file has no readings.',
     onlyTimes: 'The file has times and no readings.',

@@ -1,6 +1,6 @@
 import { aDiary, aGrow } from '@test/fixtures/records'
 import { sensorFile, tentLog } from '@test/fixtures/sensor-file'
-import { control, press, settle, wait } from '@test/screens/actions'
+import { control, press, settle, type, wait } from '@test/screens/actions'
 import { memoryRepository } from '@test/stand-ins/memory-repository'
 import { screen } from '@testing-library/react-native'
 import * as Effect from 'effect/Effect'
@@ -47,7 +47,7 @@ test('an ordinary file goes from Grow detail into the diary without a question',
   expect(app.fileExchange.open.size).toBe(0)
 })
 
-test('it asks what the file leaves open, and an answer can be changed', async () => {
+test('it asks what the file leaves open, and changing an answer keeps a typed name', async () => {
   const app = await openImport()
   await pick(
     app,
@@ -63,6 +63,7 @@ test('it asks what the file leaves open, and an answer can be changed', async ()
   await press('°F')
   shows('Which sensor?')
   await press('Outside')
+  await type('Sensor name', 'Porch')
   await press('Change columns')
   await press('Day first')
   await press('Read again')
@@ -70,7 +71,7 @@ test('it asks what the file leaves open, and an answer can be changed', async ()
 
   expect((await app.stored()).sensorImports).toMatchObject([
     {
-      sensor: 'Outside',
+      sensor: 'Porch',
       isElsewhere: true,
       first: expect.stringMatching(/^2026-04-03T10:00/),
       temp: { mean: 5 },

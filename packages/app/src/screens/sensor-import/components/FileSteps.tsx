@@ -1,5 +1,6 @@
 import type { FileSource } from '@fanleaf/shared/common/file-source'
 import type { Grow } from '@fanleaf/shared/grow/schema'
+import type { SensorDraft } from '@fanleaf/shared/sensor/draft'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Loaded } from '@/components/layout/Loaded'
@@ -31,6 +32,7 @@ export function FileSteps({ grow, file, onPick, onClose }: Props) {
     grow.leafOffsetC
   )
   const [chosen, choose] = useState<string>()
+  const [edits, setEdits] = useState<Partial<SensorDraft>>({})
 
   const preview = outcome?._tag === 'SensorPreview' ? outcome : undefined
   const readings = preview?.sensors.find(
@@ -44,6 +46,8 @@ export function FileSteps({ grow, file, onPick, onClose }: Props) {
         preview={preview}
         readings={readings}
         logs={logs.data}
+        edits={edits}
+        onEdits={setEdits}
         onClose={onClose}
       />
     )

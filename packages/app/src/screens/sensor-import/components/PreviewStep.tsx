@@ -1,5 +1,9 @@
 import type { Grow } from '@fanleaf/shared/grow/schema'
-import { readSensorDraft, sensorDraftOf } from '@fanleaf/shared/sensor/draft'
+import {
+  readSensorDraft,
+  type SensorDraft,
+  sensorDraftOf,
+} from '@fanleaf/shared/sensor/draft'
 import type { SensorLog } from '@fanleaf/shared/sensor/merge'
 import type {
   PreviewSensor,
@@ -31,6 +35,9 @@ interface Props extends Answering {
   preview: SensorPreview
   readings: PreviewSensor
   logs: readonly SensorLog[]
+  /** What the grower changed before the file was read again. */
+  edits: Partial<SensorDraft>
+  onEdits: (edits: Partial<SensorDraft>) => void
   onClose: () => void
 }
 
@@ -39,8 +46,11 @@ export function PreviewStep({
   preview,
   readings,
   logs,
+  edits,
+  onEdits,
   onClose,
-  ...answering
+  answers,
+  onAnswer,
 }: Props) {
   const { t } = useTranslation()
   // As they were before this import, which would otherwise take its own name.
@@ -51,14 +61,16 @@ export function PreviewStep({
   )
   const isGone = useIsGone()
   const rows = t('sensor.rows', { count: readings.total.rows })
+  const [suggested] = useState(() =>
+    sensorDraftOf(
+      readings.name,
+      identityOf(readings, imports, logs),
+      grow,
+      sensors
+    )
+  )
   const form = useForm({
-    initial: () =>
-      sensorDraftOf(
-        readings.name,
-        identityOf(readings, imports, logs),
-        grow,
-        sensors
-      ),
+    initial: (): SensorDraft => ({ ...suggested, ...edits }),
     read: (draft) => readSensorDraft(draft, sensors),
     save: (sensor) =>
       importSensorLog(
@@ -98,7 +110,14 @@ export function PreviewStep({
       <SensorFields form={form} known={sensors} writtenName={readings.name} />
       <SkippedRows skipped={preview.skipped} />
       <ColumnsRow
-        {...answering}
+        answers={answers}
+        onAnswer={(more) => {
+          const changed = Object.entries(form.draft).filter(
+            ([key, value]) => value !== suggested[key as keyof SensorDraft]
+          )
+          onEdits(Object.fromEntries(changed))
+          onAnswer(more)
+        }}
         columns={preview.columns}
         assumedUnit={readings.unitFrom === 'file' ? undefined : readings.unit}
       />

@@ -1,6 +1,7 @@
 import { folded } from '../../common/folded'
 import { refused } from '../errors'
 import type { Channel } from './channels'
+import { startsAnotherTable } from './header'
 import type { Layout } from './layout'
 import { Skips } from './skips'
 import { isBlank, type Row, rowsOf } from './slices'
@@ -52,13 +53,20 @@ export class Collector {
         clock < 0 ? row[date] : `${row[date]} ${row[clock]?.trim() || '?'}`
       const stamp = time ? timeline.stampOf(time, line) : -1
       if (stamp < 0) {
+        if (time && startsAnotherTable(row, columns, date))
+          throw refused({ code: 'severalTables', line })
         if (!isBlank(row))
           skips.add('unreadableTime', line, row.join(delimiter))
       } else if (row.length > width && /^\s*-?\d/.test(row[width] ?? '')) {
         // A decimal comma without quotes has pushed the values aside.
         skips.add('extraCells', line, row.join(delimiter))
       } else {
-        if (!routes || (names.length > 0 && differIn(names, row, named))) {
+        if (
+          !routes ||
+          (names.length > 0 &&
+            differIn(names, row, named) &&
+            !this.continues(row))
+        ) {
           routes = this.routesFor(row)
           named = row
         }
@@ -71,6 +79,12 @@ export class Collector {
   /** The series that hold a value, in the file's order. */
   filled() {
     return [...this.series.values()].filter(({ lines }) => lines.length > 0)
+  }
+
+  /** Some loggers, and merged cells, name a sensor in its first row only. */
+  private continues(row: Row) {
+    const { names, value } = this.layout
+    return value < 0 && names.every((index) => !row[index]?.trim())
   }
 
   private takeRow(row: Row, line: number, stamp: number, routes: Route[]) {

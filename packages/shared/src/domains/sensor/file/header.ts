@@ -1,3 +1,4 @@
+import type { Column } from '../preview'
 import { countedTime, dateIn } from './dates'
 import { isBlank, type Row, rowsOf } from './slices'
 import { meaningOf, unitIn } from './words'
@@ -22,6 +23,25 @@ const holdsTime = (row: Row) =>
   row.some((cell) => cell.length >= 5 && (countedTime(cell) ?? dateIn(cell)))
 
 const isNumber = (cell: string) => /^\s*-?\d+([.,]\d+)?\s*$/.test(cell)
+
+const namesTime = (cell: string) => meaningOf(cell).role === 'time'
+
+/** Whether a row repeats the header's time column above other measures or units. */
+export function startsAnotherTable(
+  row: Row,
+  columns: readonly Column[],
+  date: number
+) {
+  const repeats = (index: number) =>
+    (columns[index]?.header ?? '')
+      .toLowerCase()
+      .includes((row[index] ?? '').trim().toLowerCase())
+  return (
+    repeats(date) &&
+    namesTime(row[date] ?? '') &&
+    columns.some(({ role }, index) => role !== 'ignored' && !repeats(index))
+  )
+}
 
 /** A preamble names times and measures too, but fewer, and no table follows it. */
 function scoreOf(row: Row, next: Row | undefined) {
@@ -60,6 +80,10 @@ function headWith(text: string, delimiter: string) {
       if (holdsTime(row) && ++dataRows > SAMPLE_ROWS) break
       continue
     }
+    const [first = ''] = row
+    const isSecondTable =
+      dataRows > 0 && first === rows[best.place]?.row[0] && namesTime(first)
+    if (isSecondTable) break
     const score = scoreOf(row, rows[place + 1]?.row)
     if (score > best.score) best = { place, score }
   }

@@ -68,6 +68,8 @@ export function samplerOf(
   skips: Skips
 ): Sampler {
   const { factor, offset } = tempScale(unit)
+  // A spreadsheet keeps 55 % as 0.55, and no air stays at or below 1 %.
+  const toPercent = rhs.some((rh) => rh > 1) ? 1 : 100
   const drop = (values: number[], index: number) => {
     if (!Number.isNaN(values[index]))
       skips.add('impossibleValue', lines[index] as number, `${values[index]}`)
@@ -83,7 +85,7 @@ export function samplerOf(
       const { toInstant } = stretch
       for (let i = start; i < end; i++) {
         const celsius = ((temps[i] as number) - offset) / factor
-        const percent = rhs[i] as number
+        const percent = (rhs[i] as number) * toPercent
         const temp =
           celsius >= COLDEST_C && celsius <= HOTTEST_C
             ? celsius

@@ -80,12 +80,17 @@ function timeFieldsOf(fields: readonly Field[]) {
   )
   const [date = named[0]] = dated
   if (date?.cells.some(hasTimeOfDay)) return { date }
-  const clock = candidates.find(({ role, cells }) =>
+  const clocks = candidates.filter(({ role, cells }) =>
     cells.some(
       (cell) => (role === 'time' || cell.includes(':')) && clockIn(` ${cell}`)
     )
   )
-  if (clock) return clock === date ? {} : { date, clock }
+  if (date && clocks[0] === date) {
+    // 03.11.26 is a date only if another column has the time of day.
+    const clock = clocks.find(({ cells }) => cells.join().includes(':'))
+    return clock && clock !== date ? { date, clock } : {}
+  }
+  if (clocks[0]) return { date, clock: clocks[0] }
   const full = dated.find(({ cells }) => cells.some(hasTimeOfDay))
   if (full) return { date: full }
   // An unreadable time of day has to be reported, not taken for midnight.
