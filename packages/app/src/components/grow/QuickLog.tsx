@@ -25,7 +25,8 @@ export function QuickLog({ grow: { id: growId, name } }: { grow: Grow }) {
       label={action}
       spokenLabel={t('logging.inGrow', { action, name })}
       className="grow"
-      style={{ paddingHorizontal: 10, gap: 4 }}
+      // On a phone a shorthand would lose to the single edges that classes set.
+      style={{ paddingLeft: 10, paddingRight: 10, columnGap: 4 }}
       onPress={onPress}
     />
   )
