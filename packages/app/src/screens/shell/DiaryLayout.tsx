@@ -26,7 +26,13 @@ export function DiaryLayout() {
   const animation = useReducedMotion() ? 'none' : 'default'
   return (
     <Stack
-      screenOptions={{ headerShown: false, animation, presentation }}
+      screenOptions={{
+        headerShown: false,
+        animation,
+        presentation,
+        // From iOS 26 a drag over a chart or photo could also swipe back.
+        fullScreenGestureEnabled: false,
+      }}
       screenLayout={({ children }) => <Scene>{children}</Scene>}
     >
       <Stack.Screen name="(tabs)" />

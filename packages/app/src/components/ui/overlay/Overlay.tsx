@@ -51,6 +51,8 @@ export function OverlayHost({ children }: { children: ReactNode }) {
       {open.map(([id, overlay]) => (
         <View
           key={id}
+          // Flattened away, it would never hear VoiceOver's escape gesture.
+          collapsable={false}
           role="dialog"
           aria-hidden={overlay !== top}
           onAccessibilityEscape={overlay.onClose}
