@@ -5,8 +5,9 @@ import {
   performAndroidHapticsAsync,
 } from 'expo-haptics'
 import { createElement } from 'react'
-import { AccessibilityInfo, Platform } from 'react-native'
+import { Platform } from 'react-native'
 import { toast } from 'sonner-native'
+import { announceToast } from '@/components/ui/access/Announcer'
 import { OfferToast } from '@/components/ui/OfferToast'
 
 interface Action {
@@ -41,12 +42,12 @@ export function notifyDone(message: string, action?: Action) {
   toast.dismiss()
   if (action) offer(message, action)
   else toast.success(message)
-  AccessibilityInfo.announceForAccessibility(message)
+  announceToast(message)
   tick().catch(() => undefined)
 }
 
 export function notifyFailed(message: string, action?: Action) {
   if (action) offer(message, action)
   else toast.error(message, { duration: LONG_MS })
-  AccessibilityInfo.announceForAccessibility(message)
+  announceToast(message)
 }

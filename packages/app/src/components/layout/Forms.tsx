@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Header, type HeaderProps } from '@/components/layout/Headers'
 import { COLUMN, Footer, Screen } from '@/components/layout/Screen'
+import { Fields } from '@/components/ui/access/Fields'
 import { Button } from '@/components/ui/Button'
 import { ErrorText } from '@/components/ui/ErrorText'
 import {
@@ -59,7 +60,9 @@ export function FormScreen({
         <Header closes {...header} />
       </FormReleaseContext>
       <KeyboardScroll>
-        <View className={cx(COLUMN, 'gap-4 pt-1 pb-6')}>{children}</View>
+        <View className={cx(COLUMN, 'gap-4 pt-1 pb-6')}>
+          <Fields onSubmit={form.submit}>{children}</Fields>
+        </View>
       </KeyboardScroll>
       <AboveKeyboard>
         <View className="bg-page">
@@ -72,13 +75,20 @@ export function FormScreen({
   )
 }
 
-export function FormSheet({ form, onClose, ...sheet }: Props & SheetProps) {
+export function FormSheet({
+  form,
+  onClose,
+  children,
+  ...sheet
+}: Props & SheetProps) {
   const askToDiscard = useDiscardQuestion()
   return (
     <Sheet
       {...sheet}
       footer={<SaveBar form={form} />}
       onClose={() => (form.isDirty ? askToDiscard(onClose) : onClose())}
-    />
+    >
+      <Fields onSubmit={form.submit}>{children}</Fields>
+    </Sheet>
   )
 }

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect } from 'react'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { recoverFocus } from '@/components/ui/access/focus'
 import { cx } from '@/utils/join'
 
 /** The centred column that content stands in. */
@@ -13,6 +14,7 @@ interface Props {
 /** The page, clear of the status bar and of a notch at either side. */
 export function Screen({ children }: Props) {
   const { top, left, right } = useSafeAreaInsets()
+  useEffect(recoverFocus, [])
   return (
     <View
       className="flex-1 bg-page"

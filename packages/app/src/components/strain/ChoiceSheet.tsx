@@ -1,4 +1,5 @@
 import type { ComponentProps } from 'react'
+import { View } from 'react-native'
 import { ChoiceChips } from '@/components/ui/ChoiceChips'
 import { Sheet } from '@/components/ui/Sheet'
 
@@ -9,13 +10,16 @@ export function ChoiceSheet<Option extends string>({
 }: ComponentProps<typeof ChoiceChips<Option>> & { onClose: () => void }) {
   return (
     <Sheet title={choice.label} onClose={onClose}>
-      <ChoiceChips
-        {...choice}
-        onChange={(option) => {
-          onClose()
-          choice.onChange(option)
-        }}
-      />
+      {/* In a toolbar, arrow keys move without choosing. */}
+      <View role="toolbar">
+        <ChoiceChips
+          {...choice}
+          onChange={(option) => {
+            onClose()
+            choice.onChange(option)
+          }}
+        />
+      </View>
     </Sheet>
   )
 }

@@ -1,6 +1,6 @@
-import { View } from 'react-native'
+import { View, type ViewProps } from 'react-native'
 import { Chip } from '@/components/ui/Chip'
-import { Field } from '@/components/ui/Field'
+import { Field, useFieldNote } from '@/components/ui/Field'
 
 interface Props<Option> {
   label: string
@@ -17,11 +17,13 @@ export function ChoiceChips<Option extends string | number>({
   value,
   onChange,
   labelOf,
-}: Props<Option>) {
+  described,
+}: Props<Option> & { described?: ViewProps }) {
   return (
     <View
       role="radiogroup"
       aria-label={label}
+      {...described}
       className="flex-row flex-wrap gap-2"
     >
       {options.map((option) => (
@@ -41,9 +43,15 @@ export function ChoiceChips<Option extends string | number>({
 export function ChoiceField<Option extends string | number>(
   props: Props<Option> & { error?: string; hint?: string }
 ) {
+  const { noteId, described } = useFieldNote(props)
   return (
-    <Field label={props.label} error={props.error} hint={props.hint}>
-      <ChoiceChips {...props} />
+    <Field
+      noteId={noteId}
+      label={props.label}
+      error={props.error}
+      hint={props.hint}
+    >
+      <ChoiceChips {...props} described={described} />
     </Field>
   )
 }

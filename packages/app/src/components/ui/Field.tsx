@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useId } from 'react'
 import { View } from 'react-native'
 import { ErrorText } from '@/components/ui/ErrorText'
 import { Text } from '@/components/ui/Text'
@@ -15,8 +15,23 @@ export interface FieldProps {
 export const fieldBox = (error: string | undefined, isFocused = false) =>
   cx(
     'min-h-[56px] flex-row items-center rounded-field border bg-tint',
-    error ? 'border-red' : isFocused ? 'border-ink' : 'border-outline'
+    error ? 'border-red' : isFocused ? 'border-ink' : 'border-outline',
+    isFocused && 'web:outline web:outline-1 web:outline-ink'
   )
+
+/** Ties a control to its error or hint. Give `noteId` to its Field. */
+export function useFieldNote({ error, hint }: Omit<FieldProps, 'label'>) {
+  const noteId = useId()
+  const note = error ?? hint
+  return {
+    noteId,
+    described: {
+      'aria-invalid': error !== undefined,
+      'aria-describedby': note ? noteId : undefined,
+      accessibilityHint: note,
+    },
+  }
+}
 
 /** A control between its label and its error or hint. */
 export function Field({
@@ -24,8 +39,9 @@ export function Field({
   error,
   hint,
   className,
+  noteId,
   children,
-}: FieldProps & { children: ReactNode }) {
+}: FieldProps & { noteId?: string; children: ReactNode }) {
   return (
     <View className={cx('gap-1.5', className)}>
       <Text variant="small" tone="muted">
@@ -33,9 +49,11 @@ export function Field({
       </Text>
       {children}
       {error ? (
-        <ErrorText message={error} />
+        <View id={noteId}>
+          <ErrorText message={error} />
+        </View>
       ) : hint ? (
-        <Text variant="small" tone="muted">
+        <Text id={noteId} variant="small" tone="muted">
           {hint}
         </Text>
       ) : null}

@@ -1,6 +1,11 @@
 import { type ComponentRef, type ReactNode, type Ref, useState } from 'react'
-import { TextInput, type TextInputProps, View } from 'react-native'
-import { Field, type FieldProps, fieldBox } from '@/components/ui/Field'
+import { Platform, TextInput, type TextInputProps, View } from 'react-native'
+import {
+  Field,
+  type FieldProps,
+  fieldBox,
+  useFieldNote,
+} from '@/components/ui/Field'
 import { useColors } from '@/theme/ThemeContext'
 import { cx } from '@/utils/join'
 
@@ -31,12 +36,21 @@ export function TextField({
 }: TextFieldProps) {
   const colors = useColors()
   const [isFocused, setFocused] = useState(false)
+  const { noteId, described } = useFieldNote({ error, hint })
   return (
-    <Field label={label} error={error} hint={hint} className={className}>
+    <Field
+      noteId={noteId}
+      label={label}
+      error={error}
+      hint={hint}
+      className={className}
+    >
       <View className={fieldBox(error, isFocused)}>
         <TextInput
           aria-label={spokenLabel ?? label}
-          aria-invalid={error !== undefined}
+          {...described}
+          // In a browser Enter saves, and a refused value keeps the focus.
+          blurOnSubmit={Platform.OS === 'web' ? false : undefined}
           autoComplete="off"
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}

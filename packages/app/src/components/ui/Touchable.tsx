@@ -1,4 +1,5 @@
 import { Pressable, type PressableProps } from 'react-native'
+import { controlProps } from '@/components/ui/access/control-props'
 import { cx } from '@/utils/join'
 
 export interface TouchableProps extends Omit<PressableProps, 'aria-label'> {
@@ -21,6 +22,7 @@ export function Touchable({
         !!props.disabled && 'opacity-50',
         className
       )}
+      {...controlProps(role, props.accessibilityHint)}
       {...props}
     />
   )

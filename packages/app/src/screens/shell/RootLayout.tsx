@@ -1,13 +1,14 @@
-import { PhotosAtLaunch } from '@/screens/shell/components/PhotosAtLaunch'
-import '@/theme/global.css'
+import '@/theme/stylesheets'
 import { SplashScreen, Stack } from 'expo-router'
 import { useEffect } from 'react'
 import { Platform } from 'react-native'
 import { enableScreens } from 'react-native-screens'
+import { FocusKeeper } from '@/components/ui/access/focus'
 import { useLaunch } from '@/hooks/useLaunch'
 import { OtherTabScreen } from '@/screens/recovery/OtherTabScreen'
 import { RecoveryScreen } from '@/screens/recovery/RecoveryScreen'
 import { AppFrame } from '@/screens/shell/components/AppFrame'
+import { PhotosAtLaunch } from '@/screens/shell/components/PhotosAtLaunch'
 import { SnapshotKeeper } from '@/screens/shell/components/SnapshotKeeper'
 import { useAppFonts } from '@/theme/useAppFonts'
 
@@ -28,6 +29,7 @@ export function RootLayout() {
   if (!isReady) return null
   return (
     <AppFrame settings={settings}>
+      <FocusKeeper />
       {!trouble && <SnapshotKeeper />}
       {!trouble && <PhotosAtLaunch />}
       {trouble?.reason === 'openElsewhere' ? (

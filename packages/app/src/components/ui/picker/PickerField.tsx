@@ -57,6 +57,7 @@ export function PickerField({
         <Touchable
           label={field.label}
           aria-valuetext={text}
+          accessibilityHint={field.error ?? field.hint}
           onPress={open}
           className="flex-1 flex-row items-center gap-2 self-stretch px-[16px]"
         >

@@ -1,8 +1,7 @@
 import { momentAt } from '@fanleaf/shared/calendar/moment'
 import { useState } from 'react'
-import { Field, fieldBox } from '@/components/ui/Field'
+import { Field, fieldBox, useFieldNote } from '@/components/ui/Field'
 import type { PickerProps } from '@/components/ui/picker/picker-props'
-import { useScheme } from '@/theme/ThemeContext'
 import { cx } from '@/utils/join'
 
 /** Each input's text is a slice of `2026-03-01T08:10`. */
@@ -23,17 +22,24 @@ export function PickerField({
   hint,
   className,
 }: PickerProps) {
-  const colorScheme = useScheme()
+  const { noteId, described } = useFieldNote({ error, hint })
   const [typed, setTyped] = useState('')
   const { type, from, to } = INPUTS[mode]
   const textOf = (date: Date) => momentAt(date).slice(from, to)
 
   return (
-    <Field label={label} error={error} hint={hint} className={className}>
+    <Field
+      noteId={noteId}
+      label={label}
+      error={error}
+      hint={hint}
+      className={className}
+    >
       <input
         type={type}
         aria-label={label}
-        aria-invalid={error !== undefined}
+        aria-invalid={described['aria-invalid']}
+        aria-describedby={described['aria-describedby']}
         value={value ? textOf(value) : typed}
         max={allowsFuture || mode === 'time' ? undefined : textOf(new Date())}
         onChange={({ target }) => {
@@ -50,7 +56,6 @@ export function PickerField({
           fieldBox(error),
           'w-full min-w-0 px-[16px] font-regular text-base text-ink'
         )}
-        style={{ colorScheme }}
       />
     </Field>
   )

@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native'
 import { FadeIn, FadeOut } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Toaster } from 'sonner-native'
+import { Announcer } from '@/components/ui/access/Announcer'
 import { Icon } from '@/components/ui/Icon'
 import { useColors, useScheme } from '@/theme/ThemeContext'
 import { FLOATING_SHADOW, FONTS } from '@/theme/tokens'
@@ -18,6 +19,7 @@ export function Toasts() {
     <>
       <Notices />
       <Offers />
+      <Announcer />
     </>
   )
 }
@@ -37,6 +39,7 @@ function Offers() {
       offset={useSafeAreaInsets().top + 7}
       visibleToasts={1}
       fullWindowOverlay={false}
+      animation={FADE}
       positionerStyle={{ left, width }}
     />
   )

@@ -1,0 +1,2 @@
+import '@/theme/global.css'
+import '@/theme/browser.css'
