@@ -1,9 +1,9 @@
 import type { Entry } from '@fanleaf/shared/entry/schema'
 import * as Effect from 'effect/Effect'
 import { now } from '@/services/diary/now'
-import { DiaryRepository } from '@/services/diary/repository'
 import { requireOpenDiary } from '@/services/entries/require-open-diary'
 import { releasePhotosOfEntries } from '@/services/photos/release-photos'
+import { commitRemoval } from '@/services/recovery/commit-removal'
 
 /** A new entry has nothing before it, and a deleted one nothing after. */
 export interface EntryChange {
@@ -19,12 +19,11 @@ export const revertEntries = Effect.fnUntraced(function* ({
   before,
   after,
 }: EntryChange) {
-  const diary = yield* DiaryRepository
   const updatedAt = yield* now
   yield* requireOpenDiary([...before, ...after])
   yield* releasePhotosOfEntries(
     [...before, ...after],
-    diary.commit({
+    commitRemoval({
       remove: { entries: after },
       put: { entries: before.map((entry) => ({ ...entry, updatedAt })) },
     })

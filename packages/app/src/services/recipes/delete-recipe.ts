@@ -1,8 +1,6 @@
 import type { Recipe } from '@fanleaf/shared/recipe/schema'
 import * as Effect from 'effect/Effect'
-import { DiaryRepository } from '@/services/diary/repository'
+import { commitRemoval } from '@/services/recovery/commit-removal'
 
 export const deleteRecipe = (recipe: Recipe) =>
-  DiaryRepository.use((diary) =>
-    Effect.as(diary.commit({ remove: { recipes: [recipe.id] } }), recipe)
-  )
+  Effect.as(commitRemoval({ remove: { recipes: [recipe.id] } }), recipe)

@@ -1,5 +1,5 @@
 import type { RecordOf } from '@fanleaf/shared/diary/integrity'
-import type { ListName } from '@fanleaf/shared/diary/schema'
+import { KEY_OF, type ListName } from '@fanleaf/shared/diary/schema'
 import { united } from '@fanleaf/shared/recovery/united'
 import * as Effect from 'effect/Effect'
 import { type Head, readPart } from '@/services/recovery/snapshot-files'
@@ -25,7 +25,8 @@ export const readSnapshotList = Effect.fnUntraced(function* <
       new TextDecoder().decode(copies.get(ref))
     )
     const { records, isWhole } = yield* salvageLists(name, texts, pace)
-    lists.unshift(records)
+    const deleted = new Set(part.deleted)
+    lists.unshift(records.filter((one) => !deleted.has(KEY_OF[name](one))))
     if (isWhole && part.revision) break
   }
   return united(name, lists)

@@ -23,6 +23,8 @@ const Part = Schema.Struct({
   /** Of the snapshot that wrote it. */
   serial: Schema.Int,
   texts: Schema.Array(Schema.Struct({ ref: Schema.String, size: Schema.Int })),
+  /** The keys of its records that the grower has deleted since. */
+  deleted: Schema.optionalKey(Schema.Array(Schema.String)),
 })
 export type Part = typeof Part.Type
 

@@ -40,11 +40,20 @@ const writeSlots = Effect.fnUntraced(function* (
   yield* removeUnnamed(heads)
 })
 
-/** Brings the older snapshot up to date, unless the newer one already is. */
-export const takeSnapshot = writeSlots(([newest], revision) =>
-  newest?.revision === revision ? [] : [newest?.slot === 'a' ? 'b' : 'a']
-)
-
-export const rewriteSnapshots = writeSlots((heads) =>
+const olderFirst = (heads: readonly Head[]) =>
   heads.map(({ slot }) => slot).reverse()
-)
+
+const holdsDeleted = ({ parts }: Head) =>
+  Object.values(parts).some(({ deleted }) => deleted)
+
+/**
+ * Brings the older snapshot up to date, unless the newer one already is. After
+ * a deletion it writes both.
+ */
+export const takeSnapshot = writeSlots((heads, revision) => {
+  const [newest] = heads
+  if (heads.some(holdsDeleted)) return olderFirst(heads)
+  return newest?.revision === revision ? [] : [newest?.slot === 'a' ? 'b' : 'a']
+})
+
+export const rewriteSnapshots = writeSlots(olderFirst)

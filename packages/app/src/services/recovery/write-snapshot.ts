@@ -91,7 +91,10 @@ export const writeSnapshot = Effect.fnUntraced(function* (
     const known = before?.parts[list.name]
     const earlier =
       known && sizes.get(known.file) === sizeOf(known) ? known : undefined
-    if (earlier?.revision === list.revision) return earlier
+    if (earlier?.revision === list.revision) {
+      const { deleted: _neverInIt, ...unchanged } = earlier
+      return unchanged
+    }
     const { texts, isWhole } = yield* copyTexts(list, earlier, pace)
     if (earlier && !isWhole) return earlier
     const file = `${slot}.${serial}.${position}.part`

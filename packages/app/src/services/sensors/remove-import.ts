@@ -1,6 +1,4 @@
-import { DiaryRepository } from '@/services/diary/repository'
+import { commitRemoval } from '@/services/recovery/commit-removal'
 
 export const removeImport = (importId: string) =>
-  DiaryRepository.use((diary) =>
-    diary.commit({ remove: { sensorImports: [importId] } })
-  )
+  commitRemoval({ remove: { sensorImports: [importId] } })

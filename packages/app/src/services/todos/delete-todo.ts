@@ -1,8 +1,6 @@
 import type { Todo } from '@fanleaf/shared/todo/schema'
 import * as Effect from 'effect/Effect'
-import { DiaryRepository } from '@/services/diary/repository'
+import { commitRemoval } from '@/services/recovery/commit-removal'
 
 export const deleteTodo = (todo: Todo) =>
-  DiaryRepository.use((diary) =>
-    Effect.as(diary.commit({ remove: { todos: [todo.id] } }), todo)
-  )
+  Effect.as(commitRemoval({ remove: { todos: [todo.id] } }), todo)

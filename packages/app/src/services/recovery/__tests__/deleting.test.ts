@@ -1,16 +1,20 @@
 import { aPlant } from '@test/fixtures/records'
 import { expect, test } from 'vitest'
-import { launch } from '@/services/backup/__tests__/phone'
+import { launch, sorted } from '@/services/backup/__tests__/phone'
 import { replaceWithBackup } from '@/services/backup/replace-with-backup'
 import { undoReplace } from '@/services/backup/undo-replace'
+import { deleteEntries } from '@/services/entries/delete-entries'
+import { revertEntries } from '@/services/entries/revert-entries'
 import { deleteGrow } from '@/services/grows/delete-grow'
 import { sweepPhotos } from '@/services/photos/sweep-photos'
 import { deletePlant } from '@/services/plants/delete-plant'
 import { findTrouble } from '@/services/recovery/find-trouble'
 import { keepCopies } from '@/services/recovery/keep-copies'
+import { mendDiary } from '@/services/recovery/mend-diary'
 import { readRemains } from '@/services/recovery/read-remains'
+import { removeImport } from '@/services/sensors/remove-import'
 import { deleteAllData } from '@/services/settings/delete-all-data'
-import { settle, twoGrows } from '@/services/store/__tests__/harness'
+import { swept, twoGrows } from '@/services/store/__tests__/harness'
 import { ROOT_KEY } from '@/services/store/format'
 import { sideKey } from '@/services/store/key-value'
 import {
@@ -46,9 +50,9 @@ test.each([
       const isKept = plantsOf(await next.diary()).includes('kush')
       await next.run(keepCopies)
       await next.run(sweepPhotos)
-      await settle()
+      await next.repository(swept)
       if (!isKept) {
-        await expect.poll(() => everyText(next)).not.toMatch(trace)
+        expect(everyText(next)).not.toMatch(trace)
         const emptied = launch(new Map(), stopped.contents())
         expect(plantsOf(await emptied.run(readRemains('Lost')))).toEqual([
           'haze',
@@ -61,6 +65,41 @@ test.each([
     })
   }
 )
+
+async function withDeletedEntry() {
+  const phone = await snapshotPhone(twoGrows(5))
+  const entry = (await phone.diary()).entries.find(({ id }) => id === 'haze-2')
+  await phone.run(deleteEntries([entry]))
+  return { phone, entry }
+}
+
+const fromSnapshots = (phone) =>
+  launch(new Map(), phone.contents()).run(readRemains('Lost')).then(sorted)
+
+test('a deleted entry or import is never recovered, and leaves both snapshots', async () => {
+  const { phone } = await withDeletedEntry()
+  await phone.run(removeImport('march'))
+  expect(await fromSnapshots(phone)).toEqual(await phone.diary())
+  await phone.run(keepCopies)
+  expect(everyText(phone)).not.toMatch(/haze-2|march/)
+})
+
+test('a repair leaves out an entry deleted after the last sound copy', async () => {
+  const { phone } = await withDeletedEntry()
+  const diary = await phone.diary()
+  expect(cutOff(phone, holding('"haze-1"'), 0)).toBe(1)
+  const next = relaunch(phone)
+  await next.run(keepCopies)
+  await next.run(mendDiary)
+  expect(await next.diary()).toEqual(diary)
+})
+
+test('an entry whose deletion was undone is in the next snapshot', async () => {
+  const { phone, entry } = await withDeletedEntry()
+  await phone.run(revertEntries({ before: [entry], after: [] }))
+  await phone.run(keepCopies)
+  expect(await fromSnapshots(phone)).toEqual(await phone.diary())
+})
 
 test('a damaged plant can be deleted', async () => {
   const phone = await snapshotPhone(twoGrows(5))

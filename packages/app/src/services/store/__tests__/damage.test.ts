@@ -4,7 +4,7 @@ import { launch, valuesOf } from '@test/stand-ins/stored-diary'
 import { describe, expect, it } from 'vitest'
 import { CORE_FOLDER, ROOT_KEY, seriesFolder } from '@/services/store/format'
 import { sideKey } from '@/services/store/key-value'
-import { failureOf, run, settle, twoGrows, unnamedKeys } from './harness'
+import { failureOf, run, swept, twoGrows, unnamedKeys } from './harness'
 
 const diary = twoGrows()
 const sound = await valuesOf(diary)
@@ -31,7 +31,7 @@ describe('a value that a launch needs, cut off', () => {
       expect(await reasonOf(repository.getOutline)).toBe('damaged')
       expect(await reasonOf(repository.listPhotosInUse)).toBe('damaged')
       expect(await tagOf(repository.saveGrow(aGrow()))).toBe('SaveError')
-      await settle()
+      await run(swept(repository))
       expect(values).toEqual(damaged)
     }
   })
@@ -98,7 +98,7 @@ it('is empty without a root, and sweeps nothing then', async () => {
   rootless.delete(ROOT_KEY)
   const { repository, values } = launch(new Map(rootless))
   expect(await run(repository.readAll)).toEqual(EMPTY_DIARY)
-  await settle()
+  await run(swept(repository))
   expect(values).toEqual(rootless)
 })
 
@@ -108,7 +108,7 @@ it("sweeps only its own keys, and erases only the app's", async () => {
     new Map([[draft, '{}'], ['other', '1'], [LEFTOVER, '[]'], ...sound])
   )
   await run(repository.getOutline)
-  await settle()
+  await run(swept(repository))
   expect(unnamedKeys(values)).toEqual([draft, 'other'])
 
   const removed = []

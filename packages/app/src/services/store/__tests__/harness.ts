@@ -5,7 +5,11 @@ import { ROOT_KEY } from '@/services/store/format'
 export const run = Effect.runPromise
 export const failureOf = (effect) => run(Effect.flip(effect))
 
-/** Lets the sweep that follows a load run to its end. */
+/** Waits for the sweep that follows a load: a refused commit queues behind it. */
+export const swept = ({ savePlant }) =>
+  Effect.ignore(savePlant(aPlant({ growId: 'nowhere' })))
+
+/** Lets work under way take one more turn. */
 export const settle = () => new Promise((done) => setTimeout(done))
 
 const START = Date.parse('2026-03-02T00:00:00Z')

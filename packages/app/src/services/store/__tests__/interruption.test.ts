@@ -4,7 +4,7 @@ import * as Effect from 'effect/Effect'
 import fc from 'fast-check'
 import { expect, it } from 'vitest'
 import { ROOT_KEY } from '@/services/store/format'
-import { run, settle, twoGrows, unnamedKeys } from './harness'
+import { run, swept, twoGrows, unnamedKeys } from './harness'
 import { operation, perform } from './operations'
 
 const succeeds = (repository, what) =>
@@ -68,7 +68,7 @@ it('holds the state before or after, whichever key write is the last', () =>
             expect(await viewOf(reopened.repository)).toEqual(
               tookEffect ? after : before
             )
-            await settle()
+            await run(swept(reopened.repository))
             if (reopened.values.has(ROOT_KEY))
               expect(unnamedKeys(reopened.values)).toEqual([])
             if (writes <= allowed) {
