@@ -40,9 +40,17 @@ test('export, "Delete all data", restore, and everything is back', async ({
   await openWithPhotos(app, page, '/settings')
   const before = await stateOf(page)
   expect(before.files).toHaveLength(4)
+  const cancelled = page.waitForEvent('download')
+  await app.press('Full backup')
+  await (await cancelled).cancel()
+  await app.press('Not saved')
+  await expect(app.text(/^None made yet/)).toBeVisible()
+
   const download = page.waitForEvent('download')
   await app.press('Full backup')
   const backup = await (await download).path()
+  await app.press('It is saved')
+  await expect(app.text(/^Last made/)).toBeVisible()
 
   await app.press('Delete all data')
   await app.press('Delete')

@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ProgressSheet } from '@/components/backup/ProgressSheet'
+import { useConfirm } from '@/contexts/ConfirmContext'
+import { useCommand } from '@/hooks/useCommand'
 import { useExportNotices } from '@/hooks/useExport'
 import { useLongCommand } from '@/hooks/useLongCommand'
-import { exportFullBackup } from '@/services/backup/export-full-backup'
+import {
+  exportFullBackup,
+  noteFullBackup,
+} from '@/services/backup/export-full-backup'
 import { notifyFailed } from '@/utils/notify'
 
 /** Makes a full backup when the control that it wraps says so. */
@@ -14,14 +19,27 @@ export function FullBackup({
 }) {
   const { t } = useTranslation()
   const notices = useExportNotices()
+  const confirm = useConfirm()
+  const note = useCommand(noteFullBackup)
   const { start, progress } = useLongCommand(exportFullBackup, {
-    onDone: ({ missingPhotoCount: count, isDamaged }) =>
-      notices.done(
+    onDone: ({ missingPhotoCount: count, isDamaged, unconfirmedAt }) => {
+      const message =
         count > 0
           ? t('backup.full.doneWithout', { count })
-          : t('backup.full.done'),
-        isDamaged
-      ),
+          : t('backup.full.done')
+      if (!unconfirmedAt) return notices.done(message, isDamaged)
+      confirm({
+        icon: 'download',
+        title: t('backup.arrived.title'),
+        message: t('backup.arrived.message'),
+        confirmLabel: t('backup.arrived.yes'),
+        cancelLabel: t('backup.arrived.no'),
+        onConfirm: () => {
+          notices.done(message, isDamaged)
+          note.mutate(unconfirmedAt)
+        },
+      })
+    },
     onFail: notices.failed,
     onCancel: () => notifyFailed(t('settings.export.cancelled')),
   })

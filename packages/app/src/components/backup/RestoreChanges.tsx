@@ -12,10 +12,15 @@ const KINDS = [
 
 const MAX_NAMES = 5
 
-export function RestoreChanges({ plan }: { plan: RestorePlan }) {
+interface Props {
+  plan: RestorePlan
+  newPhotoCount: number
+}
+
+export function RestoreChanges({ plan, newPhotoCount }: Props) {
   const { t } = useTranslation()
 
-  const describe = (lists: Lists) => {
+  const describe = (lists: Lists, photoCount: number) => {
     const { grows, plants, entries } = lists
     const names = spoken(
       ...grows.slice(0, MAX_NAMES).map(({ name }) => name),
@@ -28,6 +33,7 @@ export function RestoreChanges({ plan }: { plan: RestorePlan }) {
       names && `${t('terms.grows', { count: grows.length })} (${names})`,
       plants.length > 0 && t('terms.plants', { count: plants.length }),
       entries.length > 0 && t('terms.entries', { count: entries.length }),
+      photoCount > 0 && t('terms.photos', { count: photoCount }),
       ...others.map((name) =>
         t(`backup.count.${name}`, { count: lists[name].length })
       )
@@ -35,7 +41,7 @@ export function RestoreChanges({ plan }: { plan: RestorePlan }) {
   }
   const changes = KINDS.map((row) => ({
     ...row,
-    detail: describe(plan[row.kind]),
+    detail: describe(plan[row.kind], row.kind === 'added' ? newPhotoCount : 0),
   })).filter(({ detail }) => detail)
 
   return (

@@ -85,7 +85,10 @@ export function RestoreSheet({ inspection, onClose }: Props) {
           hint={t(`backup.restore.${way}.hint`)}
         />
       )}
-      <RestoreChanges plan={inspection[way]} />
+      <RestoreChanges
+        plan={inspection[way]}
+        newPhotoCount={inspection.newPhotoCount}
+      />
       {missingPhotoCount > 0 && (
         <Aside
           icon="hide-image"

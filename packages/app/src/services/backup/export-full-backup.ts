@@ -3,7 +3,7 @@ import {
   type PhotoFile,
   photoNamesOf,
 } from '@fanleaf/shared/backup/format'
-import { momentAt } from '@fanleaf/shared/calendar/moment'
+import { type Moment, momentAt } from '@fanleaf/shared/calendar/moment'
 import * as Effect from 'effect/Effect'
 import { attempt } from '@/services/backup/attempt'
 import { listPhotoFiles } from '@/services/backup/list-photo-files'
@@ -13,11 +13,15 @@ import { FileExchange } from '@/services/files/file-exchange'
 import { FileStore } from '@/services/files/file-store'
 import { readMended } from '@/services/recovery/read-mended'
 
+export const noteFullBackup = (lastFullBackupAt: Moment) =>
+  DiaryRepository.use(({ commit }) =>
+    commit({ settings: { lastFullBackupAt } })
+  )
+
 /** Sends one zip of the diary and its photos. Interrupt it to cancel. */
 export const exportFullBackup = Effect.fnUntraced(function* (
   onProgress: OnProgress
 ) {
-  const repository = yield* DiaryRepository
   const store = yield* FileStore
   const exchange = yield* FileExchange
 
@@ -47,10 +51,10 @@ export const exportFullBackup = Effect.fnUntraced(function* (
     pieces,
   })
   // The backup is made, even if it took the last room on the disk.
-  yield* Effect.ignore(
-    repository.commit({ settings: { lastFullBackupAt: now } })
-  )
+  if (!exchange.isBlind) yield* Effect.ignore(noteFullBackup(now))
   return {
+    /** For `noteFullBackup`, once the grower says that the file arrived. */
+    unconfirmedAt: exchange.isBlind ? now : undefined,
     photoCount: names.length - missing.size,
     missingPhotoCount: missing.size,
     isDamaged: repairs !== undefined,

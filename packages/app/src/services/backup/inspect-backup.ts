@@ -19,6 +19,8 @@ export interface Inspection {
   readonly fileName: string
   readonly backup: Backup
   readonly photoCount: number
+  /** Those of its photos that the device lacks. */
+  readonly newPhotoCount: number
   /** Photos that its entries show, and neither the file nor the device has. */
   readonly missingPhotoCount: number
   /**
@@ -53,10 +55,9 @@ const inspect = Effect.fnUntraced(function* (
   }
 
   const photos = backup.files.filter(({ folder }) => folder === 'photos')
-  const missing = new Set(photoNamesOf(backup.diary.entries))
-  for (const { name } of [...photos, ...(yield* store.list('photos'))]) {
-    missing.delete(name)
-  }
+  const lacking = new Set(photoNamesOf(backup.diary.entries))
+  for (const { name } of yield* store.list('photos')) lacking.delete(name)
+  const newPhotoCount = photos.filter(({ name }) => lacking.has(name)).length
 
   const trouble = yield* findTrouble
   if (trouble?.reason === 'openElsewhere') yield* openElsewhere()
@@ -65,7 +66,8 @@ const inspect = Effect.fnUntraced(function* (
     fileName: picked.name,
     backup,
     photoCount: photos.length,
-    missingPhotoCount: missing.size,
+    newPhotoCount,
+    missingPhotoCount: lacking.size - newPhotoCount,
     present: !diary ? 'unreadable' : isBlank(diary) ? 'blank' : 'inUse',
     merge: planMerge(diary ?? EMPTY_DIARY, backup),
     replace: planReplace(diary ?? EMPTY_DIARY, backup),

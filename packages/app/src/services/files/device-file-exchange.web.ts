@@ -35,6 +35,7 @@ async function pick(): Promise<PickedFile | undefined> {
 }
 
 export const DeviceFileExchange = Layer.succeed(FileExchange, {
+  isBlind: true,
   send: ({ name, mimeType, pieces }) =>
     blobOf(pieces, mimeType).pipe(
       Effect.flatMap((blob) => Effect.try(() => download(blob, name))),

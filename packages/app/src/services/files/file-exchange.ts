@@ -36,6 +36,8 @@ export class FileExchange extends Context.Service<
      * browser. However it ends, interruption included, no copy stays behind.
      */
     readonly send: (file: OutgoingFile) => Effect.Effect<void, ExportError>
+    /** `send` succeeds even if the grower then cancels, as a download does. */
+    readonly isBlind?: boolean
     /** Undefined when the grower closes the picker. */
     readonly pick: Effect.Effect<PickedFile | undefined, PickError>
   }

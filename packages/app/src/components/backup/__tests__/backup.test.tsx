@@ -42,7 +42,7 @@ test('a full backup restores from the empty Home of a new phone', async () => {
   app.fileExchange.offer(name, bytes)
   await press('Restore a backup')
   shows('fanleaf-backup-2026-04-10.zip · 2 photos')
-  shows('1 grow (Spring tent) · 1 plant · 3 entries')
+  shows('1 grow (Spring tent) · 1 plant · 3 entries · 2 photos')
   expect((await app.stored()).grows).toEqual([])
   await press('Restore')
 

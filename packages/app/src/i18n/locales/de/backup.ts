@@ -14,6 +14,13 @@ export const backup: Translation<typeof en.backup> = {
     doneWithout_other:
       'Komplett-Backup exportiert, ohne {{count, number}} fehlende Fotos',
   },
+  arrived: {
+    title: 'Ist das Backup gespeichert?',
+    message:
+      'Sieh in den Downloads deines Browsers nach. Fanleaf erfährt nicht, ob die Datei angekommen ist.',
+    yes: 'Ist gespeichert',
+    no: 'Nicht gespeichert',
+  },
   partlyDamaged:
     'Alles Erhaltene ist exportiert. Ein Teil deines Tagebuchs ist beschädigt.',
   pastLimit:

@@ -14,7 +14,7 @@ export const privacy: Translation<typeof en.privacy> = {
     },
     cloud: {
       title: 'Von selbst nichts',
-      text: 'Fanleaf spricht mit keinem Server und hält seine Daten aus iCloud- und Google-Backups heraus. Ein neues Handy braucht ein vollständiges Backup aus den Optionen.',
+      text: 'Fanleaf spricht mit keinem Server und hält seine Daten aus iCloud- und Google-Backups heraus. Ein neues Handy braucht ein Komplett-Backup aus den Optionen.',
     },
   },
   browser: {
@@ -24,7 +24,7 @@ export const privacy: Translation<typeof en.privacy> = {
     },
     cloud: {
       title: 'Von selbst nichts',
-      text: 'Die Seite lädt nur ihre eigenen Dateien und funktioniert nach dem ersten Besuch offline. Ein anderer Browser braucht ein vollständiges Backup aus den Optionen.',
+      text: 'Die Seite lädt nur ihre eigenen Dateien und funktioniert nach dem ersten Besuch offline. Ein anderer Browser braucht ein Komplett-Backup aus den Optionen.',
     },
   },
   photos: {

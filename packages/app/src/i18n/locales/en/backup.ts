@@ -11,6 +11,13 @@ export const backup = {
     doneWithout_other:
       'Full backup exported, without {{count, number}} photos that are missing',
   },
+  arrived: {
+    title: 'Was the backup saved?',
+    message:
+      'Look in your browser’s downloads. Fanleaf can’t see whether the file arrived.',
+    yes: 'It is saved',
+    no: 'Not saved',
+  },
   partlyDamaged: 'Exported all that is left. Part of your diary is damaged.',
   pastLimit:
     'Your diary is too large for a full backup. “Export backup” still works.',

@@ -6,7 +6,14 @@ import {
   relaunch,
   stoppedAtEachWrite,
 } from '@/services/recovery/__tests__/device'
-import { aPhone, quietly, tentPhone } from './phone'
+import {
+  aPhone,
+  photoEntry,
+  photoFiles,
+  quietly,
+  tentDiary,
+  tentPhone,
+} from './phone'
 
 test('a restore stopped at any write leaves all its photos or none', async () => {
   const old = await tentPhone()
@@ -18,4 +25,16 @@ test('a restore stopped at any write leaves all its photos or none', async () =>
     const { entries } = await next.diary()
     expect(next.contents()).toEqual(entries.length > 0 ? old.contents() : {})
   })
+})
+
+test('a merge that changes an entry’s photo removes the old file', async () => {
+  const updatedAt = '2026-05-01T09:00:00.000+02:00'
+  const entries = [
+    photoEntry('a', { photoUri: 'c.jpg', updatedAt }),
+    photoEntry('b', { note: 'Same picture', updatedAt }),
+  ]
+  const other = await aPhone(tentDiary({ entries }), photoFiles('b', 'c'))
+  const phone = await tentPhone()
+  await phone.restore(mergeBackup, await other.zip())
+  expect(phone.contents()).toEqual(other.contents())
 })
