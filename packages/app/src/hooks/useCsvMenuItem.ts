@@ -2,11 +2,11 @@ import type { CsvStyle } from '@fanleaf/shared/backup/csv'
 import type { Grow } from '@fanleaf/shared/grow/schema'
 import type { Plant } from '@fanleaf/shared/plant/schema'
 import { useTranslation } from 'react-i18next'
-import type { MenuItem } from '@/components/ui/Menu'
+
 import { useExport } from '@/hooks/useExport'
 import { exportCsv } from '@/services/backup/export-csv'
 
-export function useCsvMenuItem(subject: Grow | Plant): MenuItem {
+export function useCsvMenuItem(subject: Grow | Plant) {
   const { t, i18n } = useTranslation()
   const style: CsvStyle = {
     ...(i18n.language === 'de'
@@ -18,7 +18,7 @@ export function useCsvMenuItem(subject: Grow | Plant): MenuItem {
     careKind: (kind) => t(`terms.careKind.${kind}`),
   }
   return {
-    icon: 'table-chart',
+    icon: 'table-chart' as const,
     label: t('backup.csv.label'),
     onPress: useExport(() => exportCsv(subject, style), t('backup.csv.done')),
   }
