@@ -1,6 +1,7 @@
 import { type Day, daysBetween, earlierDay, laterDay } from '../calendar/day'
 import { dayOf } from '../calendar/moment'
 import type { Outline } from '../diary/schema'
+import { lastDayOf } from '../plant/history'
 
 const REMIND_AFTER_DAYS = 14
 
@@ -17,11 +18,16 @@ export function backupDueSince(
   if (dismissedAt && !isLongAgo(dayOf(dismissedAt))) return undefined
 
   const backedUp = lastFullBackupAt && dayOf(lastFullBackupAt)
+  const isSaved = (day: Day | undefined) => backedUp && day && day <= backedUp
+  const unsavedFrom = (day: Day) => laterDay(day, backedUp ?? day)
   let since: Day | undefined
-  for (const { id } of plants) {
-    const { firstDay, lastDay } = digests.get(id) ?? {}
-    if (!firstDay || !lastDay || (backedUp && lastDay <= backedUp)) continue
-    const from = backedUp ? laterDay(firstDay, backedUp) : firstDay
+  for (const plant of plants) {
+    // Its own dates rule out most plants, whose digests then stay undecoded.
+    if (since && since <= unsavedFrom(plant.germinationDate)) continue
+    if (isSaved(lastDayOf(plant))) continue
+    const { firstDay, lastDay } = digests.get(plant.id) ?? {}
+    if (!firstDay || isSaved(lastDay)) continue
+    const from = unsavedFrom(firstDay)
     since = since ? earlierDay(since, from) : from
   }
   return since && isLongAgo(since) ? since : undefined
