@@ -2,7 +2,6 @@ import {
   type ChartContent,
   type ChartPoint,
   hasCurve,
-  type Series,
 } from '@fanleaf/shared/chart/series'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -14,6 +13,7 @@ import { DrawingBoundary } from '@/components/chart/DrawingBoundary'
 import { Legend } from '@/components/chart/Legend'
 import { type PointWords, Readout } from '@/components/chart/Readout'
 import { Scrubber } from '@/components/chart/Scrubber'
+import { Swatch } from '@/components/chart/Swatch'
 import {
   type AxisProps,
   PLOT_HEIGHT,
@@ -21,7 +21,7 @@ import {
 } from '@/components/chart/useGeometry'
 import { useSelection } from '@/components/chart/useSelection'
 import { Text } from '@/components/ui/Text'
-import { cx, spoken } from '@/utils/join'
+import { cx, dotted, spoken } from '@/utils/join'
 
 interface Props<Point extends ChartPoint>
   extends ChartContent<Point>,
@@ -31,7 +31,7 @@ interface Props<Point extends ChartPoint>
   /** Stands above the plot, where a chosen point's words cover it. */
   heading?: ReactNode
   /** Lets points be chosen. Without it, the chart is a picture. */
-  describe?: (point: Point, series: Series<Point>) => PointWords
+  describe?: (point: Point) => PointWords
 }
 
 /** Curves over dates or day numbers. Memoise what it draws: new arrays redraw it. */
@@ -62,7 +62,9 @@ function Plot<Point extends ChartPoint>(props: Props<Point>) {
   const { geometry, measureWidth, measureLine } = useGeometry(props)
   const selection = useSelection(series)
   const { current, isShown, clear } = selection
-  const words = current && describe?.(current.point, current.owner)
+  const words = current && describe?.(current.point)
+  const hasLegend = series.some(({ look }) => look !== 'solid')
+  const owner = hasLegend ? current?.owner : undefined
 
   return (
     <View
@@ -72,7 +74,13 @@ function Plot<Point extends ChartPoint>(props: Props<Point>) {
     >
       <View className={cx('mb-1 justify-center', words && 'min-h-[44px]')}>
         {heading}
-        {isShown && words && <Readout {...words} onClose={clear} />}
+        {isShown && words && (
+          <Readout
+            {...words}
+            swatch={owner && <Swatch series={series} of={owner} />}
+            onClose={clear}
+          />
+        )}
       </View>
       <View
         onLayout={measureWidth}
@@ -97,7 +105,7 @@ function Plot<Point extends ChartPoint>(props: Props<Point>) {
             valueText={spoken(
               words.value,
               words.verdict && t(`terms.verdict.${words.verdict}`),
-              words.detail
+              dotted(owner?.label, words.detail)
             )}
             curves={geometry?.curves ?? []}
             selection={selection}
@@ -107,8 +115,8 @@ function Plot<Point extends ChartPoint>(props: Props<Point>) {
           <View accessible role="img" aria-label={label} className="flex-1" />
         )}
       </View>
-      {series.some(({ look }) => look !== 'solid') && (
-        <Legend series={series} />
+      {hasLegend && (
+        <Legend series={series} chosen={isShown ? owner : undefined} />
       )}
     </View>
   )

@@ -1,4 +1,5 @@
 import { LIGHT_OF, type Verdict } from '@fanleaf/shared/reading/verdict'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
@@ -18,6 +19,12 @@ export interface PointWords {
   onOpen?: () => void
 }
 
+interface Props extends PointWords {
+  /** Stands for the curve's name, which may be too long for the room here. */
+  swatch: ReactNode
+  onClose: () => void
+}
+
 const ROW = 'shrink flex-row items-center gap-1'
 
 /** Says what the chosen point is. It grows upwards, so the plot never moves under a finger. */
@@ -25,9 +32,10 @@ export function Readout({
   value,
   verdict,
   detail,
+  swatch,
   onOpen,
   onClose,
-}: PointWords & { onClose: () => void }) {
+}: Props) {
   const { t } = useTranslation()
   const status = verdict && t(`terms.verdict.${verdict}`)
   const words = (
@@ -38,9 +46,12 @@ export function Readout({
         </Text>
         {verdict && status && <Pill look={LIGHT_OF[verdict]} text={status} />}
       </View>
-      <Text variant="caption" tone="secondary">
-        {detail}
-      </Text>
+      <View className="flex-row items-center gap-[6px]">
+        {swatch}
+        <Text variant="caption" tone="secondary" className="shrink">
+          {detail}
+        </Text>
+      </View>
     </View>
   )
   return (

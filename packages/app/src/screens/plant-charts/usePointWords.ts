@@ -1,6 +1,5 @@
 import { dayOf } from '@fanleaf/shared/calendar/moment'
 import type { ReadingPoint } from '@fanleaf/shared/chart/points'
-import type { Series } from '@fanleaf/shared/chart/series'
 import { growDayOn } from '@fanleaf/shared/plant/history'
 import type { Metric } from '@fanleaf/shared/reading/metrics'
 import { useTranslation } from 'react-i18next'
@@ -15,10 +14,7 @@ export function usePointWords(metric: Metric) {
   const format = useFormat()
   const { plant } = useOpenPlant()
 
-  return (
-    { y, at, verdict, entry, spread }: ReadingPoint,
-    { look, label }: Series
-  ): PointWords => {
+  return ({ y, at, verdict, entry, spread }: ReadingPoint): PointWords => {
     const day = dayOf(at)
     const value = t(`terms.brief.${metric}`, {
       value: format.value(metric, y),
@@ -28,7 +24,6 @@ export function usePointWords(metric: Metric) {
       value: spread ? `${value} (${format.range(metric, spread)})` : value,
       verdict,
       detail: dotted(
-        look !== 'solid' && label,
         format.day(day),
         format.time(at),
         t('plant.day', { day: growDayOn(plant, day) })

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
 import { useFormat } from '@/i18n/LocaleContext'
 import type { AlignedPair } from '@/screens/run-comparison/components/Aligned'
-import { dotted, spoken } from '@/utils/join'
+import { spoken } from '@/utils/join'
 
 export function Curves(pair: AlignedPair) {
   const { t } = useTranslation()
@@ -62,9 +62,9 @@ function MetricCurves({
             >{` ${format.unit(metric)}`}</Text>
           </Text>
         }
-        describe={({ x, y }, { label }) => ({
+        describe={({ x, y }) => ({
           value: format.measure(metric, y),
-          detail: dotted(label, t(`run.compare.day.${alignment}`, { day: x })),
+          detail: t(`run.compare.day.${alignment}`, { day: x }),
         })}
       />
     </Card>
