@@ -1,4 +1,3 @@
-import { memoryFileStore } from '@test/stand-ins/memory-files'
 import { memoryKeyValue } from '@test/stand-ins/memory-key-value'
 import { memoryRepository } from '@test/stand-ins/memory-repository'
 import * as Layer from 'effect/Layer'
@@ -7,6 +6,7 @@ import { DeviceIds } from '@/services/ids/device-ids'
 import { DeviceOwnerCheck } from '@/services/lock/device-owner-check'
 import { DevicePhotoPicker } from '@/services/photos/device-photo-picker'
 import { BundledCatalogue } from '@/services/strains/bundled-catalogue'
+import { demoFileStore } from './demo-file-store'
 import { sampleDiary } from './sample/diary'
 import { withSampleHarvests } from './sample/harvests'
 import { withSamplePhotos } from './sample/photos'
@@ -21,7 +21,7 @@ export function demoServices() {
   return Layer.mergeAll(
     memoryRepository(diary).layer,
     memoryKeyValue().layer,
-    memoryFileStore(files).layer,
+    demoFileStore(files),
     BundledCatalogue,
     DeviceFileExchange,
     DevicePhotoPicker,
