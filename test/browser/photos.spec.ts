@@ -102,17 +102,23 @@ test('a rotated JPEG with a place is stored upright and without EXIF', async ({
   }
 })
 
-test('a file that isn’t a picture is refused, whatever its name', async ({
+test('a file that isn’t a picture is left out, whatever its name', async ({
   app,
   page,
 }) => {
   const text = Buffer.from('pH 6.2')
   await openForm(app)
-  await choose({ app, page }, { 'notes.txt': text })
-  await expect(page.getByText('That file isn’t a picture')).toBeVisible()
-  await choose({ app, page }, { 'notes.jpg': text })
-  await expect(page.getByText('can read: notes.jpg')).toBeVisible()
-  expect(await storedPictures(page)).toEqual([])
+  await choose(
+    { app, page },
+    {
+      'notes.txt': text,
+      'bud.jpg': await drawJpeg(page, 400, 300),
+      'notes.jpg': text,
+    }
+  )
+  await expect(page.getByText('can read: notes.txt, notes.jpg')).toBeVisible()
+  await expect(app.find('button', 'Remove photo 1')).toBeVisible()
+  expect(await storedPictures(page)).toHaveLength(2)
 })
 
 test('the next launch removes what a closed page left', async ({

@@ -1,12 +1,12 @@
 import * as Effect from 'effect/Effect'
 import * as Layer from 'effect/Layer'
 import { hasProperty } from 'effect/Predicate'
+import { getDocumentAsync } from 'expo-document-picker'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import {
   getPendingResultAsync,
   type ImagePickerAsset,
   type ImagePickerOptions,
-  type ImagePickerResult,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -50,7 +50,9 @@ async function saveJpeg(uri: string, { longSide, quality }: JpegSize) {
     .finally(() => image.release())
 }
 
-const pictureOf = (asset: ImagePickerAsset): Picture => ({
+type Asset = Pick<ImagePickerAsset, 'uri' | 'fileName' | 'file' | 'exif'>
+
+const pictureOf = (asset: Asset): Picture => ({
   fileName: asset.fileName ?? undefined,
   exif: Effect.promise(() => readExif(asset).catch(() => undefined)),
   toJpeg: (size) =>
@@ -79,7 +81,7 @@ const ask = <A>(source: PhotoSource, call: () => Promise<A>) =>
       }),
   })
 
-const picturesOf = ({ assets }: ImagePickerResult) =>
+const picturesOf = ({ assets }: { assets?: Asset[] | null }) =>
   assets?.map(pictureOf) ?? []
 
 const shoot = Effect.gen(function* () {
@@ -88,14 +90,28 @@ const shoot = Effect.gen(function* () {
   return yield* ask('camera', () => launchCameraAsync(OPTIONS))
 })
 
+// In a browser, the image picker drops a whole pick over one file of another type.
+async function chooseFiles() {
+  const { assets } = await getDocumentAsync({
+    type: 'image/*',
+    multiple: true,
+    base64: false,
+  })
+  return {
+    assets: assets?.map((file): Asset => ({ ...file, fileName: file.name })),
+  }
+}
+
 // The system's own picker needs no permission.
 const choose = (selectionLimit: number) =>
-  ask('library', () =>
-    launchImageLibraryAsync({
-      ...OPTIONS,
-      allowsMultipleSelection: selectionLimit > 1,
-      selectionLimit,
-    })
+  ask('library', async () =>
+    Platform.OS === 'web'
+      ? chooseFiles()
+      : launchImageLibraryAsync({
+          ...OPTIONS,
+          allowsMultipleSelection: selectionLimit > 1,
+          selectionLimit,
+        })
   )
 
 const picker = PhotoPicker.of({

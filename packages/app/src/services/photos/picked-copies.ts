@@ -21,4 +21,5 @@ export const discardLeftCopies = Effect.forEach(
 
 export const readExif = async ({
   exif,
-}: ImagePickerAsset): Promise<ExifDates | undefined> => exif ?? undefined
+}: Pick<ImagePickerAsset, 'exif'>): Promise<ExifDates | undefined> =>
+  exif ?? undefined

@@ -15,7 +15,7 @@ export const discardLeftCopies = Effect.void
 
 export async function readExif({
   file,
-}: ImagePickerAsset): Promise<ExifDates | undefined> {
+}: Pick<ImagePickerAsset, 'file'>): Promise<ExifDates | undefined> {
   const { parse } = await import('exifr/dist/lite.esm.js')
   return file && parse(file, { gps: false, reviveValues: false })
 }
