@@ -12,9 +12,14 @@ import { Chip } from '@/components/ui/Chip'
 import { Text } from '@/components/ui/Text'
 import { dotted, spoken } from '@/utils/join'
 
+interface Half extends PhotoChoice {
+  /** Takes the place of the shown photo's grow day. */
+  day?: string
+}
+
 interface Props {
-  left: PhotoChoice
-  right: PhotoChoice
+  left: Half
+  right: Half
 }
 
 /** Two photos that zoom together or alone. Two different plants are named. */
@@ -53,13 +58,13 @@ export function SideBySide({ left, right }: Props) {
   )
 }
 
-interface SideProps extends PhotoChoice {
+interface SideProps extends Half {
   side: 'left' | 'right'
   isNamed: boolean
   zoom: SharedValue<Zoom>
 }
 
-function Side({ side, isNamed, zoom, ...choice }: SideProps) {
+function Side({ side, isNamed, zoom, day, ...choice }: SideProps) {
   const { t } = useTranslation()
   const { plant, shown } = choice
   const words = usePhotoWords(plant, shown)
@@ -81,7 +86,7 @@ function Side({ side, isNamed, zoom, ...choice }: SideProps) {
         />
       </View>
       <View className="grow px-1">
-        <Text variant="strong">{dotted(whose, words.day)}</Text>
+        <Text variant="strong">{dotted(whose, day ?? words.day)}</Text>
         <Text variant="caption" tone="muted">
           {dotted(words.date, words.phase)}
         </Text>

@@ -32,7 +32,11 @@ test('each plant shows its photo nearest to the chosen day', async () => {
 
   await press('Flowering day')
   for (let step = 0; step < 3; step++) await press('Earlier day')
-  expectShown('Flowering day 10', 'Haze 1 · Day 45', 'Kush · Day 41')
+  expectShown(
+    'Flowering day 10',
+    'Haze 1 · Flowering day 10',
+    'Kush · Flowering day 10'
+  )
 })
 
 test('a running plant is found among many, and compared by grow day', async () => {

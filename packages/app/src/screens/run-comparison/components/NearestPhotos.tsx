@@ -16,13 +16,22 @@ export function NearestPhotos({ sides, alignment }: AlignedPair) {
   const [{ day, picked }, show] = useState<{ day: number; picked?: string }>({
     day: Math.min(...sides.map(({ lastDay }) => lastDay)),
   })
+  const dayText = (day: number) => t(`run.compare.day.${alignment}`, { day })
   const [left, right] = sides.map((side) => {
     const { plant, photos } = side
     const shown =
       photos.find(({ id }) => id === picked) ?? photoNearest(side, day)
     const onShow = (photo: PhotoEntry) =>
       show({ day: side.dayOfPhoto(photo), picked: photo.id })
-    return shown && { plant, photos, shown, onShow }
+    return (
+      shown && {
+        plant,
+        photos,
+        shown,
+        onShow,
+        day: dayText(side.dayOfPhoto(shown)),
+      }
+    )
   })
 
   if (!left || !right) {
@@ -54,7 +63,7 @@ export function NearestPhotos({ sides, alignment }: AlignedPair) {
           {...stepTo(days.findLast((other) => other < day))}
         />
         <Text aria-live="polite" variant="title" className="flex-1 text-center">
-          {t(`run.compare.day.${alignment}`, { day })}
+          {dayText(day)}
         </Text>
         <IconButton
           icon="chevron-right"
