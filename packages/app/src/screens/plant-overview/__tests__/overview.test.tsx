@@ -49,6 +49,15 @@ describe('Overview', () => {
     )
   })
 
+  test('speaks of no score once a plant is harvested', async () => {
+    await openPlant({
+      since: { ...FLOWERING, harvested: '2026-04-09' },
+      entries: [anEntry({ ph: 6.2 })],
+    })
+    expectShown('31 days ago')
+    expectAbsent(/score/i)
+  })
+
   test('says when a plant is late', async () => {
     await openPlant({ now: '2026-06-15T12:00' })
     expectShown(

@@ -1,4 +1,5 @@
 import type { Gauge } from '@fanleaf/shared/diary/plant-report'
+import { isRunning } from '@fanleaf/shared/plant/history'
 import { LIGHT_OF } from '@fanleaf/shared/reading/verdict'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -7,6 +8,7 @@ import { LeafOffsetNote } from '@/components/reading/LeafOffsetNote'
 import { Card } from '@/components/ui/Card'
 import { Pill } from '@/components/ui/Pill'
 import { Text } from '@/components/ui/Text'
+import { useOpenPlant } from '@/contexts/PlantContext'
 import { useFormat } from '@/i18n/LocaleContext'
 import { SourceNote } from '@/screens/plant-overview/components/SourceNote'
 import { TrendLine } from '@/screens/plant-overview/components/TrendLine'
@@ -19,6 +21,7 @@ export function GaugeCard({
 }) {
   const { t } = useTranslation()
   const target = useFormat().range(metric, range)
+  const isScored = isRunning(useOpenPlant().plant)
   const name = t(`terms.metric.${metric}`)
 
   return (
@@ -46,7 +49,7 @@ export function GaugeCard({
         {reading
           ? dotted(
               t('terms.daysAgo', { count: reading.ageDays }),
-              !reading.isRecent && t('plant.score.leftOut')
+              isScored && !reading.isRecent && t('plant.score.leftOut')
             )
           : t('plant.noReading')}
       </Text>
