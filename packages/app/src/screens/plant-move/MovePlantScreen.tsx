@@ -14,8 +14,10 @@ import { Aside, Notice } from '@/components/ui/Notice'
 import { useToday } from '@/contexts/TodayContext'
 import { useOutline } from '@/hooks/useOutline'
 import { useScreenForm } from '@/hooks/useScreenForm'
+import { useFormat } from '@/i18n/LocaleContext'
 import { savePlant } from '@/services/plants/save-plant'
 import { goBack } from '@/utils/go-back'
+import { dotted } from '@/utils/join'
 import { notifyDone } from '@/utils/notify'
 
 export function MovePlantScreen() {
@@ -52,14 +54,16 @@ function NowhereToGo() {
 
 function MoveForm({ plant, grow }: PlantReport) {
   const { t } = useTranslation()
+  const format = useFormat()
   const today = useToday()
   const { current, finished } = splitFinished(useOutline())
-  const names = new Map(
-    [...current, ...finished.map((past) => past.grow)]
-      .filter(({ id }) => id !== grow.id)
-      .map(({ id, name }) => [id, name])
-  )
-  const options = [...names.keys()]
+  const names = new Map(current.map(({ id, name }) => [id, name]))
+  // Every run may have had its "Flower tent".
+  for (const { grow: past, lastDay } of finished) {
+    const since = t('run.finished.on', { date: format.day(lastDay) })
+    names.set(past.id, dotted(past.name, since))
+  }
+  const options = [...names.keys()].filter((id) => id !== grow.id)
   const form = useScreenForm({
     initial: (): MoveDraft => ({
       growId: options.length === 1 ? options[0] : undefined,
