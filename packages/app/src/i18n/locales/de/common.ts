@@ -26,7 +26,8 @@ export const common: Translation<typeof en.common> = {
   checkFields: 'Prüfe die markierten Felder.',
   deleteNamed: '„{{name}}“ löschen?',
   deletesAlso:
-    'Mit gelöscht werden {{contents}}. Das lässt sich nicht rückgängig machen.',
+    'Das löscht auch {{contents}}. Es lässt sich nicht rückgängig machen.',
+  noUndo: 'Das lässt sich nicht rückgängig machen.',
   discard: {
     title: 'Änderungen verwerfen?',
     message: 'Deine Eingaben sind noch nicht gespeichert.',

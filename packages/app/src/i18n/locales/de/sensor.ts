@@ -8,10 +8,10 @@ export const sensor: Translation<typeof en.sensor> = {
   intro: {
     title: 'Sieh auch, was nachts passiert',
     message:
-      'Exportiere den Verlauf in der App deines Hygrometers oder Controllers als CSV und wähle die Datei hier aus. Sie bleibt auf diesem Gerät.',
+      'Exportiere die Daten in der App deines Hygrometers oder Controllers als CSV und wähle die Datei hier aus. Sie bleibt auf diesem Gerät.',
   },
-  choose: 'Datei auswählen',
-  chooseAnother: 'Andere Datei auswählen',
+  choose: 'Datei wählen',
+  chooseAnother: 'Andere Datei wählen',
   overlap:
     'Ein neuer Export darf sich mit diesen überschneiden. Nichts zählt doppelt.',
   earlier: 'Frühere Importe',
@@ -25,8 +25,6 @@ export const sensor: Translation<typeof en.sensor> = {
   rows_other: '{{count, number}} Zeilen',
   hours_one: '{{count}} Stunde',
   hours_other: '{{count, number}} Stunden',
-  imports_one: '{{count}} Sensorimport',
-  imports_other: '{{count, number}} Sensorimporte',
   line: 'Zeile {{line, number}}: {{text}}',
   question: {
     sensor: 'Welcher Sensor?',
@@ -57,7 +55,7 @@ export const sensor: Translation<typeof en.sensor> = {
     which: 'Sensor in diesem Grow',
     newSensor: 'Neuer Sensor',
     name: 'Name des Sensors',
-    continues: 'Ergänzt den Verlauf von „{{name}}“. Nichts zählt doppelt.',
+    continues: 'Ergänzt die Daten von „{{name}}“. Nichts zählt doppelt.',
     open: 'In der Datei heißt er „{{name}}“. Wähle, welcher Sensor das ist.',
     noPlant:
       'In dieser Zeit stand keine Pflanze in diesem Grow. Die Werte erscheinen deshalb nur unter „Messwerte“.',
@@ -141,8 +139,8 @@ export const sensor: Translation<typeof en.sensor> = {
     all: 'Mittel',
     day: 'Tag',
     night: 'Nacht',
-    judges: 'Nach den Zielwerten von {{names}}',
-    noPlant: 'Keine Zielwerte: In diesem Grow stand keine Pflanze.',
+    judges: 'Nach den Zielbereichen von {{names}}',
+    noPlant: 'Keine Zielbereiche: In diesem Grow stand keine Pflanze.',
     earlier: 'Frühere Wochen',
     noTyped: 'Noch keine eigenen Messwerte',
   },

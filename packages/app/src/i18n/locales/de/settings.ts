@@ -35,9 +35,9 @@ export const settings: Translation<typeof en.settings> = {
   },
   targets: {
     title: 'Zielbereiche',
-    detail: 'Was in jeder Phase als im Ziel gilt',
+    detail: 'Welche Werte in jeder Phase im Ziel sind',
     explanation:
-      'Ein Messwert ist im Bereich grün, bis 10 % der Bereichsbreite außerhalb gelb und darüber hinaus rot.',
+      'Ein Messwert ist im Zielbereich grün, bis 10 % der Bereichsbreite außerhalb gelb und darüber hinaus rot.',
     min: '{{name}} min.',
     max: '{{name}} max.',
     reset: 'Auf Standard zurücksetzen',
@@ -56,6 +56,7 @@ export const settings: Translation<typeof en.settings> = {
     label: 'Alle Daten löschen',
     title: 'Alle Daten löschen?',
     message:
-      '{{contents}} und alle Einstellungen werden von diesem Gerät entfernt. Das lässt sich nicht rückgängig machen.',
+      'Das entfernt {{contents}} und alle Einstellungen von diesem Gerät. Es lässt sich nicht rückgängig machen.',
+    diary: 'dein Tagebuch',
   },
 }

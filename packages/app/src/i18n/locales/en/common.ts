@@ -22,7 +22,8 @@ export const common = {
   couldNotSave: 'Could not save',
   checkFields: 'Check the marked fields.',
   deleteNamed: 'Delete “{{name}}”?',
-  deletesAlso: '{{contents}} go with it. This can’t be undone.',
+  deletesAlso: 'This also deletes {{contents}}. It can’t be undone.',
+  noUndo: 'This can’t be undone.',
   discard: {
     title: 'Discard changes?',
     message: 'What you entered has not been saved.',

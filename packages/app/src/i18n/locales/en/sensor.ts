@@ -21,8 +21,6 @@ export const sensor = {
   rows_other: '{{count, number}} rows',
   hours_one: '{{count}} hour',
   hours_other: '{{count, number}} hours',
-  imports_one: '{{count}} sensor import',
-  imports_other: '{{count, number}} sensor imports',
   line: 'Line {{line, number}}: {{text}}',
   question: {
     sensor: 'Which sensor?',
@@ -138,7 +136,7 @@ export const sensor = {
     judges: 'By the targets of {{names}}',
     noPlant: 'No targets: no plant stood in this grow.',
     earlier: 'Earlier weeks',
-    noTyped: 'No typed readings yet',
+    noTyped: 'No readings of your own yet',
   },
   lights: {
     label: 'Lights on at',

@@ -52,6 +52,7 @@ export const settings = {
     label: 'Delete all data',
     title: 'Delete all data?',
     message:
-      '{{contents}} and all settings are removed from this device. This can’t be undone.',
+      'This removes {{contents}} and all settings from this device. It can’t be undone.',
+    diary: 'your diary',
   },
 } as const

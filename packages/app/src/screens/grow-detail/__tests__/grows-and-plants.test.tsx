@@ -96,7 +96,7 @@ describe('a grow', () => {
     const app = await openApp({ diary })
     for (const name of ['Spring tent', 'More options', 'Delete grow'])
       await press(name)
-    expectShown(/^1 plant, 2 entries, 0 photos go with it/)
+    expectShown('This also deletes 1 plant, 2 entries. It can’t be undone.')
     await press('Cancel')
     expect((await app.stored()).grows).toHaveLength(2)
 

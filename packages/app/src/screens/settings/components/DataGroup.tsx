@@ -6,12 +6,13 @@ import { Group, Row } from '@/components/ui/Rows'
 import { useEraseAll } from '@/hooks/useEraseAll'
 import { useJsonExport } from '@/hooks/useJsonExport'
 import { useOutline } from '@/hooks/useOutline'
+import { useContentsText } from '@/i18n/useContentsText'
 import { useMomentText } from '@/i18n/useMomentText'
 import { UndoRestoreRow } from '@/screens/settings/components/UndoRestoreRow'
-import { spoken } from '@/utils/join'
 
 export function DataGroup() {
   const { t } = useTranslation()
+  const contentsText = useContentsText()
   const outline = useOutline()
   const exportBackup = useJsonExport()
   const ask = useEraseAll()
@@ -22,13 +23,12 @@ export function DataGroup() {
     : t('backup.full.never')
 
   const askToErase = () => {
-    const { entries, photos } = contentsOf(outline, outline.plants)
-    const contents = spoken(
-      t('terms.grows', { count: outline.grows.length }),
-      t('terms.plants', { count: outline.plants.length }),
-      t('terms.entries', { count: entries }),
-      t('terms.photos', { count: photos })
-    )
+    const contents =
+      contentsText({
+        ...contentsOf(outline, outline.plants),
+        grows: outline.grows.length,
+        plants: outline.plants.length,
+      }) || t('settings.erase.diary')
     ask(t('settings.erase.message', { contents }))
   }
 
