@@ -7,8 +7,8 @@ export const chart: Translation<typeof en.chart> = {
   all: 'Alles',
   tooFew: 'Noch nicht genug Messwerte',
   cannotDraw:
-    'Das Diagramm lässt sich nicht zeichnen. Prüfe, ob WebGL in diesem Browser aktiv ist, und lade neu.',
-  of: 'Diagramm {{metric}}',
+    'Das Diagramm lässt sich nicht zeichnen. Prüfe, ob WebGL in diesem Browser aktiv ist, und lade die Seite neu.',
+  of: 'Diagramm: {{metric}}',
   openEntry: 'Eintrag öffnen',
   source: {
     typed: 'Deine Messwerte',

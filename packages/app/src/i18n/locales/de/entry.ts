@@ -19,7 +19,7 @@ export const entry: Translation<typeof en.entry> = {
   product: 'Produkt',
   dosage: 'Dosierung',
   addProduct: 'Weiteres Produkt',
-  careKind: 'Was wurde gemacht',
+  careKind: 'Art der Pflege',
   number: {
     amountMl: 'Menge pro Pflanze',
     ph: 'pH',
@@ -46,7 +46,7 @@ export const entry: Translation<typeof en.entry> = {
     'new': {
       title: 'Noch keine Einträge',
       message:
-        'Tippe auf +, um Gießen, einen Messwert oder anderes einzutragen.',
+        'Tippe auf +, um das Gießen, einen Messwert oder etwas anderes einzutragen.',
     },
     filtered: {
       title: 'Keine passenden Einträge',
@@ -60,7 +60,7 @@ export const entry: Translation<typeof en.entry> = {
   log: {
     title: 'Messwerte',
     plantDay: '{{name}},\u00A0Tag\u00A0{{day}}',
-    whose: 'Eintrag welcher Pflanze öffnen?',
+    whose: 'Für welche Pflanze öffnen?',
     empty: 'Noch keine Messwerte',
     emptyHint:
       'Tippe auf +, um einen Messwert für alle Pflanzen auf einmal einzutragen.',

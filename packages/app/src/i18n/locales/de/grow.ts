@@ -17,14 +17,14 @@ export const grow: Translation<typeof en.grow> = {
   extras: 'Gießintervall, Blatt-Offset, Lampe',
   waterEvery: 'Gießintervall in Tagen',
   waterEveryHint: 'Die Startseite zeigt dann, welche Pflanzen fällig sind.',
-  leafOffset: 'Offset der Blatttemperatur',
+  leafOffset: 'Blatt-Offset',
   leafOffsetHint:
-    'Blatt- minus Lufttemperatur, für das VPD neuer Messungen. Kühlere Blätter bekommen ein Minus.',
+    'Blatt- minus Lufttemperatur, für das VPD neuer Messwerte. Kühlere Blätter bekommen ein Minus.',
   lampWatts: 'Lampenleistung',
   lampWattsHint: 'Für Gramm pro Watt nach der Ernte.',
   empty: {
     title: 'Noch keine Pflanzen',
     message:
-      'Füge eine hinzu und sieh ihren Tag, ihre Messwerte und den Erntetermin.',
+      'Leg eine an, um ihr Alter, ihre Messwerte und den Erntetermin zu sehen.',
   },
 }

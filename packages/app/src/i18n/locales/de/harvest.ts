@@ -38,7 +38,7 @@ export const harvest: Translation<typeof en.harvest> = {
     saved: 'Pflanze beendet',
     state: 'Vorzeitig beendet',
     on: 'Beendet am {{date}}',
-    revert: 'Ende zurücknehmen',
+    revert: 'Durchgang fortsetzen',
     revertConfirm: 'Fortsetzen',
     reverted: 'Die Pflanze wächst weiter',
     revertTitle: '„{{name}}“ fortsetzen?',
@@ -46,7 +46,7 @@ export const harvest: Translation<typeof en.harvest> = {
       'Ihr Tagebuch öffnet sich wieder. Datum, Grund und Notiz zum Ende werden entfernt.',
   },
   move: {
-    action: 'In anderen Grow umziehen',
+    action: 'In einen anderen Grow umziehen',
     to: 'Umzug nach',
     hint: 'Das Tagebuch zieht mit um. Messwerte vor diesem Datum werden weiter für {{medium}} bewertet.',
     saved: 'Pflanze umgezogen',

@@ -23,7 +23,7 @@ export const logging: Translation<typeof en.logging> = {
     waterFirst: '{{names}} gießen',
   },
   search: {
-    label: 'Notizen und Produkte suchen',
+    label: 'Notizen und Produkte durchsuchen',
     placeholder: 'Notiz oder Produkt',
     clear: 'Suche leeren',
     noMatch: 'Keine Notiz und kein Produkt enthält diese Wörter.',
@@ -37,9 +37,9 @@ export const logging: Translation<typeof en.logging> = {
     past: 'über das Ziel hinaus',
   },
   humidityFits:
-    'Bei {{temp}} {{phase}} erfüllen {{humidity}} beide Ziele, Luftfeuchte und VPD.',
+    'Bei {{temp}} {{phase}} erfüllen {{humidity}} beide Ziele: Luftfeuchte und VPD.',
   noHumidityFits:
-    'Bei {{temp}} {{phase}} erfüllt keine Luftfeuchte beide Ziele, Luftfeuchte und VPD.',
+    'Bei {{temp}} {{phase}} können Luftfeuchte und VPD nicht beide im Ziel liegen.',
   inPhase: {
     seedling: 'für Keimlinge',
     vegetative: 'im Wachstum',

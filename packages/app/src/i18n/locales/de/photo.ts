@@ -11,7 +11,7 @@ export const photo: Translation<typeof en.photo> = {
   zoomOut: 'Verkleinern',
   camera: 'Kamera',
   library: 'Galerie',
-  privacy: 'Fotos werden ohne ihren Standort in Fanleaf kopiert.',
+  privacy: 'Fotos werden ohne Ortsdaten in Fanleaf kopiert.',
   adding: 'Fotos werden hinzugefügt …',
   add: 'Fotos hinzufügen',
   required: 'Nimm ein Foto auf oder wähle eins.',
@@ -19,15 +19,15 @@ export const photo: Translation<typeof en.photo> = {
     'Es werden noch Fotos hinzugefügt. Speichere, sobald alle da sind.',
   remove: 'Foto {{number}} entfernen',
   atOf: 'Datum und Uhrzeit von Foto {{number}}',
-  openSettings: 'Einstellungen öffnen',
+  openSettings: 'Systemeinstellungen öffnen',
   useLibrary: 'Aus der Galerie wählen',
   refusal: {
     cameraDenied:
-      'Fanleaf darf die Kamera nicht verwenden. Wähle ein Foto aus deiner Galerie oder erlaube die Kamera in den Einstellungen deines Geräts.',
+      'Fanleaf darf die Kamera nicht verwenden. Wähle ein Foto aus deiner Galerie oder erlaube die Kamera in den Systemeinstellungen.',
     cameraFailed:
-      'Die Kamera hat kein Foto geliefert. Versuch es noch einmal oder nimm deine Galerie.',
+      'Die Kamera hat kein Foto geliefert. Versuch es noch einmal oder wähle eins aus deiner Galerie.',
     libraryDenied:
-      'Fanleaf darf deine Fotos nicht öffnen. Du kannst es in den Einstellungen deines Geräts erlauben.',
+      'Fanleaf darf deine Fotos nicht öffnen. Du kannst es in den Systemeinstellungen erlauben.',
     notAPicture:
       'Diese Datei ist kein Bild, das Fanleaf lesen kann. Wähle ein JPEG oder PNG.',
     notPictures:

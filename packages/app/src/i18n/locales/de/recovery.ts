@@ -30,9 +30,9 @@ export const recovery: Translation<typeof en.recovery> = {
   },
   unchanged: 'Dein Tagebuch lässt sich weiterhin nicht öffnen',
   snapshot: {
-    label: 'Stand vom {{date}}',
-    action: 'Stand zurückholen',
-    question: 'Diesen Stand zurückholen?',
+    label: 'Zwischenstand vom {{date}}',
+    action: 'Zwischenstand zurückholen',
+    question: 'Zwischenstand zurückholen?',
     message:
       'Neuere Einträge, die noch lesbar sind, bleiben, ebenso alle Fotos. Was jetzt nicht lesbar ist, wird verworfen.',
   },
@@ -57,8 +57,9 @@ export const recovery: Translation<typeof en.recovery> = {
   repair: {
     title: 'Prüfen und reparieren',
     damaged: 'Beschädigt',
-    entries: 'Rettbare Einträge: {{kept, number}} von {{total, number}}',
-    hours: 'Rettbare Stunden: {{kept, number}}',
+    entries:
+      'Noch zu rettende Einträge: {{kept, number}} von {{total, number}}',
+    hours: 'Noch zu rettende Stunden: {{kept, number}}',
     explanation:
       'Die Reparatur behält alles Lesbare und füllt die Lücken aus dem letzten Zwischenstand. Der Rest deines Tagebuchs bleibt, wie er ist. Fehlt danach noch etwas, ergänze es aus einem Backup.',
     action: 'Reparieren',
@@ -73,8 +74,8 @@ export const recovery: Translation<typeof en.recovery> = {
     title: 'Gefundene Fotos',
     explanation:
       'Die Einträge dieser Fotos sind verloren. Wähle Fotos aus, um sie einer Pflanze zuzuordnen oder zu löschen.',
-    all: 'Alle wählen',
-    none: 'Keins wählen',
+    all: 'Alle auswählen',
+    none: 'Auswahl aufheben',
     add: 'Einer Pflanze zuordnen',
     needsPlant: 'Leg zuerst eine Pflanze an',
     added: 'Ins Tagebuch übernommen',

@@ -59,7 +59,7 @@ export const strain: Translation<typeof en.strain> = {
   none: {
     title: 'Keine passende Sorte',
     filtered: 'Mit deinen Filtern bleibt nichts übrig.',
-    unknown: 'Prüfe die Schreibweise oder lege die Sorte selbst an.',
+    unknown: 'Prüfe die Schreibweise oder leg die Sorte selbst an.',
     clearFilters: 'Filter zurücksetzen',
   },
   rating: {
@@ -93,7 +93,7 @@ export const strain: Translation<typeof en.strain> = {
     edit: 'Sorte bearbeiten',
     delete: 'Sorte löschen',
     deleteMessage:
-      'Deine Bewertung und Notiz werden mit gelöscht. Die Pflanzen bleiben und behalten den Sortennamen. Das lässt sich nicht rückgängig machen.',
+      'Deine Bewertung und Notiz werden mitgelöscht. Die Pflanzen bleiben und behalten den Sortennamen. Das lässt sich nicht rückgängig machen.',
     saved: 'Sorte gespeichert',
     deleted: 'Sorte gelöscht',
     extras: 'Hersteller, Herkunft und Wirkungen',

@@ -15,7 +15,7 @@ export const entry = {
   at: 'Date and time',
   product: 'Product',
   dosage: 'Dosage',
-  addProduct: 'Add another',
+  addProduct: 'Add product',
   careKind: 'What was done',
   number: {
     amountMl: 'Amount per plant',

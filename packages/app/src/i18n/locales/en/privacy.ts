@@ -7,7 +7,7 @@ export const privacy = {
   phone: {
     diary: {
       title: 'Your diary',
-      text: 'Grows, plants, entries and settings lie in Fanleaf’s private storage on this phone. Removing the app removes them.',
+      text: 'Grows, plants, entries and settings are kept in Fanleaf’s private storage on this phone. Removing the app removes them.',
     },
     cloud: {
       title: 'Nothing, by itself',
@@ -17,7 +17,7 @@ export const privacy = {
   browser: {
     diary: {
       title: 'Your diary',
-      text: 'Grows, plants, entries and settings lie in this browser’s storage. Anyone using this browser profile can open them, and clearing site data removes them.',
+      text: 'Grows, plants, entries and settings are kept in this browser’s storage. Anyone using this browser profile can open them, and clearing site data removes them.',
     },
     cloud: {
       title: 'Nothing, by itself',

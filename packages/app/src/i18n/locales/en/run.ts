@@ -8,7 +8,7 @@ export const run = {
   lamp: '{{watts}} lamp',
   lampPart: 'This plant’s part, under a shared {{watts}} lamp',
   wattGap: {
-    noLamp: 'The grow names no lamp power',
+    noLamp: 'No lamp power set for the grow',
     running: 'Once everything is harvested',
     unweighed: 'Needs every dry weight',
     severalRuns: 'These plants had the lamp at different times',
