@@ -27,6 +27,8 @@ export interface Submission {
 export interface Form<Draft> extends Submission {
   draft: Draft
   patch: (fields: Partial<Draft>) => void
+  /** Changes fields in a way that doesn't count as the grower's edit. */
+  prefill: (fields: Partial<Draft>) => void
   errorOf: (field: string) => string | undefined
   /** The props that tie a text field to its error and to focus. */
   field: (name: string) => {
@@ -54,7 +56,7 @@ export function useForm<Draft, Value, Result>(
 ): Form<Draft> {
   const { t } = useTranslation()
   const problemText = useProblemText()
-  const [initial] = useState(options.initial)
+  const [initial, setInitial] = useState(options.initial)
   const [draft, setDraft] = useState(initial)
   const [wasSubmitted, setSubmitted] = useState(false)
   const [saveFailure, setSaveFailure] = useState<string>()
@@ -95,6 +97,10 @@ export function useForm<Draft, Value, Result>(
   return {
     draft,
     patch,
+    prefill(fields) {
+      setInitial((old) => ({ ...old, ...fields }))
+      patch(fields)
+    },
     errorOf,
     field,
     bind: (key) => ({

@@ -1,5 +1,12 @@
 import { aDiary, aGrow, aPlant } from '@test/fixtures/records'
-import { control, doubleTap, press, type, wait } from '@test/screens/actions'
+import {
+  control,
+  doubleTap,
+  press,
+  setAppState,
+  type,
+  wait,
+} from '@test/screens/actions'
 import { expectAbsent, expectShown } from '@test/screens/expectations'
 import { openApp } from '@test/screens/open-app'
 import { latestPickable, pickDate } from '@test/screens/pick-date'
@@ -37,6 +44,27 @@ test('a watering is saved once by a double tap, and the diary opens', async () =
   const entries = await app.entries()
   expect(entries).toMatchObject([{ plantId: 'haze', amountMl: 500, ph: 6.2 }])
   expect(entries[0]).not.toHaveProperty('ec')
+})
+
+test('a form left open overnight takes the time at which it is filled in', async () => {
+  const app = await startEntry('Watering')
+  jest.setSystemTime(new Date('2026-04-11T08:00'))
+  await setAppState('active')
+  await wait(60_000)
+  await type('Amount per plant', '500')
+  jest.setSystemTime(new Date('2026-04-12T08:00'))
+  await setAppState('active')
+  await press('Save')
+
+  const [{ at }] = await app.entries()
+  expect(at).toMatch(/^2026-04-11T08:01/)
+})
+
+test('time passing is no change to ask about on leaving', async () => {
+  const app = await startEntry('Watering')
+  await wait(60_000)
+  await press('Close')
+  expect(app.pathname()).toBe('/plant/haze')
 })
 
 test('a feeding needs product and dosage, and survives a failed write', async () => {

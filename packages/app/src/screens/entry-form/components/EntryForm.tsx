@@ -15,6 +15,7 @@ import { PhotoPreview } from '@/components/photo/PhotoPreview'
 import { ChoiceField } from '@/components/ui/ChoiceChips'
 import { MomentField } from '@/components/ui/DateFields'
 import { TextField } from '@/components/ui/TextField'
+import { useClockTick } from '@/hooks/useClockTick'
 import { useRecentEntries } from '@/hooks/useEntries'
 import { useScreenForm } from '@/hooks/useScreenForm'
 import { useUndo } from '@/hooks/useUndo'
@@ -62,6 +63,10 @@ export function EntryForm({ initial, onSaved, action, ...place }: Props) {
         after: entries,
       })
     },
+  })
+  // A form that was opened yesterday must not date today's reading.
+  useClockTick((now) => {
+    if (!original && !form.isDirty) form.prefill({ at: momentAt(now) })
   })
   const { type, plantIds } = form.draft
   const fields = {
