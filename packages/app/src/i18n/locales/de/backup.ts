@@ -7,7 +7,7 @@ export const backup: Translation<typeof en.backup> = {
     last: 'Zuletzt am {{date}}.',
     never: 'Noch keins erstellt.',
     why: 'Ein neues Handy braucht eins: Es enthält Tagebuch und Fotos.',
-    running: 'Backup wird erstellt',
+    running: 'Komplett-Backup wird erstellt',
     done: 'Komplett-Backup exportiert',
     doneWithout_one:
       'Komplett-Backup exportiert, ohne {{count}} fehlendes Foto',
@@ -24,7 +24,7 @@ export const backup: Translation<typeof en.backup> = {
   partlyDamaged:
     'Alles Erhaltene ist exportiert. Ein Teil deines Tagebuchs ist beschädigt.',
   pastLimit:
-    'Dein Tagebuch ist zu groß für ein Komplett-Backup. „Backup exportieren“ geht weiterhin.',
+    'Dein Tagebuch ist zu groß für ein Komplett-Backup. „Backup exportieren“ funktioniert weiterhin.',
   progress: {
     percent: '{{percent}} %',
     finishing: 'Gleich fertig',
@@ -49,14 +49,14 @@ export const backup: Translation<typeof en.backup> = {
     },
     replace: {
       label: 'Ersetzen',
-      hint: 'Das Backup tritt an die Stelle deines Tagebuchs. Du kannst das 7 Tage lang rückgängig machen, samt Fotos.',
+      hint: 'Das Backup tritt an die Stelle deines Tagebuchs. Du kannst das 7 Tage lang zurücknehmen, samt Fotos.',
       action: 'Tagebuch ersetzen',
     },
     added: 'Kommt hinzu',
     changed: 'Ändert sich',
     removed: 'Wird entfernt',
     nothingNew: 'Dein Tagebuch enthält schon alles daraus',
-    settings: 'Optionen ändern sich',
+    settings: 'Einstellungen ändern sich',
     settingsDetail: 'Design, Sprache und Einheiten kommen aus dem Backup.',
     missing_one:
       '{{count}} Foto ist weder in dieser Datei noch auf diesem Gerät. Sein Eintrag zeigt einen Platzhalter.',
@@ -80,8 +80,8 @@ export const backup: Translation<typeof en.backup> = {
     recipes_other: '{{count, number}} Rezepte',
     todos_one: '{{count}} Aufgabe',
     todos_other: '{{count, number}} Aufgaben',
-    sensorImports_one: '{{count}} Sensor-Import',
-    sensorImports_other: '{{count, number}} Sensor-Importe',
+    sensorImports_one: '{{count}} Sensorimport',
+    sensorImports_other: '{{count, number}} Sensorimporte',
   },
   refused: {
     title: 'Diese Datei lässt sich nicht einspielen',
@@ -89,13 +89,14 @@ export const backup: Translation<typeof en.backup> = {
     another: 'Andere Datei wählen',
     empty: 'Die Datei ist leer.',
     foreign: 'Die Datei ist kein Fanleaf-Backup.',
-    truncated: 'Das Ende der Datei fehlt. Kopiere oder lade sie noch einmal.',
+    truncated:
+      'Das Ende der Datei fehlt. Kopiere sie noch einmal oder lade sie neu herunter.',
     damaged:
       'Die Datei ist beschädigt. Versuch eine andere Kopie oder ein früheres Backup.',
     newerFormat:
       'Dieses Backup stammt von einer neueren Fanleaf-Version. Aktualisiere zuerst die App.',
     tooLarge:
-      'Das Backup ist zu groß. Möglich sind 256 MB Tagebuch, 64 MB je Foto und 100 GB für alle Fotos.',
+      'Das Backup ist zu groß. Möglich sind 256 MB Tagebuch, 64 MB pro Foto und 100 GB für alle Fotos.',
     tooManyFiles:
       'Das Backup enthält zu viele Dateien. Möglich sind 100.000 Fotos.',
     encrypted:

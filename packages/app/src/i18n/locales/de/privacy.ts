@@ -2,7 +2,7 @@ import type * as en from '@/i18n/locales/en'
 import type { Translation } from '@/i18n/translation'
 
 export const privacy: Translation<typeof en.privacy> = {
-  title: 'Privatsphäre',
+  title: 'Datenschutz',
   open: 'Datenschutz und Hinweise',
   openDetail: 'Was wo gespeichert wird',
   stored: 'Was wo gespeichert wird',
@@ -14,7 +14,7 @@ export const privacy: Translation<typeof en.privacy> = {
     },
     cloud: {
       title: 'Von selbst nichts',
-      text: 'Fanleaf spricht mit keinem Server und hält seine Daten aus iCloud- und Google-Backups heraus. Ein neues Handy braucht ein Komplett-Backup aus den Optionen.',
+      text: 'Fanleaf verbindet sich mit keinem Server und hält seine Daten aus iCloud- und Google-Backups heraus. Ein neues Handy braucht ein Komplett-Backup aus den Optionen.',
     },
   },
   browser: {
@@ -29,15 +29,15 @@ export const privacy: Translation<typeof en.privacy> = {
   },
   photos: {
     title: 'Deine Fotos',
-    text: 'Fanleaf behält eigene Kopien, ohne Orts- und Kameradaten. In deiner Mediathek legt es keine ab.',
+    text: 'Fanleaf behält eigene Kopien, ohne Orts- und Kameradaten. In deiner Galerie legt es keine ab.',
   },
   copies: {
-    title: 'Sicherungen',
-    text: 'Zwei automatische Sicherungen bleiben auf diesem Gerät, dazu 7 Tage lang ein durch Wiederherstellen ersetztes Tagebuch. „Alle Daten löschen“ entfernt auch sie.',
+    title: 'Sicherheitskopien',
+    text: 'Zwei automatische Zwischenstände bleiben auf diesem Gerät, dazu 7 Tage lang das Tagebuch, das beim Einspielen eines Backups ersetzt wurde. „Alle Daten löschen“ entfernt auch sie.',
   },
   exports: {
     title: 'Exporte sind nicht verschlüsselt',
-    text: 'Wer ein Backup oder eine CSV-Datei bekommt, kann sie lesen. Bewahre sie an einem privaten Ort auf.',
+    text: 'Wer ein Backup oder eine CSV-Datei bekommt, kann sie lesen. Bewahre sie an einem sicheren Ort auf.',
   },
   lock: {
     label: 'App-Sperre',

@@ -136,7 +136,7 @@ describe('Export backup', () => {
 test('Delete all data leaves a fresh install', async () => {
   const app = await openSettings({ files: { 'photos/a.jpg': 'leaf' } })
   await press('Delete all data')
-  expectShown(/^1 grow, 1 plant, 2 entries/)
+  expectShown(/^This removes 1 grow, 1 plant, 2 entries and all settings/)
   await press('Delete')
   await pressSystemBack()
   expect(await app.stored()).toEqual(EMPTY_DIARY)
