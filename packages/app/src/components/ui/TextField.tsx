@@ -6,6 +6,7 @@ import {
   fieldBox,
   useFieldNote,
 } from '@/components/ui/Field'
+import { useEchoedText } from '@/components/ui/useEchoedText'
 import { useColors } from '@/theme/ThemeContext'
 import { cx } from '@/utils/join'
 
@@ -29,12 +30,14 @@ export function TextField({
   error,
   hint,
   className,
+  value,
   onChange,
   trailing,
   children,
   ...input
 }: TextFieldProps) {
   const colors = useColors()
+  const text = useEchoedText(value, onChange)
   const [isFocused, setFocused] = useState(false)
   const { noteId, described } = useFieldNote({ error, hint })
   return (
@@ -55,7 +58,7 @@ export function TextField({
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
           textAlignVertical={input.multiline ? 'top' : 'center'}
-          onChangeText={onChange}
+          {...text}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           className={cx(
