@@ -1,7 +1,7 @@
 import { searchEntries } from '@fanleaf/shared/entry/search'
 import { DIARY_FILTERS, type DiaryFilter } from '@fanleaf/shared/entry/types'
 import { growDayOn, isRunning } from '@fanleaf/shared/plant/history'
-import { useDeferredValue, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Loaded } from '@/components/layout/Loaded'
@@ -12,10 +12,10 @@ import { EntryCard } from '@/components/timeline/EntryCard'
 import { Timeline } from '@/components/timeline/Timeline'
 import { ChoiceChips } from '@/components/ui/ChoiceChips'
 import { Aside, Notice } from '@/components/ui/Notice'
-import { SearchField } from '@/components/ui/SearchField'
 import { useOpenPlant } from '@/contexts/PlantContext'
 import { useEntries } from '@/hooks/useEntries'
 import { useFormat } from '@/i18n/LocaleContext'
+import { DiarySearch } from '@/screens/plant-diary/components/DiarySearch'
 import { openEntry } from '@/utils/entry-routes'
 import { cx } from '@/utils/join'
 
@@ -24,23 +24,14 @@ export function DiaryScreen() {
   const format = useFormat()
   const { plant, digest, rangeOn } = useOpenPlant()
   const [filter, setFilter] = useState<DiaryFilter>('all')
-  const [typed, setTyped] = useState('')
-  const query = useDeferredValue(typed).trim()
+  const [query, setQuery] = useState('')
   const entries = useEntries(plant.id, filter)
   const isOpen = isRunning(plant)
   const why = digest.entryCount > 0 ? 'filtered' : isOpen ? 'new' : 'closed'
 
   const header = (
     <View className={cx(COLUMN, 'gap-3 pb-1')}>
-      {digest.entryCount > 0 && (
-        <SearchField
-          label={t('logging.search.label')}
-          placeholder={t('logging.search.placeholder')}
-          clearLabel={t('logging.search.clear')}
-          value={typed}
-          onChange={setTyped}
-        />
-      )}
+      {digest.entryCount > 0 && <DiarySearch onSearch={setQuery} />}
       <ChoiceChips
         label={t('entry.filter.label')}
         options={DIARY_FILTERS}

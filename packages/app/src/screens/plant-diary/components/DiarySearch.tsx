@@ -1,0 +1,27 @@
+import { startTransition, useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { SearchField } from '@/components/ui/SearchField'
+
+/** Keeps the text to itself, so that a keystroke doesn't wait for the list. */
+export function DiarySearch({
+  onSearch,
+}: {
+  onSearch: (query: string) => void
+}) {
+  const { t } = useTranslation()
+  const [typed, setTyped] = useState('')
+  useEffect(
+    () => startTransition(() => onSearch(typed.trim())),
+    [onSearch, typed]
+  )
+
+  return (
+    <SearchField
+      label={t('logging.search.label')}
+      placeholder={t('logging.search.placeholder')}
+      clearLabel={t('logging.search.clear')}
+      value={typed}
+      onChange={setTyped}
+    />
+  )
+}
