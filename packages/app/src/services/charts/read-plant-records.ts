@@ -6,14 +6,14 @@ import { listSensorLogs } from '@/services/sensors/list-sensor-logs'
 /** All that a plant's charts draw on. */
 export const readPlantRecords = Effect.fnUntraced(function* (plantId: string) {
   const diary = yield* DiaryRepository
-  const growIds = (yield* diary.getOutline).plants
-    .filter(({ id }) => id === plantId)
-    .flatMap(({ growId, moves = [] }) => [
-      growId,
-      ...moves.map((move) => move.fromGrowId),
-    ])
+  const plant = (yield* diary.getOutline).plants.find(
+    ({ id }) => id === plantId
+  )
+  const growIds = plant
+    ? [plant.growId, ...(plant.moves ?? []).map((move) => move.fromGrowId)]
+    : []
   const logs = yield* Effect.forEach(new Set(growIds), (growId) =>
-    Effect.map(listSensorLogs(growId), (ofGrow) =>
+    Effect.map(listSensorLogs(growId, plant), (ofGrow) =>
       ofGrow.map((log) => ({ ...log, growId }))
     )
   )

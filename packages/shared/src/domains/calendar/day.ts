@@ -7,7 +7,11 @@ import * as Schema from 'effect/Schema'
 const partsOf = (text: string) =>
   [+text.slice(0, 4), +text.slice(5, 7) - 1, +text.slice(8, 10)] as const
 
-export const startsWithRealDate = (text: string) => isExists(...partsOf(text))
+// Most dates of a long diary pass on sight, without building a Date.
+const IN_EVERY_MONTH = /^20\d\d-(0[1-9]|1[0-2])-(0[1-9]|1\d|2[0-8])/
+
+export const startsWithRealDate = (text: string) =>
+  IN_EVERY_MONTH.test(text) || isExists(...partsOf(text))
 
 /** A plain calendar date, `2026-03-01`. Days sort and compare as strings. */
 export const Day = Schema.String.check(
