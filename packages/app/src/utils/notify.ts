@@ -23,16 +23,12 @@ const tick = () =>
     ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
     : impactAsync(ImpactFeedbackStyle.Light)
 
-/** The toaster that shows toasts with an action. */
-export const OFFERS = 'offers'
-
 function offer(message: string, { label, onClick }: Action) {
   const onPress = () => {
     toast.dismiss()
     onClick()
   }
   toast.custom(createElement(OfferToast, { message, label, onPress }), {
-    toasterId: OFFERS,
     duration: LONG_MS,
   })
 }
