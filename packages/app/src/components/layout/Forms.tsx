@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -82,6 +83,8 @@ export function FormSheet({
   ...sheet
 }: Props & SheetProps) {
   const askToDiscard = useDiscardQuestion()
+  // A browser's Back and reload reach past the sheet, to the screen under it.
+  usePreventRemove(form.isDirty, () => askToDiscard(onClose))
   return (
     <Sheet
       {...sheet}
