@@ -1,4 +1,4 @@
-import type { FormResult } from '@fanleaf/shared/common/form-reader'
+import type { FormResult, Problems } from '@fanleaf/shared/common/form-reader'
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { UseCase } from '@/contexts/ServicesContext'
@@ -33,7 +33,7 @@ export interface Form<Draft> extends Submission {
   /** The props that tie a text field to its error and to focus. */
   field: (name: string) => {
     error: string | undefined
-    ref: (input: Focusable | null) => void
+    ref: (input: FormInput | null) => void
   }
   /** Those props, and the value and setter of one field of the draft. */
   bind: <Key extends keyof Draft & string>(
@@ -44,8 +44,10 @@ export interface Form<Draft> extends Submission {
   }
 }
 
-interface Focusable {
+export interface FormInput {
   focus: () => void
+  /** Half a date reaches the draft as no date, so the field has to be asked. */
+  isHalfTyped?: () => boolean
 }
 
 // Long enough that "0" on the way to "0.5" raises no error.
@@ -60,11 +62,16 @@ export function useForm<Draft, Value, Result>(
   const [draft, setDraft] = useState(initial)
   const [wasSubmitted, setSubmitted] = useState(false)
   const [saveFailure, setSaveFailure] = useState<string>()
-  const [inputs] = useState(() => new Map<string, Focusable | null>())
+  const [halfTyped, setHalfTyped] = useState<{ name: string; draft: Draft }>()
+  const [inputs] = useState(() => new Map<string, FormInput | null>())
   // A ref, because a double tap lands before the next render.
   const isTaken = useRef(false)
 
-  const { value, problems } = options.read(draft)
+  const { value, problems: ofDraft } = options.read(draft)
+  const problems: Problems =
+    halfTyped?.draft === draft
+      ? { ...ofDraft, [halfTyped.name]: { code: 'noDate' } }
+      : ofDraft
   const faulty = Object.keys(problems)
   const mistyped = faulty.filter((name) => problems[name]?.code !== 'required')
   const longMistyped = useSettled(mistyped.join(), TYPING_PAUSE_MS)?.split(',')
@@ -116,6 +123,12 @@ export function useForm<Draft, Value, Result>(
       if (isTaken.current) return
       setSubmitted(true)
       setSaveFailure(undefined)
+      for (const [name, input] of inputs) {
+        if (!input?.isHalfTyped?.()) continue
+        setHalfTyped({ name, draft })
+        return input.focus()
+      }
+      setHalfTyped(undefined)
       if (value === undefined)
         return faulty
           .map((name) => inputs.get(name))

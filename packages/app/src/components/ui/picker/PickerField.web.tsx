@@ -1,5 +1,5 @@
 import { momentAt } from '@fanleaf/shared/calendar/moment'
-import { useState } from 'react'
+import { useImperativeHandle, useRef, useState } from 'react'
 import { Field, fieldBox, useFieldNote } from '@/components/ui/Field'
 import type { PickerProps } from '@/components/ui/picker/picker-props'
 import { cx } from '@/utils/join'
@@ -21,11 +21,18 @@ export function PickerField({
   error,
   hint,
   className,
+  ref,
 }: PickerProps) {
   const { noteId, described } = useFieldNote({ error, hint })
   const [typed, setTyped] = useState('')
   const { type, from, to } = INPUTS[mode]
   const textOf = (date: Date) => momentAt(date).slice(from, to)
+  const input = useRef<HTMLInputElement>(null)
+  useImperativeHandle(ref, () => ({
+    focus: () => input.current?.focus(),
+    isHalfTyped: () =>
+      !value && Boolean(typed || input.current?.validity.badInput),
+  }))
 
   return (
     <Field
@@ -36,6 +43,7 @@ export function PickerField({
       className={className}
     >
       <input
+        ref={input}
         type={type}
         aria-label={label}
         aria-invalid={described['aria-invalid']}

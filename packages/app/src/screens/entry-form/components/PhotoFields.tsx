@@ -75,7 +75,7 @@ export function PhotoFields({ form }: { form: Form<EntryDraft> }) {
                 : t('entry.at')
             }
             value={photo.at}
-            error={form.errorOf(photo.name)}
+            {...form.field(photo.name)}
             onChange={(at) => put({ ...photo, at })}
           />
         </View>

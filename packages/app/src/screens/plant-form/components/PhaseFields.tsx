@@ -30,7 +30,7 @@ export function PhaseFields({ form, isNew }: Props) {
           key={phase}
           label={t(`plant.since.${phase}`)}
           hint={isAssumed ? t('plant.assumedDate') : undefined}
-          error={form.errorOf(phase)}
+          {...form.field(phase)}
           value={date}
           onChange={(day) =>
             form.patch({ since: { ...form.draft.since, [phase]: day } })
