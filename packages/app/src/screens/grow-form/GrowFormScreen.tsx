@@ -1,4 +1,8 @@
-import { growDraftOf, readGrowDraft } from '@fanleaf/shared/grow/draft'
+import {
+  growDraftOf,
+  readGrowDraft,
+  withLocation,
+} from '@fanleaf/shared/grow/draft'
 import { Grow, Medium, Photoperiod } from '@fanleaf/shared/grow/schema'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
@@ -50,7 +54,10 @@ export function GrowFormScreen({ grow, action }: Props) {
         label={t('grow.location')}
         options={Grow.fields.location.literals}
         labelOf={(location) => t(`terms.location.${location}`)}
-        {...form.bind('location')}
+        value={form.draft.location}
+        onChange={(location) =>
+          form.patch(grow ? { location } : withLocation(form.draft, location))
+        }
       />
       <ChoiceField
         label={t('grow.medium')}

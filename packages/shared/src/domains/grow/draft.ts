@@ -16,15 +16,26 @@ export interface GrowDraft
   readonly lampWatts: NumberInput
 }
 
+const USUAL_LIGHT = { indoor: '18/6', outdoor: 'natural' } as const
+
 export const growDraftOf = (grow?: Grow): GrowDraft => ({
   name: grow?.name ?? '',
   location: grow?.location ?? 'indoor',
   medium: grow?.medium ?? 'soil',
-  photoperiod: grow?.photoperiod ?? '18/6',
+  photoperiod: grow?.photoperiod ?? USUAL_LIGHT.indoor,
   startDate: grow?.startDate,
   waterEveryDays: grow?.waterEveryDays ?? '',
   leafOffsetC: grow?.leafOffsetC ?? '',
   lampWatts: grow?.lampWatts ?? '',
+})
+
+/** The usual light follows the location. Any other was chosen, and stays. */
+export const withLocation = (draft: GrowDraft, location: Grow['location']) => ({
+  location,
+  photoperiod:
+    draft.photoperiod === USUAL_LIGHT[draft.location]
+      ? USUAL_LIGHT[location]
+      : draft.photoperiod,
 })
 
 export function readGrowDraft(

@@ -38,7 +38,10 @@ describe('a grow', () => {
     const app = await openApp()
     await press('Create your first grow')
     await type('Name', ' Cellar ')
-    for (const choice of ['Outdoor', 'Coco', '20/4']) await press(choice)
+    await press('Outdoor')
+    expect(screen.getByRole('radio', { name: 'Outdoor natural' })).toBeChecked()
+    for (const choice of ['Coco', '20/4', 'Indoor', 'Outdoor'])
+      await press(choice)
     await pickDate('Start date', '2026-05-01')
     await doubleTap('Save')
 
