@@ -1,4 +1,5 @@
 import { join } from 'node:path'
+import defaults from 'tailwindcss/defaultTheme'
 import plugin from 'tailwindcss/plugin'
 import { COLUMN_WIDTH, FONTS, PALETTES } from './src/theme/tokens'
 
@@ -7,6 +8,12 @@ const mapEntries = (object, map) =>
 
 const variables = (palette) =>
   mapEntries(palette, ([name, value]) => [`--${name}`, value])
+
+// In a browser as on a phone, larger text doesn't widen the space around it.
+const space = mapEntries(defaults.spacing, ([step, size]) => [
+  step,
+  size.endsWith('rem') ? `${Number.parseFloat(size) * 16}px` : size,
+])
 
 export default {
   content: [join(__dirname, '{app,src}/**/*.{ts,tsx}').replaceAll('\\', '/')],
@@ -20,6 +27,8 @@ export default {
       ...mapEntries(PALETTES.light, ([name]) => [name, `var(--${name})`]),
     },
     extend: {
+      padding: space,
+      gap: space,
       fontFamily: mapEntries(FONTS, ([weight, family]) => [weight, [family]]),
       borderRadius: {
         field: '24px',

@@ -34,6 +34,6 @@ test('npm run demo serves the sample diary', ({ app, baseURL }) =>
       'background-color',
       SAGE
     )
-    await app.press(/^Haze 1, Flowering, Day 69/)
+    await app.press(/^Haze 1 Flowering · Day 69/)
     await expect(app.find('heading', 'Haze 1')).toBeVisible()
   }))

@@ -3,9 +3,22 @@ import { storeDiary } from './storage'
 
 export { expect }
 
+export const startingWith = (text) =>
+  new RegExp(`^${text.replace(/[^\p{L}\d ]/gu, '.')}`)
+
 /** The app as a grower meets it: by role and label. */
 export function appOn(page) {
-  const find = (role, name) => page.getByRole(role, { name, exact: true })
+  /** A row's name goes on with its detail, so its first line finds it too. */
+  function find(role, name) {
+    const named = page.getByRole(role, { name, exact: true })
+    if (role !== 'button' || typeof name !== 'string') return named
+    return named.or(
+      page
+        .getByRole(role, { name: startingWith(name) })
+        .and(page.locator(':not([aria-label])'))
+        .filter({ has: page.getByText(name, { exact: true }) })
+    )
+  }
   const field = (label) =>
     page
       .getByLabel(label, { exact: true })

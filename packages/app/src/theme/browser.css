@@ -7,7 +7,9 @@
 }
 
 /* Two tones, so that the ring also shows on photos and filled buttons. */
-:where(:focus-visible:not([class*="outline-none"], [role="heading"])) {
+:where(:focus-visible, input:focus-within):where(
+  :not([class*="outline-none"], [role="heading"])
+) {
   border-radius: 12px;
   outline: 2px solid var(--ink);
   outline-offset: 2px;
@@ -17,4 +19,25 @@
 /* A control that takes the focus scrolls clear of the floating tab bar. */
 [tabindex="0"] {
   scroll-margin-block: 8px 96px;
+}
+
+/* What maxFontSizeMultiplier does for pinned text on a phone. */
+.pinned.text-xs {
+  font-size: min(0.75rem, 16px);
+  line-height: min(1rem, 20px);
+}
+
+.pinned.text-sm {
+  font-size: min(0.875rem, 18px);
+  line-height: min(1.25rem, 24px);
+}
+
+.pinned.text-base {
+  font-size: min(1rem, 21px);
+  line-height: min(1.5rem, 26px);
+}
+
+.pinned.text-lg {
+  font-size: min(1.125rem, 24px);
+  line-height: min(1.5rem, 30px);
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { COLUMN } from '@/components/layout/Screen'
 import { IconButton } from '@/components/ui/IconButton'
+import { PinnedTitle } from '@/components/ui/PinnedTitle'
 import { Text } from '@/components/ui/Text'
 import { goBack } from '@/utils/go-back'
 import { cx } from '@/utils/join'
@@ -35,16 +36,7 @@ export function Header({
   return (
     <View className={cx(COLUMN, 'flex-row items-center gap-[12px] py-[12px]')}>
       <BackButton closes={closes} />
-      <View className="flex-1">
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="muted">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      <PinnedTitle title={title} subtitle={subtitle} />
       {action}
     </View>
   )

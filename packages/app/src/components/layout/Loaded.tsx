@@ -3,7 +3,7 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { COLUMN } from '@/components/layout/Screen'
+import { COLUMN, ScreenScroll } from '@/components/layout/Screen'
 import { Appear } from '@/components/ui/Appear'
 import { Button } from '@/components/ui/Button'
 import { Notice } from '@/components/ui/Notice'
@@ -49,21 +49,23 @@ export function Loaded<Data>({ query, rowHeight = 80, children }: Props<Data>) {
   return (
     <View className="flex-1">
       {query.isError ? (
-        <Notice
-          icon="error-outline"
-          title={t('shell.unreadablePart.title')}
-          message={t('shell.unreadablePart.message')}
-        >
-          <Button
-            label={t('common.tryAgain')}
-            onPress={() => void query.refetch()}
-          />
-          <Button
-            variant="outlined"
-            label={t('recovery.repair.title')}
-            onPress={() => router.navigate('/repair')}
-          />
-        </Notice>
+        <ScreenScroll>
+          <Notice
+            icon="error-outline"
+            title={t('shell.unreadablePart.title')}
+            message={t('shell.unreadablePart.message')}
+          >
+            <Button
+              label={t('common.tryAgain')}
+              onPress={() => void query.refetch()}
+            />
+            <Button
+              variant="outlined"
+              label={t('recovery.repair.title')}
+              onPress={() => router.navigate('/repair')}
+            />
+          </Notice>
+        </ScreenScroll>
       ) : (
         <Skeleton rowHeight={rowHeight} />
       )}

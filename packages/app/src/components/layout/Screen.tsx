@@ -30,9 +30,17 @@ export function DockSpace() {
   return <View style={{ height: useSafeAreaInsets().bottom + 96 }} />
 }
 
-export function ScreenScroll({ children }: Props) {
+/** With `isReadOnly` it takes the focus itself, so that keys can scroll it. */
+export function ScreenScroll({
+  children,
+  isReadOnly,
+}: Props & { isReadOnly?: boolean }) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
+    <ScrollView
+      tabIndex={isReadOnly ? 0 : undefined}
+      className="web:-outline-offset-2"
+      keyboardShouldPersistTaps="handled"
+    >
       <View className={cx(COLUMN, 'gap-3 pt-1')}>{children}</View>
       <DockSpace />
     </ScrollView>

@@ -52,6 +52,7 @@ export function TodoRow({ todo, growName }: { todo: Todo; growName?: string }) {
       </Touchable>
       <Touchable
         label={t('todo.editNamed', { title: todo.title })}
+        showsDetails
         accessibilityHint={detail}
         className="flex-1 justify-center"
         onPress={() => setEdited(true)}

@@ -33,7 +33,7 @@ export function Button({
     <Touchable
       label={spokenLabel ?? label}
       className={cx(
-        'max-w-full flex-row items-center justify-center gap-2 rounded-full px-4',
+        'max-w-full flex-row items-center justify-center gap-2 rounded-card px-4',
         isCompact ? 'py-2' : 'py-[16px]',
         box,
         className

@@ -11,6 +11,11 @@ export function Card({ className, ...props }: ViewProps) {
 
 export function TouchableCard({ className, ...props }: TouchableProps) {
   return (
-    <Touchable className={cx(CARD, className)} style={CARD_SHADOW} {...props} />
+    <Touchable
+      showsDetails
+      className={cx(CARD, className)}
+      style={CARD_SHADOW}
+      {...props}
+    />
   )
 }

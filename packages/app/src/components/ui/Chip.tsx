@@ -15,7 +15,7 @@ export function Chip({ role = 'button', isOn = false, icon, ...props }: Props) {
       role={role}
       aria-checked={role === 'button' ? undefined : isOn}
       className={cx(
-        'max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-2',
+        'max-w-full flex-row items-center justify-center gap-1.5 rounded-field border px-3.5 py-2',
         isOn ? 'border-fill bg-fill' : 'border-line bg-card'
       )}
       {...props}

@@ -42,7 +42,11 @@ export function ConfirmDialog({
             className="rounded-dialog bg-card"
             contentContainerClassName="gap-2 p-[24px]"
           >
-            <View className="items-center gap-3 pb-3">
+            {/* The focus starts here, so that a second Enter confirms nothing. */}
+            <View
+              tabIndex={-1}
+              className="items-center gap-3 pb-3 web:outline-none"
+            >
               <IconCircle
                 isLarge
                 icon={question.icon}

@@ -16,6 +16,7 @@ export function ProgressBar({ label, value }: Props) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
+      aria-valuetext={`${percent} %`}
       className="h-[8px] overflow-hidden rounded-full bg-line"
     >
       <View

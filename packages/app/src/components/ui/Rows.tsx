@@ -81,7 +81,12 @@ export function Row({
   ...props
 }: RowProps) {
   return (
-    <Touchable accessibilityHint={detail} className="justify-center" {...props}>
+    <Touchable
+      showsDetails={Boolean(detail)}
+      accessibilityHint={detail}
+      className="justify-center"
+      {...props}
+    >
       <Fact
         icon={icon}
         label={props.label}

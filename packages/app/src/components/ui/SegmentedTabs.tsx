@@ -34,6 +34,7 @@ export function SegmentedTabs<Tab extends string>({
           onPress={() => onChange(tab)}
         >
           <Text
+            isPinned
             variant={tab === value ? 'label' : 'small'}
             tone={tab === value ? 'ink' : 'muted'}
           >

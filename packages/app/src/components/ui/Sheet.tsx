@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton'
 import { KeyboardInset } from '@/components/ui/keyboard/Keyboard'
 import { Overlay } from '@/components/ui/overlay/Overlay'
 import { Scrim } from '@/components/ui/overlay/Scrim'
-import { Text } from '@/components/ui/Text'
+import { PinnedTitle } from '@/components/ui/PinnedTitle'
 
 export interface SheetProps {
   title: string
@@ -35,9 +35,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
               style={{ paddingBottom: insets.bottom }}
             >
               <View className="flex-row items-center gap-3 p-[16px] pl-[20px]">
-                <Text role="heading" variant="title" className="flex-1">
-                  {title}
-                </Text>
+                <PinnedTitle title={title} />
                 <IconButton
                   icon="close"
                   label={t('common.close')}

@@ -30,17 +30,28 @@ export type Tone = keyof typeof TONES
 interface Props extends TextProps {
   variant?: keyof typeof VARIANTS
   tone?: Tone
+  /** It never scrolls away, so it grows less and leaves room for what does. */
+  isPinned?: boolean
 }
 
 export function Text({
   variant = 'body',
   tone = 'ink',
+  isPinned,
   className,
   ...props
 }: Props) {
   return (
     <NativeText
-      className={cx(VARIANTS[variant], TONES[tone], className)}
+      maxFontSizeMultiplier={isPinned ? 4 / 3 : undefined}
+      className={cx(
+        VARIANTS[variant],
+        TONES[tone],
+        // As on a phone, a word wider than its room breaks.
+        'web:[overflow-wrap:anywhere]',
+        isPinned && 'pinned',
+        className
+      )}
       {...props}
     />
   )

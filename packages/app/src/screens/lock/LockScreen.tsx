@@ -1,6 +1,6 @@
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { BackHandler, Keyboard, View } from 'react-native'
+import { BackHandler, Keyboard, ScrollView } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { Notice } from '@/components/ui/Notice'
 
@@ -18,7 +18,10 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }) {
   }, [])
 
   return (
-    <View className="absolute inset-0 justify-center bg-page px-[16px]">
+    <ScrollView
+      className="absolute inset-0 bg-page"
+      contentContainerClassName="grow justify-center px-[16px]"
+    >
       <Notice
         icon="lock"
         title={t('privacy.lock.locked')}
@@ -26,6 +29,6 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }) {
       >
         <Button label={t('privacy.lock.unlock')} onPress={onUnlock} />
       </Notice>
-    </View>
+    </ScrollView>
   )
 }

@@ -32,7 +32,7 @@ export function PrivacyScreen() {
   return (
     <Screen>
       <Header title={t('privacy.open')} />
-      <ScreenScroll>
+      <ScreenScroll isReadOnly>
         <LegalNotices />
         {SECTIONS.map(({ title, facts }) => (
           <Group key={title} title={t(`privacy.${title}`)}>

@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Header } from '@/components/layout/Headers'
 import { Loaded } from '@/components/layout/Loaded'
-import { COLUMN, Footer, Screen } from '@/components/layout/Screen'
+import {
+  COLUMN,
+  Footer,
+  Screen,
+  ScreenScroll,
+} from '@/components/layout/Screen'
 import { Button } from '@/components/ui/Button'
 import { IconButton } from '@/components/ui/IconButton'
 import { List } from '@/components/ui/List'
@@ -65,13 +70,15 @@ export function FoundPhotosScreen() {
       <Loaded query={found}>
         {() =>
           photos.length === 0 ? (
-            <Notice
-              icon="check"
-              title={t('recovery.found.empty')}
-              message={t('recovery.found.emptyMessage')}
-            >
-              <Button label={t('common.done')} onPress={goBack} />
-            </Notice>
+            <ScreenScroll>
+              <Notice
+                icon="check"
+                title={t('recovery.found.empty')}
+                message={t('recovery.found.emptyMessage')}
+              >
+                <Button label={t('common.done')} onPress={goBack} />
+              </Notice>
+            </ScreenScroll>
           ) : (
             <View className={cx(COLUMN, 'flex-1')}>
               <List

@@ -56,7 +56,7 @@ function Comparison({ reports }: { reports: readonly PlantReport[] }) {
       </View>
       <Loaded query={query} rowHeight={160}>
         {(runs) => (
-          <ScreenScroll key={tab}>
+          <ScreenScroll isReadOnly key={tab}>
             {tab === 'summary' ? (
               <Summaries reports={reports} runs={runs} />
             ) : (

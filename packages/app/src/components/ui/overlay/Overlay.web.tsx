@@ -1,4 +1,4 @@
-import { useEffect } from 'react'
+import { useEffect, useState } from 'react'
 import { Modal } from 'react-native'
 import { recoverFocus } from '@/components/ui/access/focus'
 import type { OverlayProps } from '@/components/ui/overlay/overlay-props'
@@ -7,8 +7,15 @@ export { Fragment as OverlayHost } from 'react'
 
 /** In a browser, Modal keeps the focus inside and closes on Escape. */
 export function Overlay({ label, onClose, children }: OverlayProps) {
-  // Modal loses track of its opener when a field inside takes the focus first.
-  useEffect(() => recoverFocus, [])
+  const [covered] = useState(() => document.querySelector('[role=dialog]'))
+  useEffect(() => {
+    covered?.toggleAttribute('inert', true)
+    return () => {
+      covered?.toggleAttribute('inert', false)
+      // Modal loses track of its opener when a field inside takes the focus first.
+      recoverFocus()
+    }
+  }, [covered])
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>
       {children}

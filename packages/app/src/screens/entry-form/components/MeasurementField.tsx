@@ -39,8 +39,8 @@ export function MeasurementField({
     <NumberField
       quantity={quantity}
       label={label}
-      // Wider where the placeholder must fit beside the unit.
-      className={isNeeded ? HALF : 'grow basis-[9.5rem]'}
+      // Wider where the placeholder or a long unit needs room.
+      className={isNeeded && name !== 'ppfd' ? HALF : 'grow basis-[9.5rem]'}
       autoFocus={isEmpty && name === ENTRY_TYPES[draft.type].required[0]}
       placeholder={isNeeded ? undefined : t('common.optional')}
       {...form.bind(name)}

@@ -27,6 +27,7 @@ export function PlantLine({ report, watered }: Props) {
         report.score && words.score,
         words.causes
       )}
+      showsDetails
       accessibilityHint={watered}
       className="justify-center gap-1"
       onPress={() => router.navigate(`/plant/${plant.id}`)}

@@ -39,7 +39,7 @@ export function SummaryFrame({ plants, children, ...header }: Props) {
       ) : (
         <Loaded query={query} rowHeight={160}>
           {(runs) => (
-            <ScreenScroll>
+            <ScreenScroll isReadOnly>
               {plants.some(isRunning) && <Aside text={t('run.soFar')} />}
               {children}
               <Course runs={runs} />

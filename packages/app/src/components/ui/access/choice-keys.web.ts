@@ -20,10 +20,11 @@ function moveInGroup(event: KeyboardEvent<HTMLElement>) {
   if (to === undefined) return
   event.preventDefault()
   const next = choices.at(to % choices.length)
-  next?.focus()
   // As in ARIA's patterns, tabs and a toolbar's radios wait for Space or Enter.
   if (next?.ariaChecked === 'false' && !group.closest('[role=toolbar]'))
     next.click()
+  // After the render, in which a field that the choice brings would take it.
+  queueMicrotask(() => next?.focus())
 }
 
 function onChoiceKey(event: KeyboardEvent<HTMLElement>) {
@@ -33,10 +34,6 @@ function onChoiceKey(event: KeyboardEvent<HTMLElement>) {
   if (!event.repeat) event.currentTarget.click()
 }
 
-/** react-native-web drops hints, and gives Space to buttons alone. */
-export const controlProps = (role: Role, hint: string | undefined) => ({
-  onKeyDown: CHOICES.includes(role) ? onChoiceKey : undefined,
-  ref: (control: HTMLElement | null) => {
-    if (control) control.ariaDescription = hint ?? null
-  },
-})
+/** react-native-web gives Space to buttons alone, and arrow keys to nothing. */
+export const choiceKeys = (role: Role) =>
+  CHOICES.includes(role) ? onChoiceKey : undefined
