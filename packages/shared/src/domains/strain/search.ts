@@ -97,6 +97,10 @@ function filtered(
   return kept
 }
 
+/** What seed packs add to a strain's name. */
+const SEED_FORM =
+  /\s(auto(matic|flower(ing)?)?|fem(ini[sz]ed|inisiert)?|regular|xx?l)\b/gi
+
 export function searchStrains(sources: Sources, criteria: Criteria) {
   const { sort } = criteria
   const query = termOf(criteria.text)
@@ -108,7 +112,9 @@ export function searchStrains(sources: Sources, criteria: Criteria) {
   // Decided before filtering, or a strict filter would let near misses in.
   const asTyped = matchesAsTyped(all, query)
   const isNearMiss = query.key !== '' && asTyped.listings.length === 0
-  const matches = isNearMiss ? nearMisses(all, query, sources) : asTyped
+  const matches = isNearMiss
+    ? nearMisses(all, termOf(criteria.text.replace(SEED_FORM, '')), sources)
+    : asTyped
   const kept = filtered(matches.listings, criteria, sources)
 
   return {

@@ -78,6 +78,8 @@ test.each([
   ['white wdiow', 'White Widow'],
   ['blue d', 'Blue Dream'],
   ['jack herrer', 'Jack Herer'],
+  ['amnesia haze auto', 'Amnesia Haze'],
+  ['Blue Dream Feminized', 'Blue Dream'],
 ])('"%s" puts %s first', (text, name) => {
   expect(names(text)[0]).toBe(name)
 })
