@@ -1,4 +1,5 @@
 import type { Range } from '@fanleaf/shared/target/schema'
+import { readNumber } from '@fanleaf/shared/units/number-input'
 import {
   type Quantity,
   scaleOf,
@@ -50,9 +51,11 @@ export function numberFormats(locale: string, units: Units) {
       withUnit(quantity, value(quantity, stored)),
     range,
     /** A number for a field: no grouping, and never readable as thousands. */
-    editable: (shown: number) =>
-      String(shown)
-        .replace(/^[1-9]\d{0,2}\.\d{3}$/, '$&0')
-        .replace('.', decimalMark),
+    editable(quantity: Quantity, shown: number) {
+      const text = String(shown).replace('.', decimalMark)
+      return readNumber(text, quantity, units).problem?.code === 'ambiguous'
+        ? `${text}0`
+        : text
+    },
   }
 }

@@ -29,7 +29,9 @@ export function useProblemText() {
           ? bounds(problem.quantity)
           : `${bounds(problem.quantity)} ${t('problem.suggestion', { value: format.number(problem.suggestion) })}`
       case 'ambiguous': {
-        const [small = '', large = ''] = problem.options.map(format.editable)
+        const [small = '', large = ''] = problem.options.map((shown) =>
+          format.editable(problem.quantity, shown)
+        )
         return t('problem.ambiguous', { small, large })
       }
       case 'tooLong':

@@ -22,7 +22,7 @@ export function NumberField({ quantity, value, ...props }: Props) {
   const text =
     typeof value === 'string'
       ? value
-      : format.editable(toShown(quantity, value, format.units))
+      : format.editable(quantity, toShown(quantity, value, format.units))
   // An iPhone's number pad has no minus key.
   const isSigned = toShown(quantity, min, format.units) < 0
 
