@@ -20,8 +20,7 @@ export function StrainBrowser({
     (old: Criteria, part: Partial<Criteria>) => ({ ...old, ...part }),
     ALL_STRAINS
   )
-  // A letter shows at once and the list follows. Not useDeferredValue: FlashList
-  // changes its layouts while rendering, so its render must not be interrupted.
+  // A letter shows at once and the list follows.
   const listed = useSettled(criteria, 0) ?? ALL_STRAINS
 
   return (

@@ -3,11 +3,15 @@ import {
   FlashList,
   type FlashListProps,
   type FlashListRef,
+  useFlashListContext,
 } from '@shopify/flash-list'
-import { type Ref, useLayoutEffect, useRef } from 'react'
+import type { Ref } from 'react'
 import { Platform, View, type ViewProps } from 'react-native'
 
-/** A list of any length. Only the rows in view are drawn. */
+/**
+ * A list of any length. Only the rows in view are drawn. It changes its layouts
+ * while rendering, so its data must not come from a transition or deferred value.
+ */
 export function List<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }
 ) {
@@ -28,13 +32,14 @@ export function List<Item>(
  * A browser reports layouts late, and FlashList throws on one for a row that
  * a shrunken list no longer has.
  */
-function Cell({ onLayout, ...props }: ViewProps) {
-  const report = useRef(onLayout)
-  useLayoutEffect(() => {
-    report.current = onLayout
-    return () => {
-      report.current = undefined
-    }
-  }, [onLayout])
-  return <View {...props} onLayout={(event) => report.current?.(event)} />
+function Cell({ index, onLayout, ...props }: ViewProps & { index: number }) {
+  const list = useFlashListContext()
+  return (
+    <View
+      {...props}
+      onLayout={(event) => {
+        if (list?.getRef()?.getLayout(index)) onLayout?.(event)
+      }}
+    />
+  )
 }

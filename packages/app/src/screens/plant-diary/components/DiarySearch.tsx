@@ -1,6 +1,7 @@
-import { startTransition, useEffect, useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { SearchField } from '@/components/ui/SearchField'
+import { useSettled } from '@/hooks/useSettled'
 
 /** Keeps the text to itself, so that a keystroke doesn't wait for the list. */
 export function DiarySearch({
@@ -10,10 +11,10 @@ export function DiarySearch({
 }) {
   const { t } = useTranslation()
   const [typed, setTyped] = useState('')
-  useEffect(
-    () => startTransition(() => onSearch(typed.trim())),
-    [onSearch, typed]
-  )
+  const query = useSettled(typed.trim(), 0) ?? ''
+  useEffect(() => {
+    onSearch(query)
+  }, [onSearch, query])
 
   return (
     <SearchField
