@@ -55,7 +55,7 @@ export function Readout({
     </View>
   )
   return (
-    <View className="absolute inset-x-[-8px] bottom-0 min-h-full flex-row items-center justify-between rounded-[20px] bg-tint py-[5px] pl-[12px]">
+    <View className="absolute inset-x-[-8px] bottom-0 min-h-full flex-row items-center justify-between rounded-[20px] bg-tint py-[3px] pl-[12px]">
       {onOpen ? (
         <Touchable
           label={spoken(t('chart.openEntry'), value, status, detail)}
