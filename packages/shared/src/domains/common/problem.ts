@@ -5,7 +5,7 @@ import type { Quantity } from '../units/quantities'
 
 /** Why an input is refused. The app words it in the grower's language. */
 export type Problem =
-  | { code: 'required' | 'notANumber' | 'notWhole' | 'inFuture' }
+  | { code: 'required' | 'notChosen' | 'notANumber' | 'notWhole' | 'inFuture' }
   | { code: 'noDate' | 'minNotBelowMax' | 'noPlantChosen' | 'gone' }
   | { code: 'nameTaken' }
   | { code: 'tooLong'; limit: number }

@@ -36,7 +36,7 @@ export const stoodTogether = (plants: readonly Plant[]) =>
   )
 
 /** Why grams per watt would mislead, or can't be had. */
-type WattGap = 'noLamp' | 'running' | 'unweighed' | 'severalRuns'
+type WattGap = 'ended' | 'noLamp' | 'running' | 'unweighed' | 'severalRuns'
 
 /** The plants' dry weight over a lamp's power, once all of one run is weighed. */
 export function gramsPerWattOf(
@@ -45,6 +45,7 @@ export function gramsPerWattOf(
 ): number | WattGap {
   const bearing = plants.filter((plant) => !plant.ended)
   const dry = weighingOf(bearing, 'dryG')
+  if (bearing.length === 0) return 'ended'
   if (!lampWatts) return 'noLamp'
   if (bearing.some(isRunning)) return 'running'
   if (!dry || dry.plants < bearing.length) return 'unweighed'

@@ -19,7 +19,7 @@ export function readEndDraft(
   today: Day
 ) {
   const read = formReader(STORED_UNITS)
-  read.check('reason', !reason && { code: 'required' })
+  read.check('reason', !reason && { code: 'notChosen' })
   read.check(
     'date',
     date

@@ -20,7 +20,7 @@ export function readMoveDraft(
 ) {
   const { growId = from.id, date = today } = draft
   const read = formReader(STORED_UNITS)
-  read.check('growId', growId === from.id && { code: 'required' })
+  read.check('growId', growId === from.id && { code: 'notChosen' })
   read.check('date', !draft.date && { code: 'noDate' })
   // A move can be noted late, so phase changes since then are no obstacle.
   read.check('date', checkNextDay({ ...plant, phaseChanges: [] }, date, today))

@@ -3,6 +3,7 @@ import type { Translation } from '@/i18n/translation'
 
 export const problem: Translation<typeof en.problem> = {
   required: 'Bitte ausfüllen.',
+  notChosen: 'Bitte auswählen.',
   notANumber: 'Gib eine Zahl ein.',
   notWhole: 'Gib eine ganze Zahl ein.',
   outOfBounds: 'Muss zwischen {{min}} und {{max}} liegen.',

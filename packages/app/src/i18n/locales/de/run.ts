@@ -12,6 +12,7 @@ export const run: Translation<typeof en.run> = {
   lampPart:
     'Anteil dieser Pflanze, unter einer gemeinsamen Lampe mit {{watts}}',
   wattGap: {
+    ended: 'Vorzeitig beendet',
     noLamp: 'Im Grow fehlt die Lampenleistung',
     running: 'Sobald alles geerntet ist',
     unweighed: 'Sobald alles trocken gewogen ist',

@@ -1,5 +1,6 @@
 export const problem = {
   required: 'Fill this in.',
+  notChosen: 'Choose one.',
   notANumber: 'Enter a number.',
   notWhole: 'Enter a whole number.',
   outOfBounds: 'Must be between {{min}} and {{max}}.',

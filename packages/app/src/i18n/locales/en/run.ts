@@ -8,6 +8,7 @@ export const run = {
   lamp: '{{watts}} lamp',
   lampPart: 'This plant’s part, under a shared {{watts}} lamp',
   wattGap: {
+    ended: 'Ended early',
     noLamp: 'No lamp power set for the grow',
     running: 'Once everything is harvested',
     unweighed: 'Needs every dry weight',

@@ -22,7 +22,7 @@ test('an ended plant has no harvest, score or phase change until it resumes', as
   await press('More options')
   await press('End early')
   await press('Save')
-  expectShown('Fill this in.')
+  expectShown('Choose one.')
 
   await press('Male')
   await pickDate('Date', '2026-04-12')

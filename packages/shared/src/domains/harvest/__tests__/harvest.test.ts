@@ -95,7 +95,7 @@ describe('yield', () => {
     expect(gramsPerWattOf(weighed, undefined)).toBe('noLamp')
     expect(gramsPerWattOf([...weighed, reverted], 150)).toBe('running')
     expect(gramsPerWattOf([...weighed, harvested()], 150)).toBe('unweighed')
-    expect(gramsPerWattOf([ended], 150)).toBe('unweighed')
+    expect(gramsPerWattOf([ended], 150)).toBe('ended')
     expect(gramsPerWattOf([...weighed, successor], 150)).toBe('severalRuns')
   })
 })
