@@ -1,21 +1,29 @@
 import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import type { UseCase } from '@/contexts/ServicesContext'
+import { type UseCase, useRun } from '@/contexts/ServicesContext'
 import { useCommand } from '@/hooks/useCommand'
-import { notifyDone, notifyFailed } from '@/utils/notify'
+import { type Action, notifyDone, notifyFailed } from '@/utils/notify'
 
 /** Says that something is done and offers Undo, which outlives the caller. */
 export function useUndo<Input>(revert: (input: Input) => UseCase<unknown>) {
   const { t } = useTranslation()
-  const undo = useRef<() => void>(undefined)
-  const action = (label: string) => ({ label, onClick: () => undo.current?.() })
+  const run = useRun()
+  const retry = useRef<Action>(undefined)
   const { mutate } = useCommand(revert, {
-    onDone: () => notifyDone(t('logging.undone')),
-    onFail: (message) => notifyFailed(message, action(t('common.tryAgain'))),
+    onDone() {
+      retry.current?.onLapse?.()
+      notifyDone(t('logging.undone'))
+    },
+    onFail: (message) => notifyFailed(message, retry.current),
   })
 
-  return (message: string, input: Input) => {
-    undo.current = () => mutate(input)
-    notifyDone(message, action(t('logging.undo')))
+  /** `afterwards` runs once Undo has worked, or is no longer on offer. */
+  return (message: string, input: Input, afterwards?: UseCase<void, never>) => {
+    const action = {
+      onClick: () => mutate(input),
+      onLapse: afterwards && (() => void run(afterwards)),
+    }
+    retry.current = { ...action, label: t('common.tryAgain') }
+    notifyDone(message, { ...action, label: t('logging.undo') })
   }
 }

@@ -10,9 +10,11 @@ import { toast } from 'sonner-native'
 import { announceToast } from '@/components/ui/access/Announcer'
 import { OfferToast } from '@/components/ui/OfferToast'
 
-interface Action {
+export interface Action {
   label: string
   onClick: () => void
+  /** Told when the offer has gone without being taken. */
+  onLapse?: () => void
 }
 
 const LONG_MS = 8000
@@ -23,13 +25,23 @@ const tick = () =>
     ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
     : impactAsync(ImpactFeedbackStyle.Light)
 
-function offer(message: string, { label, onClick }: Action) {
+function offer(message: string, { label, onClick, onLapse }: Action) {
+  // A toast that is fading out can still be pressed.
+  let isOpen = true
+  const lapse = () => {
+    if (isOpen) onLapse?.()
+    isOpen = false
+  }
   const onPress = () => {
+    if (!isOpen) return
+    isOpen = false
     toast.dismiss()
     onClick()
   }
   toast.custom(createElement(OfferToast, { message, label, onPress }), {
     duration: LONG_MS,
+    onDismiss: lapse,
+    onAutoClose: lapse,
   })
 }
 
@@ -43,6 +55,8 @@ export function notifyDone(message: string, action?: Action) {
 }
 
 export function notifyFailed(message: string, action?: Action) {
+  // An offer that is merely pushed out would not be told.
+  toast.dismiss()
   if (action) offer(message, action)
   else toast.error(message, { duration: LONG_MS })
   announceToast(message)

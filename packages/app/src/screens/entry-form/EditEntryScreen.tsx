@@ -59,9 +59,9 @@ function DeleteButton({
 }) {
   const { t } = useTranslation()
   const offerUndo = useUndo(revertEntries)
-  const askToDelete = useDeletion(deleteEntries, (before) => {
+  const askToDelete = useDeletion(deleteEntries, ({ entries, makeFinal }) => {
     goBack()
-    offerUndo(t('entry.deleted'), { before, after: [] })
+    offerUndo(t('entry.deleted'), { before: entries, after: [] }, makeFinal)
   })
   const question = {
     title: t('entry.deleteTitle'),

@@ -1,8 +1,9 @@
+import { photoNamesOf } from '@fanleaf/shared/backup/format'
 import type { Entry } from '@fanleaf/shared/entry/schema'
 import * as Effect from 'effect/Effect'
 import { now } from '@/services/diary/now'
 import { requireOpenDiary } from '@/services/entries/require-open-diary'
-import { releasePhotosOfEntries } from '@/services/photos/release-photos'
+import { releasePhotos } from '@/services/photos/release-photos'
 import { commitRemoval } from '@/services/recovery/commit-removal'
 
 /** A new entry has nothing before it, and a deleted one nothing after. */
@@ -21,8 +22,8 @@ export const revertEntries = Effect.fnUntraced(function* ({
 }: EntryChange) {
   const updatedAt = yield* now
   yield* requireOpenDiary([...before, ...after])
-  yield* releasePhotosOfEntries(
-    [...before, ...after],
+  yield* releasePhotos(
+    photoNamesOf(after),
     commitRemoval({
       remove: { entries: after },
       put: { entries: before.map((entry) => ({ ...entry, updatedAt })) },

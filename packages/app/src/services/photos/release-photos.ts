@@ -1,6 +1,5 @@
 import { photoNamesOf } from '@fanleaf/shared/backup/format'
 import { digestFor } from '@fanleaf/shared/diary/plant-report'
-import type { Entry } from '@fanleaf/shared/entry/schema'
 import type { Plant } from '@fanleaf/shared/plant/schema'
 import * as Effect from 'effect/Effect'
 import { DiaryRepository } from '@/services/diary/repository'
@@ -8,32 +7,28 @@ import { keepPhotos } from '@/services/photos/keep-photos'
 import { noteLoosePhotos } from '@/services/photos/loose-photos'
 import { sweepPhotos } from '@/services/photos/sweep-photos'
 
-/** Outlasts the toast that offers Undo, also one that a finger held up. */
-const UNDOABLE_MS = 15_000
-
-/** Runs a commit, then deletes those of the photos that nothing names any more. */
-export const releasePhotos = Effect.fnUntraced(function* <E, R>(
+/**
+ * Runs a commit that can be undone. The photos stay until what it gives is run:
+ * that deletes those that nothing names any more.
+ */
+export const releasePhotosLater = Effect.fnUntraced(function* <E, R>(
   names: readonly string[],
-  commit: Effect.Effect<void, E, R>,
-  delayMs = 0
+  commit: Effect.Effect<void, E, R>
 ) {
-  if (names.length === 0) return yield* commit
+  if (names.length === 0) return yield* Effect.as(commit, Effect.void)
   const letGo = Effect.andThen(keepPhotos(names), sweepPhotos)
   yield* noteLoosePhotos(names).pipe(
     Effect.andThen(commit),
-    Effect.ensuring(
-      delayMs > 0
-        ? Effect.asVoid(Effect.forkDetach(Effect.delay(letGo, delayMs)))
-        : letGo
-    )
+    Effect.onError(() => letGo)
   )
+  return letGo
 })
 
-/** For a commit that removes entries. Their files stay while it can be undone. */
-export const releasePhotosOfEntries = <E, R>(
-  entries: readonly Entry[],
+/** Runs a commit, then deletes those of the photos that nothing names any more. */
+export const releasePhotos = <E, R>(
+  names: readonly string[],
   commit: Effect.Effect<void, E, R>
-) => releasePhotos(photoNamesOf(entries), commit, UNDOABLE_MS)
+) => Effect.flatten(releasePhotosLater(names, commit))
 
 /** For a commit that removes whole plants. */
 export const releasePhotosOfPlants = Effect.fnUntraced(function* <E, R>(

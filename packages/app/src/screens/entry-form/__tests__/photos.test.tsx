@@ -150,12 +150,25 @@ test('Undo brings a photo back, and its file goes once the offer has passed', as
   expect(photosOn(app)).toEqual([])
 })
 
+test('a photo’s file stays for as long as Undo is tried again', async () => {
+  const app = await openEntry()
+  await press('Delete entry')
+  await press('Delete')
+  for (const offer of ['Undo', 'Try again', 'Try again']) {
+    await wait(6000)
+    app.repository.failNextWrite()
+    await press(offer)
+  }
+  await press('Try again')
+  expect((await app.stored()).entries).toHaveLength(1)
+  expect(photosOn(app)).toEqual(['bud.jpg'])
+})
+
 test('undoing a save removes the photo’s file', async () => {
   const app = await openForm()
   app.photoPicker.offer({})
   await press('Camera')
   await press('Save')
   await press('Undo')
-  await wait(20_000)
   expect(photosOn(app)).toEqual([])
 })
