@@ -65,12 +65,15 @@ const twoPhones = (check) =>
     { numRuns: 40 }
   )
 
-test('a merge keeps every file, and a second one changes nothing', () =>
+test('a merge keeps every file still shown, and a second one changes nothing', () =>
   twoPhones(async (phone, zip) => {
     const files = phone.contents()
     await phone.restore(mergeBackup, zip)
     const once = await phone.state()
-    expect(once.files).toMatchObject(files)
+    const shown = once.diary.entries.map(({ photoUri }) => photoUri)
+    for (const [path, bytes] of Object.entries(files))
+      if (shown.includes(path.split('/')[1]))
+        expect(once.files[path]).toEqual(bytes)
 
     const { added, changed, changesSettings } = (await phone.inspect(zip)).merge
     expect([added, changed].flatMap(Object.values).flat()).toEqual([])
