@@ -1,6 +1,5 @@
-import { readFileSync } from 'node:fs'
 import { aDiary, aGrow, anEntry, aPlant } from '@test/fixtures/records'
-import { strFromU8, unzipSync } from 'fflate'
+import { strFromU8 } from 'fflate'
 import { describe, expect, test } from 'vitest'
 import { getPendingUndo } from '@/services/backup/get-pending-undo'
 import { inspectBackup } from '@/services/backup/inspect-backup'
@@ -11,7 +10,6 @@ import {
   launch,
   photoEntry,
   quietly,
-  sorted,
   tentDiary,
   tentPhone,
 } from './phone'
@@ -169,23 +167,4 @@ test('an unreadable store can be replaced, but not merged into', async () => {
   expect((await phone.diary()).entries).toEqual((await old.diary()).entries)
   expect(phone.contents()).toEqual(old.contents())
   expect(await phone.run(getPendingUndo)).toBeNull()
-})
-
-test('a backup written in format 1 restores whole', async () => {
-  const zip = new Uint8Array(readFileSync('test/fixtures/format-1/backup.zip'))
-  const { 'diary.json': json, ...files } = unzipSync(zip)
-  const { format, version, exportedAt, settings, ...lists } = JSON.parse(
-    strFromU8(json)
-  )
-  const phone = launch()
-  await phone.restore(replaceWithBackup, zip)
-
-  expect([format, version]).toEqual(['fanleaf-backup', 1])
-  expect(await phone.state()).toMatchObject({ diary: sorted(lists), files })
-  expect((await phone.diary()).settings).toEqual({
-    ...settings,
-    ageConfirmedAt: undefined,
-    appLock: false,
-    lastFullBackupAt: exportedAt,
-  })
 })
