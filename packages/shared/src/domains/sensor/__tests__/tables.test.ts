@@ -21,6 +21,10 @@ test.each([
     ['Time,Temp,RH', `${EIGHT},22,0.55`, `${NINE},24,0.57`],
   ],
   [
+    'a dropout written as zeros',
+    ['Time,Temp,RH', `${EIGHT},22,55`, '2026-11-03 08:30,0,0', `${NINE},24,57`],
+  ],
+  [
     'the same header twice',
     ['Time,Temp,RH', `${EIGHT},22,55`, '\ufeffTIME,TEMP,RH', `${NINE},24,57`],
   ],

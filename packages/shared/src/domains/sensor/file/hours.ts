@@ -84,6 +84,12 @@ export function samplerOf(
     for (const { stretch, start, end } of runs) {
       const { toInstant } = stretch
       for (let i = start; i < end; i++) {
+        // Some loggers write zeros while their probe is out of reach.
+        if (rhs[i] === 0 && temps[i] === 0) {
+          drop(temps, i)
+          drop(rhs, i)
+          continue
+        }
         const celsius = ((temps[i] as number) - offset) / factor
         const percent = (rhs[i] as number) * toPercent
         const temp =
