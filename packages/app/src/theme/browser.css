@@ -6,6 +6,10 @@
   color-scheme: dark;
 }
 
+input {
+  text-overflow: ellipsis;
+}
+
 /* Two tones, so that the ring also shows on photos and filled buttons. */
 :where(:focus-visible, input:focus-within):where(
   :not([class*="outline-none"], [role="heading"])

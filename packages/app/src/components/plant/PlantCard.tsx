@@ -35,9 +35,9 @@ export function PlantCard({ report }: { report: PlantReport }) {
       className="gap-2.5"
       onPress={() => router.navigate(`/plant/${plant.id}`)}
     >
-      <View className="flex-row items-center gap-[12px]">
+      <View className="flex-row flex-wrap items-center gap-[12px]">
         <PlantPicture photo={report.digest.lastPhoto} />
-        <View className="flex-1">
+        <View className="shrink grow basis-24">
           <Text variant="title">{plant.name}</Text>
           <Text variant="small" tone="muted">
             {plant.strainName ?? t(`terms.plantType.${plant.type}`)}

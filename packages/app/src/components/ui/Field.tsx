@@ -43,7 +43,7 @@ export function Field({
   children,
 }: FieldProps & { noteId?: string; children: ReactNode }) {
   return (
-    <View className={cx('gap-1.5', className)}>
+    <View className={cx('max-w-full gap-1.5', className)}>
       <Text variant="small" tone="muted">
         {label}
       </Text>

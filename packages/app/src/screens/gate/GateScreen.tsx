@@ -20,7 +20,7 @@ export function GateScreen() {
 
   if (hasDeclined) {
     return (
-      <Screen>
+      <Screen key="blocked">
         <ScrollView contentContainerClassName="grow justify-center px-[16px]">
           <Notice
             icon="block"
@@ -34,7 +34,7 @@ export function GateScreen() {
 
   return (
     <Screen>
-      <ScrollView contentContainerClassName="grow justify-between gap-4">
+      <ScrollView contentContainerClassName="grow justify-between gap-4 md:justify-center">
         <View className={COLUMN}>
           <View className="items-center gap-1 pt-14 pb-7">
             <LeafMark size={112} />

@@ -31,7 +31,7 @@ export function OverviewScreen() {
         <View
           className={cx(
             COLUMN,
-            '-mt-[32px] gap-3 rounded-t-sheet bg-page pt-5'
+            '-mt-[32px] gap-3 rounded-t-sheet bg-page pt-5 md:mt-0'
           )}
         >
           <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">

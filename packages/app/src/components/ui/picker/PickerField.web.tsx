@@ -62,7 +62,9 @@ export function PickerField({
         }}
         className={cx(
           fieldBox(error),
-          'w-full min-w-0 px-[16px] font-regular text-base text-ink'
+          'w-full min-w-0 px-[16px] font-regular text-ink',
+          // The input has one line, which large text must fit.
+          mode === 'datetime' ? 'text-[length:min(1rem,6.2vw)]' : 'text-base'
         )}
       />
     </Field>

@@ -10,7 +10,7 @@ import { StrainFields } from '@/components/strain/StrainFields'
 import { IconButton } from '@/components/ui/IconButton'
 import { KeyboardInset } from '@/components/ui/keyboard/Keyboard'
 import { Overlay } from '@/components/ui/overlay/Overlay'
-import { Text } from '@/components/ui/Text'
+import { PinnedTitle } from '@/components/ui/PinnedTitle'
 import { useForm } from '@/hooks/useForm'
 import { saveOwnStrain } from '@/services/strains/save-own-strain'
 import { cx } from '@/utils/join'
@@ -43,9 +43,7 @@ export function StrainPicker({ onPick, onClose }: Props) {
                 label={t('common.back')}
                 onPress={onClose}
               />
-              <Text role="heading" variant="title" className="flex-1">
-                {title}
-              </Text>
+              <PinnedTitle title={title} />
             </View>
             <StrainBrowser autoFocus onPick={onPick} onAdd={setNewName} />
           </KeyboardInset>

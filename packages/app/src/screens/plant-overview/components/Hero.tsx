@@ -18,11 +18,11 @@ export function Hero() {
   )
 
   return (
-    <View className="h-[200px] w-full max-w-column self-center overflow-hidden bg-canopy">
+    <View className="h-[200px] w-full max-w-column self-center overflow-hidden bg-canopy md:mt-[16px] md:h-[260px] md:w-[608px] md:rounded-sheet">
       {digest.lastPhoto ? (
         <Touchable
           label={t('photo.latest')}
-          className="absolute inset-0"
+          className="web:-outline-offset-4 absolute inset-0"
           onPress={() => openPhoto({ plantId: plant.id })}
         >
           <Photo name={digest.lastPhoto} folder="photos" placeholder={leaf} />
