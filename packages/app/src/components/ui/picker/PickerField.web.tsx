@@ -64,7 +64,9 @@ export function PickerField({
           fieldBox(error),
           'w-full min-w-0 px-[16px] font-regular text-ink',
           // The input has one line, which large text must fit.
-          mode === 'datetime' ? 'text-[length:min(1rem,6.2vw)]' : 'text-base'
+          mode === 'datetime'
+            ? 'text-[length:min(1rem,6.2vw)]'
+            : 'text-[length:min(1rem,8.5vw)]'
         )}
       />
     </Field>
