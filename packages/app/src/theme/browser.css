@@ -20,6 +20,21 @@ input {
   box-shadow: 0 0 0 2px var(--page);
 }
 
+/* For a photo whose frame would clip a ring around it. */
+.focus-inside:focus-visible {
+  outline-offset: -4px;
+  box-shadow: none;
+}
+
+.focus-inside:focus-visible::after {
+  content: "";
+  position: absolute;
+  inset: 2px;
+  border: 2px solid var(--ink);
+  border-radius: inherit;
+  box-shadow: inset 0 0 0 2px var(--page);
+}
+
 /* A control that takes the focus scrolls clear of the floating tab bar. */
 [tabindex="0"] {
   scroll-margin-block: 8px 96px;

@@ -70,7 +70,7 @@ function Frame({
       label={usePhotoWords(plant, photo).label}
       aria-checked={isShown}
       className={cx(
-        'h-[52px] w-[48px] rounded-[14px] border-2 p-[2px]',
+        'focus-inside h-[52px] w-[48px] rounded-[14px] border-2 p-[2px]',
         isShown ? 'border-accent' : 'border-transparent'
       )}
       onPress={() => onShow(photo)}

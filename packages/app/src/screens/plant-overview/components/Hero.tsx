@@ -22,7 +22,7 @@ export function Hero() {
       {digest.lastPhoto ? (
         <Touchable
           label={t('photo.latest')}
-          className="web:-outline-offset-4 absolute inset-0"
+          className="focus-inside absolute inset-0 md:rounded-sheet"
           onPress={() => openPhoto({ plantId: plant.id })}
         >
           <Photo name={digest.lastPhoto} folder="photos" placeholder={leaf} />
