@@ -4,6 +4,7 @@ import { withDevServer } from './support/dev-server'
 // Two Metro runs in one checkout empty each other's style cache.
 test.describe.configure({ mode: 'default', timeout: 600_000 })
 
+const BUNDLING = { timeout: 240_000 }
 const SAGE = 'rgb(128, 172, 83)'
 
 test('npm run dev serves the real app, empty, to a browser and to a phone', ({
@@ -27,7 +28,7 @@ test('npm run dev serves the real app, empty, to a browser and to a phone', ({
     )
   }))
 
-test('npm run demo serves the sample diary', ({ app, baseURL }) =>
+test('npm run demo serves the sample diary', ({ app, page, baseURL }) =>
   withDevServer('demo', Number(new URL(baseURL).port) + 2, async (url) => {
     await app.open({ url })
     await expect(app.find('button', 'New grow')).toHaveCSS(
@@ -36,4 +37,10 @@ test('npm run demo serves the sample diary', ({ app, baseURL }) =>
     )
     await app.press(/^Haze 1 Flowering · Day 69/)
     await expect(app.find('heading', 'Haze 1')).toBeVisible()
+
+    // The dev server bundles these two when they are first asked for.
+    await app.tab('Charts')
+    await expect(page.locator('canvas').first()).toBeVisible(BUNDLING)
+    await app.open({ url: `${url}/strains` })
+    await expect(app.text(/^4,\d{3} strains$/)).toBeVisible(BUNDLING)
   }))
