@@ -37,7 +37,6 @@ export function Timeline<Item>({
     <List
       data={items}
       keyExtractor={(item) => entryOf(item).id}
-      getItemType={(item) => entryOf(item).type}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       ListFooterComponent={DockSpace}

@@ -22,6 +22,8 @@ export function List<Item>(
       // A browser takes any scrolling for a drag, and would end the typing
       // that shortened the list.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      // As on phones. Twice that, the browser's default, slows a search's keystrokes.
+      drawDistance={250}
       CellRendererComponent={Cell}
       {...props}
     />

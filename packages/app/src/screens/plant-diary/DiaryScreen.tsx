@@ -20,6 +20,15 @@ import { openEntry } from '@/utils/entry-routes'
 import { cx } from '@/utils/join'
 
 export function DiaryScreen() {
+  return (
+    <PlantTabScreen tab="diary">
+      <Entries />
+      <NewEntryFab />
+    </PlantTabScreen>
+  )
+}
+
+function Entries() {
   const { t } = useTranslation()
   const format = useFormat()
   const { plant, digest, rangeOn } = useOpenPlant()
@@ -44,39 +53,36 @@ export function DiaryScreen() {
   )
 
   return (
-    <PlantTabScreen tab="diary">
-      <Loaded query={entries}>
-        {(items) => (
-          <Timeline
-            items={searchEntries(items, query)}
-            entryOf={(entry) => entry}
-            headingOf={(day) => ({
-              title: t('plant.day', { day: growDayOn(plant, day) }),
-              aside: format.day(day, 'weekday'),
-            })}
-            renderCard={(entry) => (
-              <EntryCard
-                entry={entry}
-                rangeOn={rangeOn}
-                onPress={isOpen ? () => openEntry(entry) : undefined}
-              />
-            )}
-            header={header}
-            empty={
-              <Notice
-                icon="menu-book"
-                title={t(`entry.empty.${why}.title`)}
-                message={t(
-                  why === 'filtered' && query
-                    ? 'logging.search.noMatch'
-                    : `entry.empty.${why}.message`
-                )}
-              />
-            }
-          />
-        )}
-      </Loaded>
-      <NewEntryFab />
-    </PlantTabScreen>
+    <Loaded query={entries}>
+      {(items) => (
+        <Timeline
+          items={searchEntries(items, query)}
+          entryOf={(entry) => entry}
+          headingOf={(day) => ({
+            title: t('plant.day', { day: growDayOn(plant, day) }),
+            aside: format.day(day, 'weekday'),
+          })}
+          renderCard={(entry) => (
+            <EntryCard
+              entry={entry}
+              rangeOn={rangeOn}
+              onPress={isOpen ? () => openEntry(entry) : undefined}
+            />
+          )}
+          header={header}
+          empty={
+            <Notice
+              icon="menu-book"
+              title={t(`entry.empty.${why}.title`)}
+              message={t(
+                why === 'filtered' && query
+                  ? 'logging.search.noMatch'
+                  : `entry.empty.${why}.message`
+              )}
+            />
+          }
+        />
+      )}
+    </Loaded>
   )
 }

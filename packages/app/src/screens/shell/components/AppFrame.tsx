@@ -2,7 +2,7 @@ import {
   DEFAULT_SETTINGS,
   type Settings,
 } from '@fanleaf/shared/settings/schema'
-import type { ReactNode } from 'react'
+import { type ReactNode, useDeferredValue } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from '@/components/ui/keyboard/Keyboard'
 import { OverlayHost } from '@/components/ui/overlay/Overlay'
@@ -21,6 +21,8 @@ interface Props {
 
 /** What every screen stands on: theme, language, today, the lock, dialogs and toasts. */
 export function AppFrame({ settings = DEFAULT_SETTINGS, children }: Props) {
+  // Toasts bring Reanimated, which the first screen needn't wait for.
+  const isDrawn = useDeferredValue(true, false)
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
@@ -32,7 +34,7 @@ export function AppFrame({ settings = DEFAULT_SETTINGS, children }: Props) {
                   <OverlayHost>
                     <ConfirmProvider>{children}</ConfirmProvider>
                   </OverlayHost>
-                  <Toasts />
+                  {isDrawn && <Toasts />}
                 </AppLock>
               </LocaleProvider>
             </TodayProvider>
