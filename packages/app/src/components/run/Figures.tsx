@@ -21,14 +21,7 @@ export function FigureCards({ figures }: Props) {
           <Text variant="caption" tone="muted">
             {label}
           </Text>
-          <Text variant="figure" tone={text ? 'ink' : 'muted'}>
-            {text ?? NO_VALUE}
-          </Text>
-          {detail ? (
-            <Text variant="caption" tone="muted">
-              {detail}
-            </Text>
-          ) : null}
+          <FigureValue variant="figure" text={text} detail={detail} />
         </Card>
       ))}
     </View>
@@ -60,4 +53,25 @@ export function FigureRows({ figures }: Props) {
       </Text>
     </View>
   ))
+}
+
+export function FigureValue({
+  variant,
+  text,
+  detail,
+}: Pick<Props['figures'][number], 'text' | 'detail'> & {
+  variant: 'figure' | 'title'
+}) {
+  return (
+    <>
+      <Text variant={variant} tone={text ? 'ink' : 'muted'}>
+        {text ?? NO_VALUE}
+      </Text>
+      {detail ? (
+        <Text variant="caption" tone="muted">
+          {detail}
+        </Text>
+      ) : null}
+    </>
+  )
 }

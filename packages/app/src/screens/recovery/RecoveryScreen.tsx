@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { Restore } from '@/components/backup/Restore'
+import { RestoreRow } from '@/components/backup/RestoreRow'
 import { Screen, ScreenScroll } from '@/components/layout/Screen'
 import { Button } from '@/components/ui/Button'
 import { Notice } from '@/components/ui/Notice'
@@ -68,19 +68,7 @@ export function RecoveryScreen({ reason, snapshot, hasRemains }: Trouble) {
               onPress={exportReadable}
             />
           )}
-          {isOurs && (
-            <Restore>
-              {(pick) => (
-                <Row
-                  icon="settings-backup-restore"
-                  label={t('backup.restore.label')}
-                  detail={t('backup.restore.detail')}
-                  disabled={disabled}
-                  onPress={pick}
-                />
-              )}
-            </Restore>
-          )}
+          {isOurs && <RestoreRow disabled={disabled} />}
           <Row
             isDestructive
             icon="delete-forever"

@@ -39,20 +39,22 @@ export function GaugeCard({
         </Text>
       </View>
       <Figure quantity={metric} value={reading?.value} />
-      {reading && (
-        <Pill
-          look={LIGHT_OF[reading.verdict]}
-          text={t(`terms.verdict.${reading.verdict}`)}
-        />
-      )}
-      <Text variant="caption" tone="muted">
-        {reading
-          ? dotted(
-              t('terms.daysAgo', { count: reading.ageDays }),
-              isScored && !reading.isRecent && t('plant.score.leftOut')
-            )
-          : t('plant.noReading')}
-      </Text>
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 self-stretch">
+        {reading && (
+          <Pill
+            look={LIGHT_OF[reading.verdict]}
+            text={t(`terms.verdict.${reading.verdict}`)}
+          />
+        )}
+        <Text variant="caption" tone="muted">
+          {reading
+            ? dotted(
+                t('terms.daysAgo', { count: reading.ageDays }),
+                isScored && !reading.isRecent && t('plant.score.leftOut')
+              )
+            : t('plant.noReading')}
+        </Text>
+      </View>
       {reading && <SourceNote reading={reading} />}
       <LeafOffsetNote offsetC={reading?.leafOffsetC} />
       <TrendLine metric={metric} range={range} reading={reading} />

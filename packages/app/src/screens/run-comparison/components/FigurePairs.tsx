@@ -1,4 +1,5 @@
 import { View } from 'react-native'
+import { FigureValue } from '@/components/run/Figures'
 import { Group } from '@/components/ui/Rows'
 import { Text } from '@/components/ui/Text'
 import { NO_VALUE } from '@/i18n/number-formats'
@@ -47,14 +48,7 @@ export function FigurePairs({ title, hint, sides }: Props) {
             <View className="flex-row gap-[16px]">
               {cells.map(({ id, text, detail }) => (
                 <View key={id} className="flex-1">
-                  <Text variant="title" tone={text ? 'ink' : 'muted'}>
-                    {text ?? NO_VALUE}
-                  </Text>
-                  {detail ? (
-                    <Text variant="caption" tone="muted">
-                      {detail}
-                    </Text>
-                  ) : null}
+                  <FigureValue variant="title" text={text} detail={detail} />
                 </View>
               ))}
             </View>

@@ -1,7 +1,7 @@
 import { contentsOf } from '@fanleaf/shared/diary/contents'
 import { useTranslation } from 'react-i18next'
 import { FullBackup } from '@/components/backup/FullBackup'
-import { Restore } from '@/components/backup/Restore'
+import { RestoreRow } from '@/components/backup/RestoreRow'
 import { Group, Row } from '@/components/ui/Rows'
 import { useEraseAll } from '@/hooks/useEraseAll'
 import { useJsonExport } from '@/hooks/useJsonExport'
@@ -50,16 +50,7 @@ export function DataGroup() {
         detail={t('settings.export.detail')}
         onPress={exportBackup}
       />
-      <Restore>
-        {(pick) => (
-          <Row
-            icon="settings-backup-restore"
-            label={t('backup.restore.label')}
-            detail={t('backup.restore.detail')}
-            onPress={pick}
-          />
-        )}
-      </Restore>
+      <RestoreRow />
       <UndoRestoreRow />
       <Row
         isDestructive

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next'
+import { Restore } from '@/components/backup/Restore'
+import { Row } from '@/components/ui/Rows'
+
+export function RestoreRow({ disabled }: { disabled?: boolean }) {
+  const { t } = useTranslation()
+  return (
+    <Restore>
+      {(pick) => (
+        <Row
+          icon="settings-backup-restore"
+          label={t('backup.restore.label')}
+          detail={t('backup.restore.detail')}
+          disabled={disabled}
+          onPress={pick}
+        />
+      )}
+    </Restore>
+  )
+}
