@@ -2,7 +2,7 @@ import { memoryFileStore } from '@test/stand-ins/memory-files'
 import * as Effect from 'effect/Effect'
 import * as Layer from 'effect/Layer'
 import { FileStore } from '@/services/files/file-store'
-import { reading } from '@/services/files/store-errors'
+import { tryRead } from '@/services/store/attempts'
 
 const HEIGHTS = { photos: 1200, thumbnails: 480 }
 
@@ -31,7 +31,7 @@ export const demoFileStore = (drawings) =>
         read(folder, name) {
           const drawing = drawings[`${folder}/${name}`]
           return drawing
-            ? reading(() => jpegOf(drawing, HEIGHTS[folder]))
+            ? tryRead(() => jpegOf(drawing, HEIGHTS[folder]))
             : store.read(folder, name)
         },
       })

@@ -1,7 +1,7 @@
 import { expect, test } from './support/app'
 import { withDevServer } from './support/dev-server'
 
-// Two Metro runs in one checkout empty each other's style cache.
+// One after the other: both servers would use the same NativeWind cache.
 test.describe.configure({ mode: 'default', timeout: 600_000 })
 
 const BUNDLING = { timeout: 240_000 }

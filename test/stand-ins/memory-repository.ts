@@ -40,7 +40,7 @@ function applyPlan(before, plan) {
   }
 }
 
-/** The repository in memory, with a switch that makes the next write fail. */
+/** The repository in memory. A test can have it refuse one write. */
 export function memoryRepository(diary = EMPTY_DIARY) {
   const stateOf = (whole) => applyPlan(undefined, planDiary(whole))
   let state = stateOf(diary)

@@ -27,7 +27,7 @@ const light = {
 }
 
 export type ColorName = keyof typeof light
-export type Palette = Record<ColorName, string>
+type Palette = Record<ColorName, string>
 
 const dark: Palette = {
   ...light,
@@ -55,7 +55,6 @@ export const PALETTES = { light, dark }
 
 export const FONTS = {
   regular: 'SpaceGrotesk_400Regular',
-  medium: 'SpaceGrotesk_500Medium',
   semibold: 'SpaceGrotesk_600SemiBold',
   bold: 'SpaceGrotesk_700Bold',
 }

@@ -1,6 +1,5 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons'
 import { SpaceGrotesk_400Regular } from '@expo-google-fonts/space-grotesk/400Regular'
-import { SpaceGrotesk_500Medium } from '@expo-google-fonts/space-grotesk/500Medium'
 import { SpaceGrotesk_600SemiBold } from '@expo-google-fonts/space-grotesk/600SemiBold'
 import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold'
 import { useFonts } from 'expo-font'
@@ -9,7 +8,6 @@ import { useFonts } from 'expo-font'
 export function useAppFonts() {
   const [loaded, error] = useFonts({
     SpaceGrotesk_400Regular,
-    SpaceGrotesk_500Medium,
     SpaceGrotesk_600SemiBold,
     SpaceGrotesk_700Bold,
     ...MaterialIcons.font,

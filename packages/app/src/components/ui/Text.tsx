@@ -25,7 +25,7 @@ const TONES = {
   amber: 'text-amber',
   red: 'text-red',
 }
-export type Tone = keyof typeof TONES
+type Tone = keyof typeof TONES
 
 interface Props extends TextProps {
   variant?: keyof typeof VARIANTS

@@ -15,8 +15,6 @@ export interface TextFieldProps
     Omit<TextInputProps, 'onChange' | 'value' | 'className'> {
   value: string
   onChange: (text: string) => void
-  /** For a screen reader, where the label alone lacks context. */
-  spokenLabel?: string
   /** Inside the outline, after the text. */
   trailing?: ReactNode
   /** Under the outline, while there is no error. */
@@ -26,7 +24,6 @@ export interface TextFieldProps
 
 export function TextField({
   label,
-  spokenLabel,
   error,
   hint,
   className,
@@ -50,7 +47,7 @@ export function TextField({
     >
       <View className={fieldBox(error, isFocused)}>
         <TextInput
-          aria-label={spokenLabel ?? label}
+          aria-label={label}
           {...described}
           // In a browser Enter saves, and a refused value keeps the focus.
           blurOnSubmit={Platform.OS === 'web' ? false : undefined}

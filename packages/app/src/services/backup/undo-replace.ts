@@ -11,7 +11,7 @@ import { DiaryRepository } from '@/services/diary/repository'
 import { releasePhotos } from '@/services/photos/release-photos'
 import { mendDiary } from '@/services/recovery/mend-diary'
 
-export class NothingToUndo extends Schema.TaggedError<NothingToUndo>()(
+class NothingToUndo extends Schema.TaggedError<NothingToUndo>()(
   'NothingToUndo',
   {}
 ) {}

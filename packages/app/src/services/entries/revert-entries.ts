@@ -7,7 +7,7 @@ import { releasePhotos } from '@/services/photos/release-photos'
 import { commitRemoval } from '@/services/recovery/commit-removal'
 
 /** A new entry has nothing before it, and a deleted one nothing after. */
-export interface EntryChange {
+interface EntryChange {
   readonly before: readonly Entry[]
   readonly after: readonly Entry[]
 }

@@ -51,7 +51,7 @@ const saveToFolder = ({ name, mimeType, pieces }: OutgoingFile) =>
   })
 
 export const DeviceFileExchange = Layer.succeed(FileExchange, {
-  // React Native's share sheet carries files on iOS only.
+  // On Android, `Share` takes text and no file.
   send: (file) =>
     Effect.mapError(
       Platform.OS === 'ios' ? share(file) : saveToFolder(file),

@@ -9,7 +9,7 @@ import {
   tryToDiscard,
   withScratchFile,
 } from '@/services/files/native-files'
-import { reading, saving } from '@/services/files/store-errors'
+import { saving, tryRead } from '@/services/store/attempts'
 
 const directoryOf = (folder: Folder) => new Directory(Paths.document, folder)
 
@@ -31,19 +31,19 @@ const store = FileStore.of({
     ).pipe(saving),
 
   read: (folder, name) =>
-    reading(async () => {
+    tryRead(async () => {
       const file = fileAt(folder, name)
       return file.exists ? file.bytes() : undefined
     }),
 
   uriOf: (folder, name) =>
-    reading(async () => {
+    tryRead(async () => {
       const file = fileAt(folder, name)
       return file.exists ? file.uri : undefined
     }),
 
   list: (folder) =>
-    reading(async () => {
+    tryRead(async () => {
       const directory = directoryOf(folder)
       return (directory.exists ? directory.list() : [])
         .filter((item) => item instanceof File)

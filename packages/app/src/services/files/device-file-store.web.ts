@@ -10,7 +10,7 @@ import {
 } from 'idb-keyval'
 import { blobOf } from '@/services/files/blob-of'
 import { FileStore, type Folder } from '@/services/files/file-store'
-import { reading, saving } from '@/services/files/store-errors'
+import { saving, tryRead } from '@/services/store/attempts'
 
 interface Row {
   readonly folder: Folder
@@ -56,13 +56,13 @@ export const DeviceFileStore = Layer.sync(FileStore, () => {
       ),
 
     read: (folder, name) =>
-      reading(async () => {
+      tryRead(async () => {
         const row = await get<Row>(keyOf(folder, name), rows)
         return row && new Uint8Array(await row.blob.arrayBuffer())
       }),
 
     uriOf: (folder, name) =>
-      reading(async () => {
+      tryRead(async () => {
         const key = keyOf(folder, name)
         const row = await get<Row>(key, rows)
         if (row && !urls.has(key)) urls.set(key, URL.createObjectURL(row.blob))
@@ -70,7 +70,7 @@ export const DeviceFileStore = Layer.sync(FileStore, () => {
       }),
 
     list: (folder) =>
-      reading(async () =>
+      tryRead(async () =>
         (await rowsIn(folder)).map(({ name, blob, modifiedAt }) => ({
           name,
           size: blob.size,

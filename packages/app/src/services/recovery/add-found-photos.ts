@@ -1,6 +1,7 @@
 import { midnightOf } from '@fanleaf/shared/calendar/day'
 import { dayOf, momentAt } from '@fanleaf/shared/calendar/moment'
 import type { Entry } from '@fanleaf/shared/entry/schema'
+import { lastDayOf } from '@fanleaf/shared/plant/history'
 import type { Plant } from '@fanleaf/shared/plant/schema'
 import * as Effect from 'effect/Effect'
 import { now } from '@/services/diary/now'
@@ -13,7 +14,7 @@ import { tidyFoundPhotos } from '@/services/recovery/found-photos'
 function momentFor({ modifiedAt }: StoredFile, plant: Plant) {
   const at = momentAt(new Date(modifiedAt))
   const first = plant.germinationDate
-  const last = plant.ended?.date ?? plant.harvestedAt
+  const last = lastDayOf(plant)
   if (dayOf(at) < first) return momentAt(midnightOf(first))
   return last && dayOf(at) > last ? momentAt(midnightOf(last)) : at
 }

@@ -12,7 +12,7 @@ import { seriesFolder } from '@/services/store/format'
 import { KeyValue } from '@/services/store/key-value'
 import { listFolders, salvageSeries } from '@/services/store/salvage'
 
-export interface Mended {
+interface Mended {
   readonly diary: Diary
   /** What each damaged plant or import comes to, by its id. Absent if none is. */
   readonly repairs?: {

@@ -24,3 +24,7 @@ export const tryDecode = <A>(decode: () => A) =>
 
 export const tryPlan = <A>(plan: () => A) =>
   Effect.try({ try: plan, catch: saveError })
+
+export const saving = Effect.mapError(
+  (cause: unknown) => new SaveError({ cause })
+)

@@ -23,7 +23,7 @@ import type { KeyValueStore } from '@/services/store/key-value'
 
 // Reads what a damaged store still holds, by its keys where an index is lost.
 
-export type Source = Pick<KeyValueStore, 'get' | 'keys'>
+type Source = Pick<KeyValueStore, 'get' | 'keys'>
 
 /** Counts what the device refuses to read as missing. */
 export const forgiving = (storage: Source): Source => ({

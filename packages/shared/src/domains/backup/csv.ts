@@ -17,7 +17,7 @@ import { BATCH } from './format'
 
 type NumberField = EntryNumber | (typeof METRICS)[Metric]['field']
 
-export type CsvColumn =
+type CsvColumn =
   | NumberField
   | 'date'
   | 'time'
@@ -41,7 +41,7 @@ export interface CsvStyle {
   readonly careKind: (kind: CareKind) => string
 }
 
-export interface CsvRow {
+interface CsvRow {
   readonly entry: Entry
   readonly plant: Plant
 }

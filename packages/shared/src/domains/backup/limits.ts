@@ -4,7 +4,7 @@ import { PHOTO_FOLDERS, type PhotoFile } from './format'
 const MB = 2 ** 20
 
 /** They hold for writing and reading alike: what is written can be restored. */
-export const BACKUP_LIMITS = {
+const BACKUP_LIMITS = {
   photos: 100_000,
   photoBytes: 64 * MB,
   allPhotosBytes: 100 * 1024 * MB,

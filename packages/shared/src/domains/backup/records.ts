@@ -21,7 +21,7 @@ export const byKey = (lists: Lists, name: StampedList) =>
     lists[name].map((record) => [keyOf(name, record), record])
   )
 
-export const perList = <A>(make: (name: StampedList) => A) =>
+const perList = <A>(make: (name: StampedList) => A) =>
   Object.fromEntries(STAMPED_LISTS.map((name) => [name, make(name)])) as Record<
     StampedList,
     A

@@ -14,7 +14,7 @@ import {
   ZIP64_EXTRA,
 } from './zip-records'
 
-export interface ZipInput {
+interface ZipInput {
   /** ASCII only. */
   readonly path: string
   readonly pieces: readonly Uint8Array[]

@@ -20,8 +20,6 @@ export const Day = Schema.String.check(
 ).pipe(Schema.brand('Day'))
 export type Day = typeof Day.Type
 
-export const isDay = Schema.is(Day)
-
 /** The date on the device's wall calendar at that instant. */
 export const dayAt = (date: Date) =>
   formatISO(date, { representation: 'date' }) as Day

@@ -7,7 +7,7 @@ const LONGEST_STEP = 3.5 * HOUR
 const NARROWEST_DAY = 14
 
 /** An hour, or whole days where hours have no room. */
-export interface Slice {
+interface Slice {
   readonly from: number
   to: number
   min: number

@@ -19,7 +19,7 @@ import {
 } from './points'
 import { HOUR, placed, xOfMoment } from './position'
 
-export interface GrowSensor {
+interface GrowSensor {
   readonly growId: string
   readonly sensor: string
 }

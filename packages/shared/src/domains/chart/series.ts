@@ -25,7 +25,7 @@ export interface Span {
 
 export interface BandStep extends Span, Range {}
 
-export interface Marker {
+interface Marker {
   readonly x: number
   readonly label: string
 }

@@ -27,7 +27,7 @@ export interface EntrySurroundings {
   readonly units: Units
 }
 
-export type Measurements = Partial<
+type Measurements = Partial<
   Record<EntryNumber | 'vpdKpa' | 'leafOffsetC' | 'dli', number>
 >
 

@@ -6,7 +6,7 @@ import { type EntryDraft, entryDraftOf } from './draft'
 import { dosesOf, type Entry } from './schema'
 
 /** Plants' last waterings of one mix, which one form can therefore repeat. */
-export type Pour = readonly [Entry, ...Entry[]]
+type Pour = readonly [Entry, ...Entry[]]
 
 const mixOf = (entry: Entry) =>
   JSON.stringify([

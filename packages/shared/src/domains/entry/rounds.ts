@@ -4,7 +4,7 @@ import type { Plant } from '../plant/schema'
 import type { Entry } from './schema'
 import { ENTRY_TYPES } from './types'
 
-export interface PlantEntry {
+interface PlantEntry {
   readonly plant: Plant
   readonly entry: Entry
 }

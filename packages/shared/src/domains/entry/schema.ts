@@ -56,7 +56,7 @@ export const Entry = Schema.Struct({
   lightHours: Schema.optionalKey(Measured('hours')),
   dli: Schema.optionalKey(Measured('dli')),
   careKind: Schema.optionalKey(CareKind),
-  /** A file name, since iOS moves the app's folder on every update. */
+  /** A bare file name: a full path wouldn't survive an update on iOS. */
   photoUri: Schema.optionalKey(PhotoName),
   note: Schema.optionalKey(Note),
   updatedAt: Moment,

@@ -6,7 +6,7 @@ import type { Grow } from '../grow/schema'
 import { isRunning } from '../plant/history'
 import type { Plant } from '../plant/schema'
 
-export interface Thirst {
+interface Thirst {
   /** Calendar days since the last watering or feeding. */
   readonly daysSince?: number
   /** Present from the day that water is due, on which it is 0. */

@@ -6,7 +6,7 @@ import type { Grow } from './schema'
 
 export type GrowInput = Unstamped<Grow>
 
-export interface GrowDraft
+interface GrowDraft
   extends Pick<
     Grow,
     'name' | 'location' | 'medium' | 'photoperiod' | 'startDate'

@@ -8,8 +8,7 @@ import type { Units } from '../units/schema'
 import { RECORD_DATES } from './record'
 import type { HarvestRecord } from './schema'
 
-export interface HarvestDraft
-  extends Omit<HarvestRecord, 'wetG' | 'dryG' | 'note'> {
+interface HarvestDraft extends Omit<HarvestRecord, 'wetG' | 'dryG' | 'note'> {
   readonly wetG: NumberInput
   readonly dryG: NumberInput
   readonly note: string

@@ -10,7 +10,7 @@ import {
 } from './phase-rules'
 import type { Phase, Plant } from './schema'
 
-export interface PhaseDraft {
+interface PhaseDraft {
   readonly phase: Phase
   readonly date: Day | undefined
 }

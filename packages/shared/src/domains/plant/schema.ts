@@ -21,7 +21,7 @@ export const PhaseChange = Schema.Struct({ phase: Phase, date: Day })
 export type PhaseChange = typeof PhaseChange.Type
 
 /** A move away from a grow, with what must outlive that grow. */
-export const PlantMove = Schema.Struct({
+const PlantMove = Schema.Struct({
   date: Day,
   fromGrowId: Id,
   fromGrowName: Name,

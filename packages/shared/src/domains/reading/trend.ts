@@ -4,7 +4,7 @@ import type { Units } from '../units/schema'
 import type { Metric } from './metrics'
 import { type Verdict, verdictOf } from './verdict'
 
-export interface Trend {
+interface Trend {
   readonly direction: 'up' | 'down' | 'steady'
   /** Absent while the readings stay equal, or inside the range. */
   readonly heading?: 'toward' | 'away' | 'past'

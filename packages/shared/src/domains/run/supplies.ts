@@ -1,5 +1,6 @@
 import { dosesOf, type Entry } from '../entry/schema'
 import { isWatering } from '../entry/types'
+import { concentrateFor } from '../recipe/mixing'
 
 export interface Supply {
   /** Over the entries that name an amount; absent if none does. */
@@ -30,11 +31,12 @@ export function suppliesOf(entries: readonly Entry[]) {
     if (!isWatering(entry)) continue
     const { amountMl } = entry
     add(water, amountMl)
-    for (const { product: name, dosageMlPerL } of dosesOf(entry)) {
+    for (const dose of dosesOf(entry)) {
+      const name = dose.product
       const key = name.toLowerCase().replace(/[\s-]/g, '')
       const product = products.get(key) ?? { key, name, ...NONE }
       products.set(key, product)
-      add(product, amountMl && (amountMl * dosageMlPerL) / 1000)
+      add(product, amountMl && concentrateFor(dose, amountMl))
     }
   }
   return {

@@ -51,7 +51,7 @@ export function weeksOf(hours: readonly HourSummary[]): SensorWeek[] {
     })
 }
 
-export interface WeekReport {
+interface WeekReport {
   readonly hours: number
   /** Of the hours with a value and a target, those whose mean was in range. */
   readonly shares: Record<SensorMetric, { hours: number; inRange: number }>

@@ -14,7 +14,7 @@ const GROUPED =
   /^([+-]?[1-9]\d{0,2}([.,\s'’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/
 
 /** Every number that a text can mean: none, one, or two for "1,250". */
-export function meaningsOf(typed: string): number[] {
+function meaningsOf(typed: string): number[] {
   const text = typed.trim().replace(/^[−–]/, '-')
   const meanings = PLAIN.test(text) ? [Number(text.replace(',', '.'))] : []
   const [, whole, , fraction = '0'] = GROUPED.exec(text) ?? []

@@ -11,7 +11,7 @@ export interface Scale {
   readonly offset: number
 }
 
-export interface QuantityRule {
+interface QuantityRule {
   readonly min: number
   readonly max: number
   /** The minimum itself is refused. */

@@ -1,4 +1,3 @@
-import { dayOf, type Moment } from '@fanleaf/shared/calendar/moment'
 import type { PreviewSensor } from '@fanleaf/shared/sensor/preview'
 import { useTranslation } from 'react-i18next'
 import { LeafOffsetNote } from '@/components/reading/LeafOffsetNote'
@@ -7,6 +6,7 @@ import { LabelledValue } from '@/components/ui/LabelledValue'
 import { Text } from '@/components/ui/Text'
 import { useFormat } from '@/i18n/LocaleContext'
 import { useMeansText } from '@/i18n/useMeansText'
+import { useMomentText } from '@/i18n/useMomentText'
 import { PreviewChart } from '@/screens/sensor-import/components/PreviewChart'
 
 interface Props {
@@ -19,9 +19,8 @@ export function PreviewCard({ readings, leafOffsetC }: Props) {
   const { t } = useTranslation()
   const format = useFormat()
   const meansText = useMeansText()
+  const when = useMomentText()
   const { name, unit, unitFrom, total } = readings
-  const when = (moment: Moment) =>
-    `${format.day(dayOf(moment), 'full')}, ${format.time(moment)}`
 
   return (
     <Card className="gap-2">

@@ -21,7 +21,7 @@ export function Step({ subtitle, footer, children }: Props) {
   )
 }
 
-export interface FileStepProps {
+interface FileStepProps {
   fileName: string
   onClose: () => void
 }

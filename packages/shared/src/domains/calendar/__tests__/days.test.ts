@@ -3,7 +3,7 @@ import * as Schema from 'effect/Schema'
 import fc from 'fast-check'
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest'
 import { outlookOf } from '../../plant/outlook'
-import { dayAt, daysBetween, isDay, midnightOf, noonOf, shiftDay } from '../day'
+import { Day, dayAt, daysBetween, midnightOf, noonOf, shiftDay } from '../day'
 import { dayOf, instantOf, Moment, momentAt, wallClockOf } from '../moment'
 
 const travelTo = (zone) => vi.stubEnv('TZ', zone)
@@ -104,7 +104,7 @@ test('an evening entry in Honolulu keeps its day and hour after travel', () => {
 
 test('only real dates, and times with an offset, are accepted', () => {
   const days = ['2028-02-29', '2026-02-29', '2026-13-01', '2026-3-1', '']
-  expect(days.filter(isDay)).toEqual(['2028-02-29'])
+  expect(days.filter(Schema.is(Day))).toEqual(['2028-02-29'])
   const moments = [
     '2026-04-10T20:00:00',
     '2026-04-31T20:00:00Z',

@@ -13,7 +13,7 @@ const lineOf = (...pairs) => ({
   points: pairs.map(([x, y]) => ({ x, y })),
 })
 
-test('acceptance check 9: five readings over three weeks are five points over the band', () => {
+test('five readings over three weeks are five points over the band', () => {
   const { curves, band, plot, pixelOf } = geometryOf(chartOf(), aFrame())
   const [{ marks }] = curves
   const dayWidth = (plot.right - plot.left) / 28
