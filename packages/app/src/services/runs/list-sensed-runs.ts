@@ -6,7 +6,7 @@ import { getOutline } from '@/services/diary/get-outline'
 import { listRuns } from '@/services/runs/list-runs'
 import { listSensorLogs } from '@/services/sensors/list-sensor-logs'
 
-/** The runs of those plants, with the sensor hours of each grow they stood in. */
+/** The runs of those plants, with the hours of the sensors that hung with them. */
 export const listSensedRuns = Effect.fnUntraced(function* (
   plantIds: readonly string[]
 ) {
@@ -14,7 +14,10 @@ export const listSensedRuns = Effect.fnUntraced(function* (
   const logsByGrow = new Map<string, readonly SensorLog[]>()
   for (const { id } of (yield* getOutline).grows) {
     if (runs.some(({ plant }) => hasStoodIn(plant, id)))
-      logsByGrow.set(id, yield* listSensorLogs(id))
+      logsByGrow.set(
+        id,
+        yield* listSensorLogs(id, (source) => !source.isElsewhere)
+      )
   }
   return runs.map(
     (run): Run => ({ ...run, sensors: sensorsBeside(run.plant, logsByGrow) })
