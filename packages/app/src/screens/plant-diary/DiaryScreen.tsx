@@ -8,15 +8,15 @@ import { Loaded } from '@/components/layout/Loaded'
 import { COLUMN } from '@/components/layout/Screen'
 import { NewEntryFab } from '@/components/plant/NewEntryFab'
 import { PlantTabScreen } from '@/components/plant/PlantTabScreen'
-import { EntryCard } from '@/components/timeline/EntryCard'
 import { Timeline } from '@/components/timeline/Timeline'
 import { ChoiceChips } from '@/components/ui/ChoiceChips'
 import { Aside, Notice } from '@/components/ui/Notice'
 import { useOpenPlant } from '@/contexts/PlantContext'
 import { useEntries } from '@/hooks/useEntries'
+import { useSettled } from '@/hooks/useSettled'
 import { useFormat } from '@/i18n/LocaleContext'
+import { DiaryCard } from '@/screens/plant-diary/components/DiaryCard'
 import { DiarySearch } from '@/screens/plant-diary/components/DiarySearch'
-import { openEntry } from '@/utils/entry-routes'
 import { cx } from '@/utils/join'
 
 export function DiaryScreen() {
@@ -28,12 +28,16 @@ export function DiaryScreen() {
   )
 }
 
+// A search draws these first and the rest in a later task, so typing never waits for both.
+const FIRST_MATCHES = 4
+
 function Entries() {
   const { t } = useTranslation()
   const format = useFormat()
-  const { plant, digest, rangeOn } = useOpenPlant()
+  const { plant, digest } = useOpenPlant()
   const [filter, setFilter] = useState<DiaryFilter>('all')
   const [query, setQuery] = useState('')
+  const isSettled = (useSettled(query, 0) ?? '') === query
   const entries = useEntries(plant.id, filter)
   const isOpen = isRunning(plant)
   const why = digest.entryCount > 0 ? 'filtered' : isOpen ? 'new' : 'closed'
@@ -56,19 +60,16 @@ function Entries() {
     <Loaded query={entries}>
       {(items) => (
         <Timeline
-          items={searchEntries(items, query)}
+          items={searchEntries(items, query).slice(
+            0,
+            isSettled ? undefined : FIRST_MATCHES
+          )}
           entryOf={(entry) => entry}
           headingOf={(day) => ({
             title: t('plant.day', { day: growDayOn(plant, day) }),
             aside: format.day(day, 'weekday'),
           })}
-          renderCard={(entry) => (
-            <EntryCard
-              entry={entry}
-              rangeOn={rangeOn}
-              onPress={isOpen ? () => openEntry(entry) : undefined}
-            />
-          )}
+          renderCard={(entry) => <DiaryCard entry={entry} />}
           header={header}
           empty={
             <Notice
