@@ -14,8 +14,9 @@ import {
   useLayoutEffect,
   useMemo,
 } from 'react'
-import { Platform, useColorScheme } from 'react-native'
+import { Platform } from 'react-native'
 import { PALETTES } from '@/theme/tokens'
+import { useSystemScheme } from '@/theme/useSystemScheme'
 
 const SchemeContext = createContext<keyof typeof PALETTES>('light')
 
@@ -30,7 +31,7 @@ interface Props {
 }
 
 export function ThemeProvider({ theme, children }: Props) {
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light'
+  const system = useSystemScheme() === 'dark' ? 'dark' : 'light'
   const scheme = theme === 'system' ? system : theme
 
   useLayoutEffect(() => {
