@@ -10,6 +10,7 @@ export const queryKeys = {
   outline: ['diary', 'outline'] as const,
   entries: (plantId: string, filter: string) =>
     ['diary', 'entries', plantId, filter] as const,
+  editedEntries: (after?: number) => ['diary', 'editedEntries', after] as const,
   runs: (plantIds: readonly string[]) => ['diary', 'runs', plantIds] as const,
   photos: (plantId: string) => ['diary', 'photos', plantId] as const,
   photoUri: (folder: string, name: string) =>

@@ -1,7 +1,7 @@
 import { midnightOf } from '@fanleaf/shared/calendar/day'
 import { dayOf, momentAt } from '@fanleaf/shared/calendar/moment'
 import type { Entry } from '@fanleaf/shared/entry/schema'
-import { lastDayOf } from '@fanleaf/shared/plant/history'
+import { isRunning, lastDayOf } from '@fanleaf/shared/plant/history'
 import type { Plant } from '@fanleaf/shared/plant/schema'
 import * as Effect from 'effect/Effect'
 import { now } from '@/services/diary/now'
@@ -37,6 +37,8 @@ export const addFoundPhotos = Effect.fnUntraced(function* (
       updatedAt,
     })
   )
-  yield* (yield* DiaryRepository).commit({ put: { entries } })
+  // Only its stamp tells the backup reminder that a closed diary has changed.
+  const plants = isRunning(plant) ? [] : [{ ...plant, updatedAt }]
+  yield* (yield* DiaryRepository).commit({ put: { entries, plants } })
   yield* Effect.ignore(tidyFoundPhotos)
 })

@@ -1,4 +1,4 @@
-import type { Moment } from '../calendar/moment'
+import { instantOf, type Moment } from '../calendar/moment'
 import { type Diary, KEY_OF, type ListName } from '../diary/schema'
 import { LIST_NAMES } from './format'
 
@@ -10,6 +10,9 @@ export type StampedList = Exclude<ListName, 'sensorHours'>
 export interface Stamped {
   readonly updatedAt: Moment
 }
+
+export const isEditedAfter = (instant: number) => (record: Stamped) =>
+  instantOf(record.updatedAt) > instant
 
 export const STAMPED_LISTS = LIST_NAMES.filter((name) => name !== 'sensorHours')
 

@@ -1,5 +1,5 @@
 import { aDiary, aGrow, anEntry } from '@test/fixtures/records'
-import { press, settle } from '@test/screens/actions'
+import { press, settle, wait } from '@test/screens/actions'
 import { openApp } from '@test/screens/open-app'
 import { screen } from '@testing-library/react-native'
 import * as Effect from 'effect/Effect'
@@ -129,12 +129,28 @@ test.each([
   expect(app.fileExchange.sent).toHaveLength(sent)
 })
 
+test('Home reminds of a back-dated entry, once it is drawn', async () => {
+  const diary = tentDiary({
+    settings: { lastFullBackupAt: '2026-03-15T12:00:00.000+01:00' },
+    entries: [anEntry({ updatedAt: '2026-03-20T12:00:00.000+01:00' })],
+  })
+  await openApp({ diary })
+  expect(screen.queryByText('Time for a backup')).toBeNull()
+  await wait(500)
+  await settle()
+  shows('Your entries since Mar 20 are in no full backup.')
+  await press('Back up now')
+  await settle()
+  expect(screen.queryByText('Time for a backup')).toBeNull()
+})
+
 test.each([
   [
     'en',
     '/grow/tent',
     'More options',
     'Export as CSV',
+    'Date,Time,Plant,Day,Phase,Type,Amount (ml),pH,EC (mS/cm),Runoff pH,Runoff EC (mS/cm),Temperature (°C),Humidity (%),PPFD (µmol/m²/s),Light hours (h),VPD (kPa),DLI (mol/m²/d),Product,Dosage (ml/L),Care,Note',
     /Haze 1,10,Seedling,Watering,500,6\.2/,
   ],
   [
@@ -142,11 +158,12 @@ test.each([
     '/plant/haze',
     'Weitere Optionen',
     'Als CSV exportieren',
+    'Datum;Uhrzeit;Pflanze;Tag;Phase;Art;Menge (ml);pH;EC (mS/cm);Drain-pH;Drain-EC (mS/cm);Temperatur (°C);Luftfeuchte (%);PPFD (µmol/m²/s);Lichtstunden (h);VPD (kPa);DLI (mol/m²/d);Produkt;Dosierung (ml/L);Pflege;Notiz',
     /Haze 1;10;Keimling;Gießen;500;6,2/,
   ],
 ])(
   'a CSV in %s comes from the menu of %s',
-  async (language, url, menu, item, line) => {
+  async (language, url, menu, item, header, line) => {
     const diary = tentDiary({
       settings: { language },
       entries: [anEntry({ ph: 6.2 })],
@@ -154,6 +171,7 @@ test.each([
     const app = await openApp({ diary, url })
     await press(menu)
     await press(item)
+    expect(app.fileExchange.sent[0].text).toContain(`${header}\r\n`)
     expect(app.fileExchange.sent[0].text).toMatch(line)
   }
 )

@@ -1,21 +1,19 @@
-import { backupDueSince } from '@fanleaf/shared/backup/reminder'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { FullBackup } from '@/components/backup/FullBackup'
 import { Button } from '@/components/ui/Button'
 import { Fact, Group, Row } from '@/components/ui/Rows'
-import { useToday } from '@/contexts/TodayContext'
+import { useBackupDueSince } from '@/hooks/useBackupDueSince'
 import { useCommand } from '@/hooks/useCommand'
 import { useFoundPhotos } from '@/hooks/useFoundPhotos'
-import { useOutline } from '@/hooks/useOutline'
 import { useFormat } from '@/i18n/LocaleContext'
 import { dismissReminder } from '@/services/backup/dismiss-reminder'
 
 export function BackupReminder() {
   const { t } = useTranslation()
   const format = useFormat()
-  const since = backupDueSince(useOutline(), useToday())
+  const since = useBackupDueSince()
   const dismiss = useCommand(() => dismissReminder)
   if (!since) return null
 
