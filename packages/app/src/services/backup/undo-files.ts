@@ -9,6 +9,7 @@ import * as Effect from 'effect/Effect'
 import * as Schema from 'effect/Schema'
 import { FileStore } from '@/services/files/file-store'
 import { writeJsonFile } from '@/services/files/json-files'
+import { tryRead } from '@/services/store/attempts'
 
 // Each replace leaves two files named after its instant: the diary as a JSON
 // backup, and the names of its photos, which stay where they are.
@@ -20,15 +21,16 @@ const PhotoNames = Schema.fromJsonString(Schema.Array(Schema.String))
 /** Newest first. One that is expired or half written isn't pending. */
 export const listUndos = Effect.gen(function* () {
   const store = yield* FileStore
-  const names = (yield* store.list('undo')).map(({ name }) => name)
-  return [...new Set(names.map((name) => Number.parseInt(name, 10)))]
+  const files = yield* store.list('undo')
+  return [...new Set(files.map(({ name }) => Number.parseInt(name, 10)))]
     .filter(Number.isFinite)
     .sort((a, b) => b - a)
     .map((replacedAt) => {
       const expiresAt = addDays(replacedAt, UNDO_DAYS).getTime()
-      const isWhole = names.includes(diaryFile(replacedAt))
-      const isPending = isWhole && Date.now() < expiresAt
-      return { replacedAt, expiresAt, isPending }
+      const diary = files.find(({ name }) => name === diaryFile(replacedAt))
+      const isPending = !!diary && Date.now() < expiresAt
+      const writtenAt = diary?.modifiedAt ?? replacedAt
+      return { replacedAt, expiresAt, writtenAt, isPending }
     })
 })
 
@@ -87,8 +89,10 @@ export const listUndoPhotos = listPendingUndos.pipe(
   Effect.map((lists) => lists.flat())
 )
 
-export const readUndoDiary = (replacedAt: number) =>
-  readFile(diaryFile(replacedAt), async (bytes) => {
-    const reader = await import('@fanleaf/shared/backup/read-document')
-    return (await reader.readDocument(bytes)).diary
-  })
+export const readUndoDiary = Effect.fnUntraced(function* (replacedAt: number) {
+  // Apart, since a reader that won't load doesn't make the file damaged.
+  const { readDocument } = yield* tryRead(
+    () => import('@fanleaf/shared/backup/read-document')
+  )
+  return (yield* readFile(diaryFile(replacedAt), readDocument)).diary
+})

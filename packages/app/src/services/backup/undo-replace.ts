@@ -9,22 +9,26 @@ import {
 } from '@/services/backup/undo-files'
 import { DiaryRepository } from '@/services/diary/repository'
 import { releasePhotos } from '@/services/photos/release-photos'
+import { finishUndos } from '@/services/recovery/deletions'
 import { mendDiary } from '@/services/recovery/mend-diary'
+import { inTurn } from '@/services/recovery/snapshot-files'
 
 class NothingToUndo extends Schema.TaggedError<NothingToUndo>()(
   'NothingToUndo',
   {}
 ) {}
 
-/** Brings back the diary from before the last replace, and keeps later edits. */
+/** Brings back the diary from before the last replace, with the changes since. */
 export const undoReplace = Effect.gen(function* () {
   const repository = yield* DiaryRepository
   const [undo] = yield* listPendingUndos
-  const { replacedAt } = undo ?? (yield* new NothingToUndo())
+  if (!undo) return yield* new NothingToUndo()
+  const { replacedAt } = undo
+  yield* inTurn(Effect.ignore(finishUndos))
   const before = yield* readUndoDiary(replacedAt)
   const present = yield* mendDiary
   const undoing = repository
-    .replaceAll(diaryAfterUndo(before, present, replacedAt, Date.now()))
+    .replaceAll(diaryAfterUndo(before, present, undo, Date.now()))
     .pipe(
       Effect.andThen(Effect.ignore(removeUndo(replacedAt))),
       Effect.uninterruptible

@@ -1,3 +1,4 @@
+import type { RemovedKeys } from '@fanleaf/shared/backup/undo'
 import type { Change } from '@fanleaf/shared/diary/change'
 import { COLLECTION_NAMES } from '@fanleaf/shared/diary/schema'
 import * as Effect from 'effect/Effect'
@@ -11,7 +12,7 @@ import {
 } from '@/services/recovery/snapshot-files'
 import { seriesFolder } from '@/services/store/format'
 
-function struckOff(head: Head, { remove = {} }: Change): Head {
+function struckOff(head: Head, { remove = {}, put = {} }: Change): Head {
   const parts = { ...head.parts }
   const strike = (name: string, key: string) => {
     const part = parts[name]
@@ -20,13 +21,27 @@ function struckOff(head: Head, { remove = {} }: Change): Head {
   for (const name of COLLECTION_NAMES)
     for (const key of remove[name] ?? []) strike(name, key)
   for (const { id, plantId } of remove.entries ?? [])
-    strike(seriesFolder('entries', plantId), id)
+    if (!put.entries?.some((entry) => entry.id === id))
+      strike(seriesFolder('entries', plantId), id)
   return { ...head, parts }
 }
 
+/** What was struck off the snapshots since they were last written. */
+export const readRemoved = Effect.map(readHeads, (heads) => {
+  const removed: RemovedKeys = {}
+  for (const [part, { deleted }] of heads.flatMap(({ parts }) =>
+    Object.entries(parts)
+  )) {
+    if (!deleted) continue
+    const name = COLLECTION_NAMES.find((one) => one === part) ?? 'entries'
+    removed[name] = deleted.concat(removed[name] ?? [])
+  }
+  return removed
+})
+
 /**
  * Commits a change, and strikes what it removes off both snapshots, so that no
- * recovery brings it back. The next snapshot rewrites both without it.
+ * recovery brings it back. `keepCopies` then takes it out of every copy.
  */
 export const commitRemoval = Effect.fnUntraced(function* (change: Change) {
   yield* (yield* DiaryRepository).commit(change)

@@ -1,18 +1,13 @@
-import { Deleted, withoutDeleted } from '@fanleaf/shared/recovery/deleted'
+import { Deleted } from '@fanleaf/shared/recovery/deleted'
 import * as Effect from 'effect/Effect'
 import * as Schema from 'effect/Schema'
-import { dropExpiredUndo } from '@/services/backup/drop-expired-undo'
-import {
-  listPendingUndos,
-  readUndoDiary,
-  removeUndo,
-  writeUndo,
-} from '@/services/backup/undo-files'
+import { updateUndos } from '@/services/backup/update-undos'
 import { getOutline } from '@/services/diary/get-outline'
 import { FileStore } from '@/services/files/file-store'
 import { readJsonFile, writeJsonFile } from '@/services/files/json-files'
+import { readRemoved } from '@/services/recovery/commit-removal'
 import { inTurn } from '@/services/recovery/snapshot-files'
-import { rewriteSnapshots } from '@/services/recovery/take-snapshot'
+import { takeSnapshot } from '@/services/recovery/take-snapshot'
 
 /** Names what is being deleted, until no copy holds it any more. */
 const MARKER = 'deleted.json'
@@ -22,30 +17,26 @@ export const readDeleted = Effect.map(
   (json) => (Schema.is(Deleted)(json) ? json : undefined)
 )
 
-/** Takes what was deleted out of the snapshots and of every pending undo. */
-export const finishDeletions = Effect.gen(function* () {
+/** Takes what was deleted or edited away out of every pending undo. */
+export const finishUndos = Effect.gen(function* () {
   const marked = yield* readDeleted
-  if (!marked) return
   const present = yield* getOutline
   // What is still in the diary never got as far as its commit.
-  const gone = (name: keyof Deleted) =>
-    marked[name].filter((id) => !present[name].some((one) => one.id === id))
-  const deleted = { grows: gone('grows'), plants: gone('plants') }
+  const gone = (ids: Deleted, name: keyof Deleted) =>
+    ids[name].filter((id) => !present[name].some((one) => one.id === id))
+  yield* updateUndos(
+    marked && { grows: gone(marked, 'grows'), plants: gone(marked, 'plants') },
+    yield* readRemoved
+  )
+})
 
-  yield* rewriteSnapshots
-  yield* dropExpiredUndo
-  for (const { replacedAt } of yield* listPendingUndos) {
-    yield* readUndoDiary(replacedAt).pipe(
-      Effect.flatMap((diary) =>
-        writeUndo(replacedAt, withoutDeleted(diary, deleted, present))
-      ),
-      Effect.catchIf(
-        (error) => error._tag === 'ReadError' && error.reason === 'damaged',
-        () => removeUndo(replacedAt)
-      )
-    )
-  }
-  yield* (yield* FileStore).remove('snapshots', [MARKER])
+/** The undos go first, because a new snapshot forgets what was removed. */
+export const updateCopies = Effect.gen(function* () {
+  // An undo that can't be read must not hold the snapshots up for days.
+  yield* Effect.tapErrorTag(finishUndos, 'ReadError', () => takeSnapshot)
+  yield* takeSnapshot
+  if (yield* readDeleted)
+    yield* (yield* FileStore).remove('snapshots', [MARKER])
 })
 
 /**
@@ -67,5 +58,5 @@ export const deletingForGood = <E, R>(
       grows: grows.concat(earlier?.grows ?? []),
       plants: plants.concat(earlier?.plants ?? []),
     } satisfies Deleted)
-    yield* Effect.ensuring(commit, Effect.ignore(finishDeletions))
+    yield* Effect.ensuring(commit, Effect.ignore(updateCopies))
   }).pipe(inTurn)

@@ -5,7 +5,6 @@ import {
   headFile,
   readHeads,
   SLOTS,
-  type Slot,
 } from '@/services/recovery/snapshot-files'
 import { writeSnapshot } from '@/services/recovery/write-snapshot'
 import { KeyValue } from '@/services/store/key-value'
@@ -26,34 +25,24 @@ const removeUnnamed = Effect.fnUntraced(function* (heads: readonly Head[]) {
   yield* store.remove('snapshots', unnamed)
 })
 
-/** It reads storage afresh, so an empty or unreadable store writes nothing. */
-const writeSlots = Effect.fnUntraced(function* (
-  choose: (heads: readonly Head[], revision: string) => readonly Slot[]
-) {
+const holdsDeleted = ({ parts }: Head) =>
+  Object.values(parts).some(({ deleted }) => deleted)
+
+/**
+ * Brings the older snapshot up to date and then the other, which would keep
+ * what was edited away. It reads storage afresh, so an empty or unreadable
+ * store writes nothing.
+ */
+export const takeSnapshot = Effect.gen(function* () {
   const storage = yield* KeyValue
   yield* storage.acquire
   const { refs, ...state } = yield* loadState(storage)
   if (!refs) return
   let heads = yield* readHeads
-  for (const slot of choose(heads, refs.top))
-    heads = yield* writeSnapshot({ ...state, refs }, slot, heads)
+  for (const slot of heads[0]?.slot === 'a' ? [...SLOTS].reverse() : SLOTS) {
+    const head = heads.find((one) => one.slot === slot)
+    if (head?.revision !== refs.top || holdsDeleted(head))
+      heads = yield* writeSnapshot({ ...state, refs }, slot, heads)
+  }
   yield* removeUnnamed(heads)
 })
-
-const olderFirst = (heads: readonly Head[]) =>
-  heads.map(({ slot }) => slot).reverse()
-
-const holdsDeleted = ({ parts }: Head) =>
-  Object.values(parts).some(({ deleted }) => deleted)
-
-/**
- * Brings the older snapshot up to date, unless the newer one already is. After
- * a deletion it writes both.
- */
-export const takeSnapshot = writeSlots((heads, revision) => {
-  const [newest] = heads
-  if (heads.some(holdsDeleted)) return olderFirst(heads)
-  return newest?.revision === revision ? [] : [newest?.slot === 'a' ? 'b' : 'a']
-})
-
-export const rewriteSnapshots = writeSlots(olderFirst)

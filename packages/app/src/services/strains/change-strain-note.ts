@@ -2,6 +2,7 @@ import type { StrainNoteChange } from '@fanleaf/shared/strain/draft'
 import * as Effect from 'effect/Effect'
 import { now } from '@/services/diary/now'
 import { DiaryRepository } from '@/services/diary/repository'
+import { commitRemoval } from '@/services/recovery/commit-removal'
 
 export const changeStrainNote = Effect.fnUntraced(function* (
   change: StrainNoteChange
@@ -13,9 +14,7 @@ export const changeStrainNote = Effect.fnUntraced(function* (
     ...change,
     updatedAt: yield* now,
   }
-  yield* diary.commit(
-    changed.rating === undefined && changed.note === undefined
-      ? { remove: { strainNotes: [change.strainId] } }
-      : { put: { strainNotes: [changed] } }
-  )
+  yield* changed.rating === undefined && changed.note === undefined
+    ? commitRemoval({ remove: { strainNotes: [change.strainId] } })
+    : diary.commit({ put: { strainNotes: [changed] } })
 })

@@ -1,6 +1,7 @@
 import * as Effect from 'effect/Effect'
 import { now } from '@/services/diary/now'
 import { DiaryRepository } from '@/services/diary/repository'
+import { commitRemoval } from '@/services/recovery/commit-removal'
 
 export const setFavorite = Effect.fnUntraced(function* (wish: {
   strainId: string
@@ -9,9 +10,9 @@ export const setFavorite = Effect.fnUntraced(function* (wish: {
   const diary = yield* DiaryRepository
   const { strainId } = wish
   const addedAt = yield* now
-  yield* diary.commit(
-    wish.isFavorite
-      ? { put: { favorites: [{ strainId, addedAt, updatedAt: addedAt }] } }
-      : { remove: { favorites: [strainId] } }
-  )
+  yield* wish.isFavorite
+    ? diary.commit({
+        put: { favorites: [{ strainId, addedAt, updatedAt: addedAt }] },
+      })
+    : commitRemoval({ remove: { favorites: [strainId] } })
 })

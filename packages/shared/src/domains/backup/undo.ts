@@ -1,25 +1,78 @@
 import { instantOf } from '../calendar/moment'
-import type { Diary } from '../diary/schema'
+import type { Collections, Diary } from '../diary/schema'
 import { LIST_NAMES } from './format'
 import { onDevice, withBackupDates } from './merge'
-import { byKey, type Stamped, type StampedList, selectRecords } from './records'
+import {
+  byKey,
+  keyOf,
+  type Lists,
+  STAMPED_LISTS,
+  type Stamped,
+  type StampedList,
+  selectRecords,
+} from './records'
 
 export const UNDO_DAYS = 7
 
+/** A clock that corrects itself by less wasn't set back. */
+const DRIFT_MS = 60_000
+
+interface Period {
+  readonly replacedAt: number
+  readonly expiresAt: number
+}
+
+export type RemovedKeys = Partial<Record<StampedList, readonly string[]>>
+
+export const isWrittenDuring =
+  ({ replacedAt, expiresAt }: Period) =>
+  ({ updatedAt }: Stamped) => {
+    const instant = instantOf(updatedAt)
+    return instant > replacedAt && instant < expiresAt
+  }
+
 /**
- * The diary from before a replace, plus what the grower wrote between then
- * and now, so that undoing loses nothing that no backup has.
+ * A replaced diary without the records that were removed since, and with the
+ * edited ones as they are now, which is how an undo would leave them.
+ */
+export function withLaterChanges(
+  before: Diary,
+  removed: RemovedKeys,
+  edited: Lists,
+  present: Collections
+): Diary {
+  const rest = selectRecords(before, (name) => {
+    const gone = new Set(removed[name])
+    return (_, key) => !gone.has(key)
+  })
+  const lists = STAMPED_LISTS.map((name) => {
+    const newer = byKey(edited, name)
+    return [name, rest[name].map((one) => newer.get(keyOf(name, one)) ?? one)]
+  })
+  const diary: Diary = { ...before, ...rest, ...Object.fromEntries(lists) }
+  // An edit may have moved a record to a grow that is new.
+  const lacking = growIdsOf(diary)
+  for (const { id } of diary.grows) lacking.delete(id)
+  const grows = present.grows.filter(({ id }) => lacking.has(id))
+  return { ...diary, grows: [...diary.grows, ...grows] }
+}
+
+const growIdsOf = ({ plants, todos, sensorImports }: Collections) =>
+  new Set([...plants, ...todos, ...sensorImports].map(({ growId }) => growId))
+
+/**
+ * The diary from before a replace, plus what the grower wrote since, so that
+ * undoing loses nothing that no backup has.
  */
 export function diaryAfterUndo(
   before: Diary,
   present: Diary,
-  replacedAt: number,
+  period: Period,
   now: number
 ): Diary {
-  const isRecent = ({ updatedAt }: Stamped) => {
-    const instant = instantOf(updatedAt)
-    return instant > replacedAt && instant <= now
-  }
+  const isRecent = isWrittenDuring(period)
+  // Then no stamp tells what is new, so all that the old diary lacks stays.
+  const isClockSetBack = now < period.replacedAt - DRIFT_MS
   const recent = selectRecords(present, () => isRecent)
 
   const oldPlants = byKey(before, 'plants')
@@ -28,17 +81,17 @@ export function diaryAfterUndo(
     (plant) =>
       isRecent(plant) || (plantIds.has(plant.id) && !oldPlants.has(plant.id))
   )
-  const inGrows = [...plants, ...recent.todos, ...recent.sensorImports]
   const parents: Partial<Record<StampedList, Set<string>>> = {
     plants: plantIds,
-    grows: new Set(inGrows.map(({ growId }) => growId)),
+    grows: growIdsOf({ ...recent, plants }),
     ownStrains: new Set(plants.flatMap(({ strainId }) => strainId ?? [])),
   }
 
   const kept = selectRecords(present, (name) => {
     const old = byKey(before, name)
     return (record, key) =>
-      isRecent(record) || (!!parents[name]?.has(key) && !old.has(key))
+      isRecent(record) ||
+      ((isClockSetBack || !!parents[name]?.has(key)) && !old.has(key))
   })
   const restored = selectRecords(before, (name) => {
     const newer = byKey(kept, name)

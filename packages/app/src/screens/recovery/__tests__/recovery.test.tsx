@@ -40,12 +40,12 @@ test('a snapshot follows a change once the app is idle or left', async () => {
     )
   }
   await press('Dark')
-  expect(themeIn('b')).toBeUndefined()
+  expect([themeIn('a'), themeIn('b')]).toEqual(['system', 'system'])
   await wait(5000)
-  expect([themeIn('a'), themeIn('b')]).toEqual(['system', 'dark'])
+  expect([themeIn('a'), themeIn('b')]).toEqual(['dark', 'dark'])
   await press('Light')
   await setAppState('background')
-  expect([themeIn('a'), themeIn('b')]).toEqual(['light', 'dark'])
+  expect([themeIn('a'), themeIn('b')]).toEqual(['light', 'light'])
   await setAppState('active')
 })
 

@@ -70,6 +70,24 @@ test('an undo keeps what was written since, with its plant and grow', async () =
   })
 })
 
+test.each([
+  ['set back', { written: june(-30), undone: june(-29) }],
+  ['ahead for a while', { written: june(5), undone: june(2) }],
+])('an undo keeps what was written with the clock %s', async (_, clock) => {
+  const phone = await tentPhone()
+  const { entries } = await phone.diary()
+  await replace(phone, 'balcony')
+  const updatedAt = momentAt(clock.written)
+  const since = anEntry({ plantId: 'balcony', updatedAt })
+  await phone.repository(({ saveEntry }) => saveEntry(since))
+
+  vi.setSystemTime(clock.undone)
+  await phone.run(undoReplace)
+  expect((await phone.diary()).entries).toEqual(
+    expect.arrayContaining([...entries, since])
+  )
+})
+
 test('an undo that can’t be saved stays on offer', async () => {
   const phone = await tentPhone()
   await replace(phone, 'balcony')

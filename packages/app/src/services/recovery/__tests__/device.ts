@@ -9,8 +9,6 @@ import { twoGrows } from '@/services/store/__tests__/harness'
 export async function snapshotPhone(diary = twoGrows()) {
   const phone = await aPhone(diary, photoFiles('haze', 'kush'))
   await phone.run(keepCopies)
-  await phone.repository(({ commit }) => commit({ settings: {} }))
-  await phone.run(keepCopies)
   return phone
 }
 

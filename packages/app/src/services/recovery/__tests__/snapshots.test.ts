@@ -45,7 +45,7 @@ test('a fresh install is no trouble, and gets no snapshot', async () => {
   expect(phone.contents()).toEqual({})
 })
 
-test('snapshots alternate, and copy only what changed', async () => {
+test('both snapshots follow a save, and copy only what changed', async () => {
   const phone = await snapshotPhone()
   const written = async () => {
     const before = phone.contents()
@@ -56,13 +56,13 @@ test('snapshots alternate, and copy only what changed', async () => {
       .sort()
   }
   expect(await written()).toEqual([])
-  for (const slot of ['a', 'b', 'a']) {
-    await save(phone, 'late', 'kush')
-    expect(await written()).toEqual([
+  await save(phone, 'late', 'kush')
+  expect(await written()).toEqual(
+    ['a', 'b'].flatMap((slot) => [
       expect.stringMatching(`^snapshots/${slot}.*part$`),
       `snapshots/${slot}.head.json`,
     ])
-  }
+  )
 })
 
 test.each([
