@@ -139,3 +139,35 @@ test('the next launch removes what a closed page left', async ({
   await page.reload()
   await expect.poll(() => storedPictures(page)).toEqual([])
 })
+
+test('a transparent picture is stored on white', async ({ app, page }) => {
+  await openForm(app)
+  const png = await page.evaluate(() =>
+    Object.assign(document.createElement('canvas'), {
+      width: 3000,
+      height: 1001,
+    })
+      .toDataURL()
+      .split(',')
+      .at(1)
+  )
+  await choose({ app, page }, { 'leaf.png': Buffer.from(png, 'base64') })
+  await expect(app.find('button', 'Remove photo 1')).toBeVisible()
+
+  const [path] = await storedPictures(page)
+  const stored = await page.evaluate(
+    async (bytes) => {
+      const image = await createImageBitmap(new Blob([new Uint8Array(bytes)]))
+      const { width, height } = image
+      const pen = new OffscreenCanvas(width, height).getContext('2d')
+      pen.drawImage(image, 0, 0)
+      return {
+        width,
+        height,
+        values: [...new Set(pen.getImageData(0, 0, width, height).data)],
+      }
+    },
+    [...(await everythingStored(page)).get(path)]
+  )
+  expect(stored).toEqual({ width: 2048, height: 683, values: [255] })
+})

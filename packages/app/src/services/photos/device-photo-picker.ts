@@ -2,7 +2,6 @@ import * as Effect from 'effect/Effect'
 import * as Layer from 'effect/Layer'
 import { hasProperty } from 'effect/Predicate'
 import { getDocumentAsync } from 'expo-document-picker'
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import {
   getPendingResultAsync,
   type ImagePickerAsset,
@@ -13,8 +12,8 @@ import {
 } from 'expo-image-picker'
 import { Platform } from 'react-native'
 import { errand } from '@/services/lock/errand'
+import { encodeJpeg } from '@/services/photos/encode-jpeg'
 import {
-  type JpegSize,
   PhotoError,
   PhotoPicker,
   type PhotoSource,
@@ -23,7 +22,6 @@ import {
 import {
   discardCopy,
   discardLeftCopies,
-  readCopy,
   readExif,
 } from '@/services/photos/picked-copies'
 
@@ -39,31 +37,18 @@ const REASONS = {
   library: { denied: 'libraryDenied', failed: 'notAPicture' },
 } as const
 
-async function saveJpeg(uri: string, { longSide, quality }: JpegSize) {
-  const context = ImageManipulator.manipulate(uri, {
-    maxWidth: longSide,
-    maxHeight: longSide,
-  })
-  const image = await context.renderAsync().finally(() => context.release())
-  return image
-    .saveAsync({ format: SaveFormat.JPEG, compress: quality })
-    .finally(() => image.release())
-}
-
-type Asset = Pick<ImagePickerAsset, 'uri' | 'fileName' | 'file' | 'exif'>
+type Asset = Pick<
+  ImagePickerAsset,
+  'uri' | 'fileName' | 'file' | 'exif' | 'mimeType'
+>
 
 const pictureOf = (asset: Asset): Picture => ({
   fileName: asset.fileName ?? undefined,
   exif: Effect.promise(() => readExif(asset).catch(() => undefined)),
   toJpeg: (size) =>
-    Effect.acquireUseRelease(
-      Effect.tryPromise(() => saveJpeg(asset.uri, size)),
-      ({ uri }) => Effect.tryPromise(() => readCopy(uri)),
-      ({ uri }) => discardCopy(uri)
-    ).pipe(
-      Effect.mapError(
-        (cause) => new PhotoError({ reason: 'notAPicture', cause })
-      )
+    Effect.mapError(
+      encodeJpeg(asset, size),
+      (cause) => new PhotoError({ reason: 'notAPicture', cause })
     ),
   release: discardCopy(asset.uri),
 })

@@ -1,3 +1,4 @@
+import { Skia } from '@shopify/react-native-skia'
 import { aDiary, aGrow, aPlant } from '@test/fixtures/records'
 import { press, settle, type } from '@test/screens/actions'
 import { openApp } from '@test/screens/open-app'
@@ -12,11 +13,12 @@ import { DevicePhotoPicker } from '@/services/photos/device-photo-picker'
 jest.mock('expo-image-picker')
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }))
 
 const diary = aDiary({ grows: [aGrow()], plants: [aPlant()] })
 const CANCELLED = { canceled: true, assets: null }
+const WHITE = [255, 255, 255, 255]
 let cached
 
 function cache(text) {
@@ -24,6 +26,12 @@ function cache(text) {
   file.writeSync(text)
   cached.push(file)
   return file.uri
+}
+
+function transparentPng() {
+  const surface = Skia.Surface.Make(1, 1)
+  surface.getCanvas().clear(Skia.Color('transparent'))
+  return surface.makeImageSnapshot().encodeToBytes()
 }
 
 const aResult = () => ({
@@ -44,7 +52,9 @@ beforeEach(() => {
     release: jest.fn(),
     renderAsync: async () => ({
       release: jest.fn(),
-      saveAsync: async () => ({ uri: cache(`${maxWidth} wide`) }),
+      saveAsync: async ({ format }) => ({
+        uri: cache(format === 'png' ? transparentPng() : `${maxWidth} wide`),
+      }),
     }),
   }))
 })
@@ -104,6 +114,22 @@ test('a cancelled camera leaves no entry and no file', async () => {
   expect(app.fileStore.namesIn('photos')).toEqual([])
   expect(app.keyValue.values.size).toBe(0)
 })
+
+if (Platform.OS === 'android')
+  test('a transparent picture is stored on white', async () => {
+    system.launchImageLibraryAsync.mockResolvedValue({
+      assets: [{ uri: cache('original'), mimeType: 'image/png' }],
+    })
+    const app = await openForm()
+    await press('Photo library')
+    const stored = [...app.fileStore.files.values()].map(({ bytes }) => [
+      ...Skia.Image.MakeImageFromEncoded(
+        Skia.Data.fromBytes(bytes)
+      ).readPixels(),
+    ])
+    expect(stored).toEqual([WHITE, WHITE])
+    expect(cached.map((file) => file.exists)).toEqual([false, false, false])
+  })
 
 if (Platform.OS === 'android')
   test('a pending result reopens the form after a relaunch', async () => {
