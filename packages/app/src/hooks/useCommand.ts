@@ -26,6 +26,11 @@ export function useCommand<Input, Result>(
   return useMutation({
     mutationFn: (input: Input) => run(command(input)),
     onSuccess: async (result) => {
+      // Invalidating would let a first read finish with what it saw before.
+      await client.cancelQueries({
+        queryKey: queryKeys.diary,
+        predicate: ({ state }) => state.data === undefined,
+      })
       await client.invalidateQueries({ queryKey: queryKeys.diary })
       // A screen opened later must not start from what is now out of date.
       client.removeQueries({ queryKey: queryKeys.diary, type: 'inactive' })

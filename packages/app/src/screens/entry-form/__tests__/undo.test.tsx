@@ -1,7 +1,11 @@
 import { wateredTent } from '@test/fixtures/watered-tent'
-import { press, type } from '@test/screens/actions'
+import { press, type, wait } from '@test/screens/actions'
 import { openApp } from '@test/screens/open-app'
+import { memoryRepository } from '@test/stand-ins/memory-repository'
 import { screen } from '@testing-library/react-native'
+import * as Effect from 'effect/Effect'
+import * as Layer from 'effect/Layer'
+import { DiaryRepository } from '@/services/diary/repository'
 
 const [original, ...others] = wateredTent().entries
 const RESTORED = [
@@ -54,4 +58,25 @@ test('an Undo that fails can be tried again', async () => {
 
   await press('Try again')
   expect((await app.stored()).entries).toEqual(RESTORED)
+})
+
+test('a diary that was still loading during an Undo shows what came of it', async () => {
+  const slow = Effect.map(DiaryRepository, (diary) => ({
+    ...diary,
+    listEntries: (id) =>
+      Effect.tap(diary.listEntries(id), () => Effect.sleep(2000)),
+  }))
+  await openApp({
+    url: '/grow/tent/new-entry?plantId=haze-1&type=care',
+    layer: Layer.effect(DiaryRepository, slow).pipe(
+      Layer.provide(memoryRepository(wateredTent()).layer)
+    ),
+  })
+  await wait(20_000)
+  await press('Save')
+  while (!screen.queryByText('Undo')) await wait(500)
+  await press('Undo')
+  await wait(20_000)
+  expect(screen.getByText('Pots were light')).toBeOnTheScreen()
+  expect(screen.queryByText('Defoliation')).toBeNull()
 })
