@@ -14,21 +14,22 @@ const touchesLifeOf = (plant: Plant, { first, last }: SensorImport) =>
 /** All that a plant's charts draw on. */
 export const readPlantRecords = Effect.fnUntraced(function* (plantId: string) {
   const diary = yield* DiaryRepository
-  const plant = (yield* diary.getOutline).plants.find(
-    ({ id }) => id === plantId
-  )
-  const growIds = plant
-    ? [plant.growId, ...(plant.moves ?? []).map((move) => move.fromGrowId)]
-    : []
-  const logs = yield* Effect.forEach(new Set(growIds), (growId) =>
-    Effect.map(
-      listSensorLogs(
-        growId,
-        (source) => !!plant && touchesLifeOf(plant, source)
-      ),
-      (ofGrow) => ofGrow.map((log) => ({ ...log, growId }))
+  const { plants, sensorImports } = yield* diary.getOutline
+  const plant = plants.find(({ id }) => id === plantId)
+  if (!plant) return { entries: [], logs: [] }
+  const formerGrowIds = (plant.moves ?? []).map((move) => move.fromGrowId)
+  const logs: PlantRecords['logs'][number][] = []
+  for (const growId of new Set([plant.growId, ...formerGrowIds])) {
+    const ofGrow = yield* listSensorLogs(growId, (source) =>
+      touchesLifeOf(plant, source)
     )
-  )
-  const entries = yield* diary.listEntries(plantId)
-  return { entries, logs: logs.flat() } satisfies PlantRecords
+    for (const log of ofGrow) {
+      const isElsewhere = sensorImports.some(
+        (one) =>
+          one.growId === growId && one.sensor === log.sensor && one.isElsewhere
+      )
+      logs.push({ ...log, growId, isElsewhere })
+    }
+  }
+  return { entries: yield* diary.listEntries(plantId), logs }
 })

@@ -22,6 +22,8 @@ import { HOUR, placed, xOfMoment } from './position'
 interface GrowSensor {
   readonly growId: string
   readonly sensor: string
+  /** The plant's targets don't apply to it. */
+  readonly isElsewhere?: boolean
 }
 
 export interface PlantRecords {
@@ -75,7 +77,10 @@ export function plantChartOf(
   const sensed = SENSOR_METRICS.find((one) => one === metric)
   if (sensed)
     for (const { source, hours } of logs)
-      add(source, hourPoints(hours, sensed, judge))
+      add(
+        source,
+        hourPoints(hours, sensed, source.isElsewhere ? undefined : judge)
+      )
   return { band, tracks }
 }
 

@@ -76,7 +76,7 @@ export interface Stats {
   readonly min: number
   readonly mean: number
   readonly max: number
-  /** Absent for what is never judged. 0 and 100 mean none and all. */
+  /** Absent for what is never judged. */
   readonly percentInRange: number | undefined
 }
 
