@@ -1,3 +1,4 @@
+import { matcherFor, searchable } from '@fanleaf/shared/common/word-search'
 import type { Plant } from '@fanleaf/shared/plant/schema'
 import { rivalsOf } from '@fanleaf/shared/run/comparison'
 import { router } from 'expo-router'
@@ -38,11 +39,10 @@ function Picker({ plant }: { plant: Plant }) {
       origin: dotted(rival.strainName, growNames.get(rival.growId)),
     }))
   }, [plant, plants, grows])
-  const words = query.toLowerCase().split(' ')
-  const matches = rivals.filter(({ rival, origin }) => {
-    const text = `${rival.name} ${origin}`.toLowerCase()
-    return words.every((word) => text.includes(word))
-  })
+  const isMatch = matcherFor(query)
+  const matches = rivals.filter(({ rival, origin }) =>
+    isMatch(searchable(`${rival.name} ${origin}`))
+  )
   const why = rivals.length > 0 ? 'noMatch' : 'alone'
 
   return (

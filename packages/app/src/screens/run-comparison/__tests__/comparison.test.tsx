@@ -56,3 +56,13 @@ test('a running plant is found among many, and compared by grow day', async () =
   await press('Photos')
   expectShown(/Seed 7 has no flowering date/, 'No photos of Haze 1')
 })
+
+test('a plant is found whichever accents and apostrophe are typed', async () => {
+  const named = (name, at) => aPlant({ id: `seed-${at}`, name })
+  const others = ["Jack's Grüne", ...'ABCDEFG'].map(named)
+  const plants = [...finishedDiary().plants, ...others]
+  await openApp({ now, url: '/compare/haze', diary: finishedDiary({ plants }) })
+  await type('Search by plant, strain or grow', 'jack’s grune')
+  expectShown("Jack's Grüne")
+  expectAbsent('Kush')
+})
