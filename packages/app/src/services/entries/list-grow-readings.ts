@@ -7,9 +7,9 @@ import { DiaryRepository } from '@/services/diary/repository'
 /** The readings taken in a grow, also of plants that have since moved on. */
 export const listGrowReadings = Effect.fnUntraced(function* (growId: string) {
   const diary = yield* DiaryRepository
-  const plants = (yield* diary.getOutline).plants.filter((plant) =>
-    hasStoodIn(plant, growId)
-  )
+  const outline = yield* diary.getOutline
+  const grow = outline.grows.find(({ id }) => id === growId)
+  const plants = outline.plants.filter((plant) => hasStoodIn(plant, growId))
   const diaries = yield* Effect.forEach(plants, (plant) =>
     Effect.map(diary.listEntries(plant.id), (entries) => ({
       plant,
@@ -18,5 +18,5 @@ export const listGrowReadings = Effect.fnUntraced(function* (growId: string) {
       ),
     }))
   )
-  return roundsOf(diaries)
+  return grow ? roundsOf(diaries, grow.medium) : []
 })

@@ -1,4 +1,4 @@
-import { instantOf } from '@fanleaf/shared/calendar/moment'
+import { newestFirst } from '@fanleaf/shared/calendar/moment'
 import type { Entry } from '@fanleaf/shared/entry/schema'
 import { isRunning } from '@fanleaf/shared/plant/history'
 import * as Effect from 'effect/Effect'
@@ -21,8 +21,5 @@ export const listRecentEntries = Effect.fnUntraced(function* (growId: string) {
       recent.push(...entries.slice(0, ENTRIES_PER_PLANT))
     } else if (lastWatering) recent.push(lastWatering)
   }
-  return recent
-    .map((entry) => ({ entry, instant: instantOf(entry.at) }))
-    .sort((a, b) => b.instant - a.instant)
-    .map(({ entry }) => entry)
+  return newestFirst(recent, ({ at }) => at)
 })

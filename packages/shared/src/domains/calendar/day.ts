@@ -35,5 +35,7 @@ export const shiftDay = (day: Day, days: number) =>
 export const daysBetween = (from: Day, to: Day) =>
   differenceInCalendarDays(noonOf(to), noonOf(from))
 
+export const compareDays = (a: Day, b: Day) => +(a > b) - +(a < b)
+
 export const earlierDay = (a: Day, b: Day) => (a < b ? a : b)
 export const laterDay = (a: Day, b: Day) => (a > b ? a : b)

@@ -1,4 +1,6 @@
 import { formatRFC3339 } from 'date-fns/formatRFC3339'
+import { sortWith } from 'effect/Array'
+import * as Order from 'effect/Order'
 import * as Schema from 'effect/Schema'
 import { type Day, startsWithRealDate } from './day'
 
@@ -21,6 +23,9 @@ export const momentAt = (date: Date) =>
 export const BEFORE_ANY_EDIT = '1970-01-01T00:00:00.000Z' as Moment
 
 export const instantOf = (moment: Moment) => Date.parse(moment)
+
+export const newestFirst = <T>(items: Iterable<T>, at: (item: T) => Moment) =>
+  sortWith(items, (item) => -instantOf(at(item)), Order.Number)
 
 export const dayOf = (moment: Moment) => moment.slice(0, 10) as Day
 

@@ -1,5 +1,6 @@
-import { dayOf, instantOf } from '../calendar/moment'
-import { formerPlaceOn, phaseOn } from '../plant/history'
+import { dayOf, newestFirst } from '../calendar/moment'
+import type { Medium } from '../grow/schema'
+import { mediumOn, phaseOn } from '../plant/history'
 import type { Plant } from '../plant/schema'
 import type { Entry } from './schema'
 import { ENTRY_TYPES } from './types'
@@ -15,7 +16,7 @@ export type Round = [PlantEntry, ...PlantEntry[]]
 const isReading = ({ type }: Entry) =>
   ENTRY_TYPES[type].required.length + ENTRY_TYPES[type].optional.length > 0
 
-function contentOf({ plant, entry }: PlantEntry) {
+function contentOf({ plant, entry }: PlantEntry, medium: Medium) {
   const {
     id: _id,
     plantId: _plantId,
@@ -26,26 +27,24 @@ function contentOf({ plant, entry }: PlantEntry) {
   return JSON.stringify([
     content,
     phaseOn(plant, day),
-    formerPlaceOn(plant, day)?.fromMedium,
+    mediumOn(plant, medium, day),
   ])
 }
 
 /** The readings of a grow's plants, newest first, with equal ones side by side. */
 export function roundsOf(
-  diaries: readonly { plant: Plant; entries: readonly Entry[] }[]
+  diaries: readonly { plant: Plant; entries: readonly Entry[] }[],
+  medium: Medium
 ): Round[] {
   const rounds = new Map<string, Round>()
   for (const { plant, entries } of diaries) {
     for (const entry of entries.filter(isReading)) {
       const member = { plant, entry }
-      const content = contentOf(member)
+      const content = contentOf(member, medium)
       const round = rounds.get(content)
       if (round) round.push(member)
       else rounds.set(content, [member])
     }
   }
-  return [...rounds.values()]
-    .map((round) => ({ round, instant: instantOf(round[0].entry.at) }))
-    .sort((a, b) => b.instant - a.instant)
-    .map(({ round }) => round)
+  return newestFirst(rounds.values(), ([{ entry }]) => entry.at)
 }

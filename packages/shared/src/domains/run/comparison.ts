@@ -1,4 +1,4 @@
-import type { Day } from '../calendar/day'
+import { compareDays, type Day } from '../calendar/day'
 import { dayOf } from '../calendar/moment'
 import { xOfDay } from '../chart/position'
 import type { ChartPoint } from '../chart/series'
@@ -22,7 +22,7 @@ export function rivalsOf(plant: Plant, plants: readonly Plant[]) {
     .sort(
       (a, b) =>
         +isKin(b) - +isKin(a) ||
-        xOfDay(b.germinationDate) - xOfDay(a.germinationDate)
+        compareDays(b.germinationDate, a.germinationDate)
     )
 }
 
@@ -38,12 +38,10 @@ function dailyMeansOf({ entries, sensors }: Run, metric: Metric) {
   }
 
   const sensed = SENSOR_METRICS.find((name) => name === metric)
-  for (const { hours } of sensed ? sensors : []) {
-    for (const hour of hours) {
-      const spread = sensed && hour[sensed]
-      if (spread) add(hours, dayOf(hour.at), spread.mean, spread.count)
-    }
-  }
+  if (sensed)
+    for (const { hours } of sensors)
+      for (const { at, [sensed]: spread } of hours)
+        if (spread) add(hours, dayOf(at), spread.mean, spread.count)
   for (const entry of entries) {
     const value = entry[METRICS[metric].field]
     if (value !== undefined) add(entries, dayOf(entry.at), value, 1)

@@ -1,4 +1,4 @@
-import { type Day, laterDay } from '../calendar/day'
+import { compareDays, type Day, laterDay } from '../calendar/day'
 import type { Collections } from '../diary/schema'
 import type { Grow } from '../grow/schema'
 import { lastDayOf } from '../plant/history'
@@ -29,6 +29,6 @@ export function splitFinished({
     if (lastDay && !running.has(grow.id)) finished.push({ grow, lastDay })
     else current.push(grow)
   }
-  finished.sort((a, b) => +(a.lastDay < b.lastDay) - +(a.lastDay > b.lastDay))
+  finished.sort((a, b) => compareDays(b.lastDay, a.lastDay))
   return { current, finished }
 }

@@ -1,4 +1,4 @@
-import { type Day, shiftDay } from '../calendar/day'
+import { compareDays, type Day, shiftDay } from '../calendar/day'
 import type { Todo } from './schema'
 
 /** Today and the six days after it. */
@@ -9,7 +9,7 @@ export const weekFrom = (today: Day) =>
 export const openTodosOf = (todos: readonly Todo[]) =>
   todos
     .filter(({ doneAt }) => !doneAt)
-    .sort((a, b) => Number(a.due > b.due) - Number(a.due < b.due))
+    .sort((a, b) => compareDays(a.due, b.due))
 
 /** Those that are overdue, or due within the week. */
 export function agendaOf(todos: readonly Todo[], today: Day) {

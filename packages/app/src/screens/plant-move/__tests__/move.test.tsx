@@ -49,3 +49,26 @@ test('a move can be taken back', async () => {
     aPlant({ updatedAt: expect.any(String) }),
   ])
 })
+
+test('what a moved plant got with its old neighbours stays one card', async () => {
+  const move = {
+    date: '2026-04-05',
+    fromGrowId: 'tent',
+    fromGrowName: 'Spring tent',
+    fromMedium: 'coco',
+  }
+  const watering = (id) =>
+    entryOn('04-01', 'watering', { id, plantId: id, amountMl: 500 })
+  await openApp({
+    url: '/grow/tent/readings',
+    diary: aDiary({
+      grows: [aGrow({ medium: 'coco' }), aGrow({ id: 'bloom' })],
+      plants: [
+        aPlant({ id: 'moved', growId: 'bloom', moves: [move] }),
+        aPlant({ id: 'stayed' }),
+      ],
+      entries: [watering('moved'), watering('stayed')],
+    }),
+  })
+  expect(screen.getAllByRole('button', { name: /^Watering/ })).toHaveLength(1)
+})

@@ -1,4 +1,4 @@
-import { daysBetween } from '@fanleaf/shared/calendar/day'
+import { compareDays } from '@fanleaf/shared/calendar/day'
 import { useTranslation } from 'react-i18next'
 import { PlantCard } from '@/components/plant/PlantCard'
 import { Disclosure } from '@/components/ui/Disclosure'
@@ -12,7 +12,7 @@ export function StrainPlants({ strainId }: { strainId: string }) {
   const { t } = useTranslation()
   const cards = useOutline()
     .plants.filter((plant) => plant.strainId === strainId)
-    .sort((a, b) => daysBetween(a.germinationDate, b.germinationDate))
+    .sort((a, b) => compareDays(b.germinationDate, a.germinationDate))
     .map(({ id }) => <LinkedPlant key={id} id={id} />)
   const older = cards.slice(SHOWN_AT_FIRST)
 

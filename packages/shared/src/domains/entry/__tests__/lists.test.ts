@@ -31,13 +31,16 @@ test('the readings log joins equal entries that are judged alike', () => {
     plant,
     entries: entries.map((fields) => anEntry({ plantId: plant.id, ...fields })),
   })
-  const rounds = roundsOf([
-    diaryOf(aPlant({ id: 'a' }), {}, { type: 'care' }),
-    diaryOf(aPlant({ id: 'b' }), {}),
-    diaryOf(aPlant({ id: 'less' }), { amountMl: 100 }),
-    diaryOf(aPlant({ id: 'older', since: { vegetative: '2026-03-05' } }), {}),
-    diaryOf(aPlant({ id: 'later' }), { at: '2026-03-10T07:30:00.000Z' }),
-  ])
+  const rounds = roundsOf(
+    [
+      diaryOf(aPlant({ id: 'a' }), {}, { type: 'care' }),
+      diaryOf(aPlant({ id: 'b' }), {}),
+      diaryOf(aPlant({ id: 'less' }), { amountMl: 100 }),
+      diaryOf(aPlant({ id: 'older', since: { vegetative: '2026-03-05' } }), {}),
+      diaryOf(aPlant({ id: 'later' }), { at: '2026-03-10T07:30:00.000Z' }),
+    ],
+    'soil'
+  )
   expect(rounds.map((round) => round.map(({ plant }) => plant.id))).toEqual([
     ['later'],
     ['a', 'b'],
