@@ -9,11 +9,20 @@ const mapEntries = (object, map) =>
 const variables = (palette) =>
   mapEntries(palette, ([name, value]) => [`--${name}`, value])
 
+const spacingAs = (write) =>
+  mapEntries({ ...defaults.spacing, 38: '9.5rem' }, ([step, size]) => [
+    step,
+    size.endsWith('rem') ? write(Number.parseFloat(size) * 16, size) : size,
+  ])
+
 // In a browser as on a phone, larger text doesn't widen the space around it.
-const space = mapEntries(defaults.spacing, ([step, size]) => [
-  step,
-  size.endsWith('rem') ? `${Number.parseFloat(size) * 16}px` : size,
-])
+const space = spacingAs((points) => `${points}px`)
+
+// It does make rows wrap sooner. A phone's rem is fixed, so it can't say that.
+const isPhone = (process.env.NATIVEWIND_OS ?? 'web') !== 'web'
+const basis = spacingAs((points, rem) =>
+  isPhone ? `fontScale(${points})` : rem
+)
 
 export default {
   content: [join(__dirname, '{app,src}/**/*.{ts,tsx}').replaceAll('\\', '/')],
@@ -29,6 +38,7 @@ export default {
     extend: {
       padding: space,
       gap: space,
+      flexBasis: basis,
       fontFamily: mapEntries(FONTS, ([weight, family]) => [weight, [family]]),
       borderRadius: {
         field: '24px',

@@ -37,7 +37,7 @@ export function PlantCard({ report }: { report: PlantReport }) {
     >
       <View className="flex-row flex-wrap items-center gap-[12px]">
         <PlantPicture photo={report.digest.lastPhoto} />
-        <View className="shrink grow basis-24">
+        <View className="max-w-full grow basis-24">
           <Text variant="title">{plant.name}</Text>
           <Text variant="small" tone="muted">
             {plant.strainName ?? t(`terms.plantType.${plant.type}`)}

@@ -16,7 +16,7 @@ export function FigureCards({ figures }: Props) {
           key={key}
           role="group"
           aria-label={label}
-          className="min-w-[40%] grow basis-32 gap-1"
+          className="min-w-[40%] max-w-full grow basis-32 gap-1"
         >
           <Text variant="caption" tone="muted">
             {label}
@@ -36,7 +36,7 @@ export function FigureRows({ figures }: Props) {
       aria-label={label}
       className="flex-row flex-wrap items-center gap-x-3"
     >
-      <View className="shrink grow basis-24">
+      <View className="max-w-full grow basis-24">
         <Text tone="secondary">{label}</Text>
         {detail ? (
           <Text variant="caption" tone="muted">

@@ -10,6 +10,7 @@ import { COLUMN, DockSpace } from '@/components/layout/Screen'
 import { FilterChips } from '@/components/strain/FilterChips'
 import { SortButton } from '@/components/strain/SortButton'
 import { StrainCard } from '@/components/strain/StrainCard'
+import { LIVE_REGION } from '@/components/ui/access/live-region'
 import { Button } from '@/components/ui/Button'
 import { List } from '@/components/ui/List'
 import { Notice } from '@/components/ui/Notice'
@@ -52,8 +53,8 @@ export const StrainList = memo(function StrainList({
     <View className={COLUMN}>
       <FilterChips filters={criteria} onChange={onChange} />
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 py-1.5">
-        <View className="shrink">
-          <Text variant="label" aria-live="polite">
+        <View {...LIVE_REGION} className="shrink">
+          <Text variant="label">
             {isPending
               ? t('common.loading')
               : t(

@@ -42,7 +42,7 @@ export function EntryCard({ entry, rangeOn, caption, onPress }: Props) {
   const content = (
     <View className="gap-1.5">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-        <Text variant="strong" className="shrink grow basis-32">
+        <Text variant="strong" className="max-w-full grow basis-32">
           {title}
         </Text>
         <Text variant="caption" tone="muted">

@@ -12,6 +12,7 @@ import { Loaded } from '@/components/layout/Loaded'
 import { NotFound } from '@/components/layout/NotFound'
 import { Screen } from '@/components/layout/Screen'
 import { SideBySide } from '@/components/photo/SideBySide'
+import { LIVE_REGION } from '@/components/ui/access/live-region'
 import { Pill } from '@/components/ui/Pill'
 import { usePhotos } from '@/hooks/usePhotos'
 import type { CompareParams } from '@/utils/photo-routes'
@@ -53,7 +54,7 @@ function Pair(props: { plant: Plant; photos: readonly PhotoEntry[] }) {
   return (
     <ScrollView contentContainerStyle={{ paddingBottom }}>
       <View className="w-full max-w-screen-lg gap-3 self-center px-[12px]">
-        <View aria-live="polite" className="items-center">
+        <View {...LIVE_REGION} className="items-center">
           <Pill
             isLarge
             look="accent"

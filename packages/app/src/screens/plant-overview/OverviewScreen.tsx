@@ -35,7 +35,7 @@ export function OverviewScreen() {
           )}
         >
           <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-            <View className="shrink grow basis-44">
+            <View className="max-w-full grow basis-44">
               <Text role="heading" variant="figure">
                 {plant.name}
               </Text>

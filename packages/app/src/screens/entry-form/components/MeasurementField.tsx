@@ -40,7 +40,7 @@ export function MeasurementField({
       quantity={quantity}
       label={label}
       // Wider where the placeholder or a long unit needs room.
-      className={isNeeded && name !== 'ppfd' ? HALF : 'grow basis-[9.5rem]'}
+      className={isNeeded && name !== 'ppfd' ? HALF : 'grow basis-38'}
       autoFocus={isEmpty && name === ENTRY_TYPES[draft.type].required[0]}
       placeholder={isNeeded ? undefined : t('common.optional')}
       {...form.bind(name)}

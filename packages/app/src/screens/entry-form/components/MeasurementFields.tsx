@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Figure } from '@/components/reading/Figure'
 import { LeafOffsetNote } from '@/components/reading/LeafOffsetNote'
+import { LIVE_REGION } from '@/components/ui/access/live-region'
 import { Card } from '@/components/ui/Card'
 import { Disclosure } from '@/components/ui/Disclosure'
 import { FieldRow } from '@/components/ui/Field'
@@ -48,7 +49,7 @@ export function MeasurementFields(props: FieldsProps) {
         <Card
           role="group"
           aria-label={t(`terms.metric.${computed}`)}
-          aria-live="polite"
+          {...LIVE_REGION}
           className="flex-row flex-wrap items-center justify-between gap-2"
         >
           <View className="max-w-full">

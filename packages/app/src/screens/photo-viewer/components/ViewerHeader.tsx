@@ -6,6 +6,7 @@ import { View } from 'react-native'
 import { BackButton } from '@/components/layout/Headers'
 import { COLUMN } from '@/components/layout/Screen'
 import { usePhotoWords } from '@/components/photo/usePhotoWords'
+import { LIVE_REGION } from '@/components/ui/access/live-region'
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
 import { openEntry } from '@/utils/entry-routes'
@@ -23,7 +24,7 @@ export function ViewerHeader({
   return (
     <View className={cx(COLUMN, 'flex-row items-center gap-[12px] py-[12px]')}>
       <BackButton closes />
-      <View aria-live="polite" className="flex-1">
+      <View {...LIVE_REGION} className="flex-1">
         <Text role="heading" variant="title" tone="on-night">
           {day}
         </Text>

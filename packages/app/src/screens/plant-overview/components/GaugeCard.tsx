@@ -28,7 +28,7 @@ export function GaugeCard({
     <Card
       role="group"
       aria-label={name}
-      className="min-w-[30%] grow basis-32 items-start gap-1"
+      className="min-w-[30%] max-w-full grow basis-32 items-start gap-1"
     >
       <View className="flex-row flex-wrap justify-between gap-x-2 self-stretch">
         <Text variant="caption" tone="muted">

@@ -22,7 +22,7 @@ export function PhaseCard({ report }: { report: PlantReport }) {
   return (
     <Card className="gap-2.5">
       <View className="flex-row flex-wrap items-center gap-2">
-        <View className="shrink grow basis-32">
+        <View className="max-w-full grow basis-32">
           <Text variant="figure">{words.day}</Text>
           <Text variant="small" tone="muted">
             {dotted(

@@ -4,6 +4,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { COLUMN, DockSpace } from '@/components/layout/Screen'
+import { LIVE_REGION } from '@/components/ui/access/live-region'
 import { Button } from '@/components/ui/Button'
 import { List } from '@/components/ui/List'
 import { Text } from '@/components/ui/Text'
@@ -39,16 +40,13 @@ export function PhotoGrid({ plant, photos }: Props) {
       <View
         className={cx(COLUMN, 'flex-row flex-wrap items-center gap-x-3 pb-2')}
       >
-        <Text
-          aria-live="polite"
-          variant="small"
-          tone={isSelecting ? 'ink' : 'muted'}
-          className="shrink grow basis-24"
-        >
-          {isSelecting
-            ? t(firstId ? 'photo.compare.oneMore' : 'photo.compare.selectTwo')
-            : t('terms.photos', { count: photos.length })}
-        </Text>
+        <View {...LIVE_REGION} className="max-w-full grow basis-24">
+          <Text variant="small" tone={isSelecting ? 'ink' : 'muted'}>
+            {isSelecting
+              ? t(firstId ? 'photo.compare.oneMore' : 'photo.compare.selectTwo')
+              : t('terms.photos', { count: photos.length })}
+          </Text>
+        </View>
         {canCompare && (
           <Button
             isCompact

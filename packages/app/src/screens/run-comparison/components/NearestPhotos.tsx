@@ -4,6 +4,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { SideBySide } from '@/components/photo/SideBySide'
+import { LIVE_REGION } from '@/components/ui/access/live-region'
 import { IconButton } from '@/components/ui/IconButton'
 import { Notice } from '@/components/ui/Notice'
 import { Text } from '@/components/ui/Text'
@@ -62,9 +63,11 @@ export function NearestPhotos({ sides, alignment }: AlignedPair) {
           label={t('run.compare.earlier')}
           {...stepTo(days.findLast((other) => other < day))}
         />
-        <Text aria-live="polite" variant="title" className="flex-1 text-center">
-          {dayText(day)}
-        </Text>
+        <View {...LIVE_REGION} className="flex-1">
+          <Text variant="title" className="text-center">
+            {dayText(day)}
+          </Text>
+        </View>
         <IconButton
           icon="chevron-right"
           label={t('run.compare.later')}
