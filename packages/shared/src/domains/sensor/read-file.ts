@@ -3,15 +3,15 @@ import type { FileSource } from '../common/file-source'
 import { refused, SensorFileRefused } from './errors'
 import { Collector } from './file/collector'
 import { headOf } from './file/header'
-import { hoursOf, samplerOf } from './file/hours'
 import { layoutOf } from './file/layout'
 import { sensorName } from './file/names'
 import { between, type Pause, pacer } from './file/pacer'
+import { samplesOf } from './file/samples'
 import { eachSlice } from './file/slices'
 import { summarise } from './file/summarise'
 import { writtenText } from './file/timeline'
 import { type Series, type SettledUnit, unitOf } from './file/values'
-import { vpdPerChange, vpdPerRow } from './file/vpd'
+import { vpdPerChange } from './file/vpd'
 import type {
   Answers,
   PreviewSensor,
@@ -56,9 +56,10 @@ async function read(
   const lastSecond = now ? instantOf(now) / 1000 : Infinity
   const pause = pacer(options.onProgress, options.signal)
   const collector = await collect(file, options, between(pause, 0, 0.5))
-  const { columns, device, dayOrder } = collector.layout
+  const { layout, timeline, skips } = collector
+  const { columns, device, dayOrder } = layout
 
-  const order = options.dayOrder ?? collector.timeline.order(dayOrder)
+  const order = options.dayOrder ?? timeline.order(dayOrder)
   const settled: { series: Series; unit: SettledUnit }[] = []
   let aboutUnit: Question[] = []
   for (const series of collector.filled()) {
@@ -67,7 +68,7 @@ async function read(
     else settled.push({ series, unit })
   }
   const noReadings = () =>
-    refused({ code: 'noReadings', columns, skipped: collector.skips.list() })
+    refused({ code: 'noReadings', columns, skipped: skips.list() })
   if (settled.length + aboutUnit.length === 0) return noReadings()
   if (typeof order !== 'string')
     return { _tag: 'SensorQuestions', questions: [order, ...aboutUnit] }
@@ -75,26 +76,30 @@ async function read(
     return { _tag: 'SensorQuestions', questions: aboutUnit }
 
   const sensors: PreviewSensor[] = []
-  const times: number[] = []
+  let first = Infinity
+  let last = 0
   const each = 0.5 / settled.length
   for (const [index, { series, unit }] of settled.entries()) {
     const step = between(pause, 0.5 + index * each, 0.5 + (index + 1) * each)
-    const sampler = samplerOf(
+    const samples = await samplesOf(
       series,
-      unit.unit ?? 'C',
-      lastSecond,
-      collector.skips
+      { order, unit: unit.unit ?? 'C', leafOffsetC, lastSecond },
+      collector,
+      between(step, 0, 0.5)
     )
-    const withVpd = (series.logsChanges ? vpdPerChange : vpdPerRow)(leafOffsetC)
     const result = await summarise(
-      await hoursOf(series, order, collector, between(step, 0, 0.2)),
-      (runs) => withVpd(sampler(runs)),
-      between(step, 0.2, 1)
+      samples,
+      series.logsChanges ? vpdPerChange(samples, leafOffsetC) : undefined,
+      between(step, 0.5, 1)
     )
     if (!result) continue
     const name = sensorName(`${device} ${series.label}`, file.name, sensors)
     sensors.push({ name, ...unit, ...result.summaries })
-    times.push(result.span.min, result.span.max)
+    for (const row of result.outerRows) {
+      const time = timeline.writtenAt(series.stamps[row] as number, order)
+      first = Math.min(first, time)
+      last = Math.max(last, time)
+    }
   }
   if (sensors.length === 0) return noReadings()
   return {
@@ -103,9 +108,9 @@ async function read(
     leafOffsetC,
     columns,
     sensors,
-    first: writtenText(Math.min(...times)),
-    last: writtenText(Math.max(...times)),
-    skipped: collector.skips.list(),
+    first: writtenText(first),
+    last: writtenText(last),
+    skipped: skips.list(),
   }
 }
 

@@ -11,28 +11,28 @@ export type Spreads = { [Metric in SensorMetric]?: Spread }
 /** Four decimals lose nothing that a sensor measures, and keep records short. */
 export const trimmed = (value: number) => Math.round(value * 1e4) / 1e4 + 0
 
-/** Each measure over all the rows behind the summaries. */
-export function spreadsOver(summaries: readonly Summary[]): Spreads {
-  const spreads: Spreads = {}
-  for (const metric of SENSOR_METRICS) {
-    let count = 0
-    let sum = 0
-    let min = Infinity
-    let max = -Infinity
-    for (const summary of summaries) {
-      const spread = summary[metric]
-      if (!spread) continue
-      count += spread.count
-      sum += spread.mean * spread.count
-      if (spread.min < min) min = spread.min
-      if (spread.max > max) max = spread.max
-    }
-    if (count === 0) continue
-    const mean = trimmed(sum / count)
-    spreads[metric] = { count, min, mean, max }
+function joined(spreads: readonly (Spread | undefined)[]) {
+  let count = 0
+  let sum = 0
+  let min = Infinity
+  let max = -min
+  for (let i = spreads.length; i--;) {
+    const spread = spreads[i]
+    if (!spread) continue
+    count += spread.count
+    sum += spread.mean * spread.count
+    if (spread.min < min) min = spread.min
+    if (spread.max > max) max = spread.max
   }
-  return spreads
+  return count ? { count, min, mean: trimmed(sum / count), max } : undefined
 }
+
+/** Each measure over all the rows behind the summaries. */
+export const spreadsOver = (summaries: readonly Spreads[]): Spreads => ({
+  temp: joined(summaries.map((each) => each.temp)),
+  rh: joined(summaries.map((each) => each.rh)),
+  vpd: joined(summaries.map((each) => each.vpd)),
+})
 
 /** Two summaries of different rows, as one. */
 export const combined = (a: Summary, b: Summary): Summary => ({

@@ -1,11 +1,10 @@
 import { tentLog } from '@test/fixtures/sensor-file'
 import { format } from 'date-fns/format'
-import * as Schema from 'effect/Schema'
 import fc from 'fast-check'
 import Papa from 'papaparse'
 import { expect, it } from 'vitest'
+import { asStored } from '../../diary/stored-form'
 import { importRecords } from '../records'
-import { SensorHour, SensorImport } from '../schema'
 import { inZone, read } from './support'
 
 inZone('UTC')
@@ -18,8 +17,8 @@ function expectStorable(preview) {
       name: sensor.name,
       now: '2026-05-01T00:00:00Z',
     })
-    Schema.decodeUnknownSync(SensorImport)(sensorImport)
-    Schema.decodeUnknownSync(Schema.Array(SensorHour))(sensorHours)
+    asStored('sensorImports', [sensorImport])
+    asStored('sensorHours', sensorHours)
     expect(sensorHours.reduce((sum, { rows }) => sum + rows, 0)).toBe(
       sensorImport.rows
     )

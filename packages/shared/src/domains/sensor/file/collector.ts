@@ -6,11 +6,17 @@ import type { Layout } from './layout'
 import { Skips } from './skips'
 import { isBlank, type Row, rowsOf } from './slices'
 import { Timeline } from './timeline'
-import { type CellValue, converted, type Series, valueIn } from './values'
+import { converted, type Series, valueIn } from './values'
 import { meaningOf } from './words'
 
 /** Leads two of a row's cells into a series. */
-type Route = Pick<Channel, 'temp' | 'rh'> & { readonly series: Series }
+interface Route extends Pick<Channel, 'temp' | 'rh'> {
+  readonly series: Series
+  readonly temps: Numbers
+}
+
+/** Cells that were read before. A sensor has few different values. */
+type Numbers = Map<string | undefined, number>
 
 const MAX_SENSORS = 200
 const MAX_NAMES = 5000
@@ -31,7 +37,8 @@ export class Collector {
   readonly timeline: Timeline
   private readonly series = new Map<string, Series>()
   private readonly routes = new Map<string, Route[]>()
-  private readonly values = new Map<string, CellValue>()
+  private readonly rhs: Numbers = new Map()
+  private remembered = 0
   private linesSeen = 0
   private lastUnreadableLine = 0
 
@@ -91,11 +98,17 @@ export class Collector {
     let taken = false
     for (let i = 0; i < routes.length; i++) {
       const route = routes[i] as Route
-      const { series } = route
       const temp =
-        route.temp < 0 ? NONE : this.numberIn(row[route.temp], line, series)
-      const rh = route.rh < 0 ? NONE : this.numberIn(row[route.rh], line)
-      if (!temp && Number.isNaN(temp) && Number.isNaN(rh)) continue
+        route.temp < 0
+          ? NONE
+          : (route.temps.get(row[route.temp]) ??
+            this.numberIn(row[route.temp], line, route))
+      const rh =
+        route.rh < 0
+          ? NONE
+          : (this.rhs.get(row[route.rh]) ?? this.numberIn(row[route.rh], line))
+      if (!temp && !rh && Number.isNaN(temp) && Number.isNaN(rh)) continue
+      const { series } = route
       series.lines.push(line)
       series.stamps.push(stamp)
       series.temps.push(temp)
@@ -108,20 +121,21 @@ export class Collector {
   }
 
   /** A temperature comes out in the unit of its series. */
-  private numberIn(cell: string | undefined, line: number, series?: Series) {
-    if (!cell) return NONE
-    let found = this.values.get(cell)
-    if (!found) {
-      found = valueIn(cell)
-      if (this.values.size < MAX_REMEMBERED_VALUES) this.values.set(cell, found)
-    }
-    if (found.unreadable) {
-      this.skips.add('unreadableValue', line, cell)
+  private numberIn(cell: string | undefined, line: number, route?: Route) {
+    const { value, unit, unreadable } = valueIn(cell ?? '')
+    if (unreadable) {
+      this.skips.add('unreadableValue', line, cell ?? '')
       this.lastUnreadableLine = line
+      return NONE
     }
-    if (!found.unit || !series || found.unit === series.unit) return found.value
-    series.unit ??= found.unit
-    return converted(found.value, found.unit, series.unit)
+    let number = value
+    if (unit && route) {
+      route.series.unit ??= unit
+      number = converted(value, unit, route.series.unit)
+    }
+    const known = route?.temps ?? this.rhs
+    if (this.remembered++ < MAX_REMEMBERED_VALUES) known.set(cell, number)
+    return number
   }
 
   private routesFor(row: Row) {
@@ -172,6 +186,6 @@ export class Collector {
     }
     if (unit) series.unit = unit
     this.series.set(folded(key), series)
-    return { series, temp, rh }
+    return { series, temp, rh, temps: new Map() }
   }
 }

@@ -9,12 +9,6 @@ export type WrittenDate = Readonly<Record<DayOrder, number>> & {
   readonly text: string
 }
 
-export interface WrittenClock {
-  readonly seconds: number
-  /** Seconds ahead of UTC, where the time names its zone. */
-  readonly zone: number | undefined
-}
-
 const MONTHS = [
   /^(jan|ene|gen)/,
   /^(feb|fe?v)/,
@@ -52,10 +46,11 @@ const LAST_DAY = Date.UTC(2099, 11, 31) / DAY_MS
 /** A logger whose clock was never set writes 1970. */
 const isLikely = (day: number) => day >= FIRST_DAY && day <= LAST_DAY
 
+const monthNamed = (name: string) =>
+  MONTHS.findIndex((pattern) => pattern.test(name))
+
 function dayNumber(year = '', month = '', day = '') {
-  const index = /\d/.test(month)
-    ? +month - 1
-    : MONTHS.findIndex((pattern) => pattern.test(folded(month)))
+  const index = +month ? +month - 1 : monthNamed(folded(month))
   const date = new Date(Date.UTC(+year.padStart(4, '20'), index, +day))
   const number = date.getTime() / DAY_MS
   return date.getUTCMonth() === index && isLikely(number) ? number : Number.NaN
@@ -65,7 +60,7 @@ const written = (text: string, dayFirst: number, monthFirst = dayFirst) =>
   dayFirst || monthFirst ? { text, dayFirst, monthFirst } : undefined
 
 /** Longer text is no time, and would make the patterns backtrack for long. */
-const MAX_TIME_LENGTH = 80
+export const MAX_TIME_LENGTH = 80
 
 /** The date that a cell starts with. */
 export function dateIn(cell: string): WrittenDate | undefined {
@@ -83,47 +78,6 @@ export function dateIn(cell: string): WrittenDate | undefined {
   if (m) return written(m[0], dayNumber(m[3], m[2], m[1]))
   m = NAME_DAY.exec(cell)
   return m ? written(m[0], dayNumber(m[3], m[1], m[2])) : undefined
-}
-
-const OFFSET = '[+-](?:0?\\d|1[0-4])(?::?(?:00|30|45))?'
-const NAMED_ZONE = new RegExp(`(?:\\b|_)(?:utc|gmt) ?(${OFFSET})?\\b`, 'i')
-const CLOCK = new RegExp(
-  '^(?:t|[\\s,_-]+(?:(?:at|um|à|om) )?)' +
-    '(\\d\\d?)[:.h](\\d\\d?)(?:[:.](\\d\\d?)(?:[.,]\\d+)?)?' +
-    '\\s*(?:([ap])\\.?\\s?m\\.?|uhr)?' +
-    `\\s*(z|utc|gmt)?(${OFFSET})?(?: ?[a-z]{1,3}[sde]t| utc)?\\s*$`,
-  'i'
-)
-
-function offsetSeconds(offset = '+0') {
-  const digits = offset.replace(/\D/g, '')
-  const hhmm = digits.length > 2 ? +digits : +digits * 100
-  const seconds = Math.floor(hhmm / 100) * 3600 + (hhmm % 100) * 60
-  return offset.startsWith('-') ? -seconds : seconds
-}
-
-/** The zone that a header such as `Time (GMT-04:00)` names. */
-export function zoneIn(header: string) {
-  const match = NAMED_ZONE.exec(header)
-  return match ? offsetSeconds(match[1]) : undefined
-}
-
-/** The time of day in what follows a date. Nothing at all is midnight. */
-export function clockIn(rest: string): WrittenClock | undefined {
-  if (rest.trim() === '') return { seconds: 0, zone: undefined }
-  const m = rest.length <= MAX_TIME_LENGTH && CLOCK.exec(rest)
-  if (!m) return undefined
-  const shown = Number(m[1])
-  const minute = Number(m[2])
-  const second = Number(m[3] ?? 0)
-  const half = m[4]?.toLowerCase()
-  if (shown > (half === 'a' ? 12 : 23) || minute > 59 || second > 59)
-    return undefined
-  const hour = half ? (shown % 12) + (half === 'p' ? 12 : 0) : shown
-  return {
-    seconds: hour * 3600 + minute * 60 + second,
-    zone: m[5] || m[6] ? offsetSeconds(m[6]) : undefined,
-  }
 }
 
 const SPREADSHEET_DAYS_TO_1970 = 25_569

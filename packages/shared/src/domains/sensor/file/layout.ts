@@ -8,7 +8,8 @@ import type {
   TempUnit,
 } from '../preview'
 import { type Channel, channelsOf, type Field } from './channels'
-import { clockIn, countedTime, dateIn, orderShownBy, zoneIn } from './dates'
+import { clockIn, zoneIn } from './clocks'
+import { countedTime, dateIn, orderShownBy } from './dates'
 import type { Head } from './header'
 import { dayOrderIn, isDecoy, meaningOf, namesKind, unitIn } from './words'
 

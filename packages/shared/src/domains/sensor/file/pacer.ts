@@ -3,6 +3,8 @@ import { pacer as framePacer } from '../../common/pace'
 /** Reports the share done, and lets the screen draw and the grower cancel. */
 export type Pause = (share: number) => Promise<void>
 
+export const ROWS_PER_PAUSE = 2048
+
 export function pacer(
   onProgress: ((share: number) => void) | undefined,
   signal: AbortSignal | undefined

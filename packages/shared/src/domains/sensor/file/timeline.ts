@@ -1,33 +1,29 @@
 import type { Day } from '../../calendar/day'
 import type { DayOrder, Question } from '../preview'
+import { Clocks, type WrittenClock } from './clocks'
 import {
-  clockIn,
   countedTime,
   DAY_SECONDS,
   dateIn,
   orderShownBy,
-  type WrittenClock,
   type WrittenDate,
 } from './dates'
+import { periodAt } from './periods'
 
 type FileDay = WrittenDate & {
   readonly zone: number | undefined
   readonly line: number
 }
 
-/** Stamps from `from` up to `to` lie in one clock hour of this device. */
-export interface Stretch {
+/** Stamps from `from` up to `to` lie in one of the device's periods. */
+interface Stretch {
   readonly from: number
   readonly to: number
-  /** Unix seconds at the start of that hour; NaN if the date doesn't exist. */
-  readonly hour: number
-  /** Added to a stamp, these give Unix seconds and the file's own clock. */
+  /** Unix seconds at the start of that period; NaN if the date doesn't exist. */
+  readonly period: number
+  /** Added to a stamp, it gives Unix seconds. */
   readonly toInstant: number
-  readonly toWritten: number
-  readonly dateText: string
 }
-
-const MAX_REMEMBERED_CLOCKS = 100_000
 
 export const writtenText = (seconds: number) =>
   new Date(seconds * 1000).toISOString().slice(0, 16)
@@ -38,13 +34,12 @@ const dayText = (day: number) =>
 /**
  * A file's times. Only the last row may show whether the day or the month
  * comes first, so a time is first kept as a stamp: its date's place in `days`
- * times 86,400, plus its second of the day. Neighbouring rows share a date and
- * days share their times, so few cells are really parsed.
+ * times 86,400, plus its second of the day. Neighbouring rows share a date,
+ * so few dates are really parsed.
  */
 export class Timeline {
   private readonly days: FileDay[] = []
-  private readonly places = new Map<string, number>()
-  private readonly clocks = new Map<string, WrittenClock>()
+  private readonly clocks = new Clocks()
   private dateText = '\n'
   private zone: number | undefined
   private base = 0
@@ -53,24 +48,23 @@ export class Timeline {
 
   /** Negative for a cell that holds no time. */
   stampOf(cell: string, line: number): number {
-    if (cell.startsWith(this.dateText)) {
-      const rest = cell.slice(this.dateText.length)
-      const clock = this.clocks.get(rest) ?? this.learnClock(rest)
+    const { dateText, clocks } = this
+    if (cell.startsWith(dateText)) {
+      const clock = clocks.read(cell, dateText.length)
       if (clock && clock.zone === this.zone) return this.base + clock.seconds
     }
-    const date = dateIn(cell)
-    const clock = date && this.learnClock(cell.slice(date.text.length))
-    if (date && clock) {
-      this.dateText = date.text
-      this.zone = clock.zone
-      this.base = this.baseOf(date, clock, line)
-      return this.base + clock.seconds
-    }
     const counted = countedTime(cell)
-    if (!counted) return -1
-    return (
-      this.baseOf(counted.date, counted.clock, line) + counted.clock.seconds
-    )
+    if (counted)
+      return (
+        this.baseOf(counted.date, counted.clock, line) + counted.clock.seconds
+      )
+    const date = dateIn(cell)
+    const clock = date && clocks.read(cell, date.text.length)
+    if (!clock) return -1
+    this.dateText = date.text
+    this.zone = clock.zone
+    this.base = this.baseOf(date, clock, line)
+    return this.base + clock.seconds
   }
 
   /** The order of day and month, or the question if the file leaves it open. */
@@ -94,42 +88,44 @@ export class Timeline {
     }
   }
 
+  dayAt(stamp: number) {
+    return this.days[Math.floor(stamp / DAY_SECONDS)] as FileDay
+  }
+
+  /** Seconds since 1970 on the file's own clock; NaN if the date doesn't exist. */
+  writtenAt(stamp: number, order: DayOrder) {
+    return this.dayAt(stamp)[order] * DAY_SECONDS + (stamp % DAY_SECONDS)
+  }
+
   stretchAt(stamp: number, order: DayOrder): Stretch {
-    const day = this.days[Math.floor(stamp / DAY_SECONDS)] as FileDay
-    // Zones differ by whole quarters of an hour.
-    const length = day.zone === undefined ? 3600 : 900
-    const from = stamp - (stamp % length)
-    const second = from % DAY_SECONDS
-    const written = day[order] * DAY_SECONDS + second
+    const second = stamp % DAY_SECONDS
+    const midnight = stamp - second
+    const day = this.dayAt(stamp)
     // A local time that a clock change skips lands in the hour after it.
-    const start =
+    const instant =
       day.zone === undefined
-        ? new Date(1970, 0, 1 + day[order], second / 3600)
-        : new Date((written - day.zone) * 1000)
-    const instant = start.getTime() / 1000
+        ? new Date(1970, 0, 1 + day[order], 0, 0, second).getTime() / 1000
+        : this.writtenAt(stamp, order) - day.zone
+    const { start, end } = periodAt(instant)
+    const toInstant = instant - stamp
     return {
-      from,
-      to: from + length,
-      hour: instant - start.getMinutes() * 60,
-      toInstant: instant - from,
-      toWritten: written - from,
-      dateText: day.text,
+      from: Math.max(midnight, start - toInstant),
+      to: Math.min(midnight + DAY_SECONDS, end - toInstant),
+      period: start,
+      toInstant,
     }
   }
 
-  private learnClock(rest: string) {
-    const clock = clockIn(rest)
-    if (clock && this.clocks.size < MAX_REMEMBERED_CLOCKS)
-      this.clocks.set(rest, clock)
-    return clock
-  }
-
   private baseOf(date: WrittenDate, clock: WrittenClock, line: number) {
+    const { text, dayFirst, monthFirst } = date
+    const { days } = this
     const zone = clock.zone ?? this.fileZone
-    const key = `${date.dayFirst} ${date.monthFirst} ${zone}`
-    const place =
-      this.places.get(key) ?? this.days.push({ ...date, zone, line }) - 1
-    this.places.set(key, place)
-    return place * DAY_SECONDS
+    const last = days.at(-1)
+    const isSame =
+      last?.dayFirst === dayFirst &&
+      last.monthFirst === monthFirst &&
+      last.zone === zone
+    if (!isSame) days.push({ text, dayFirst, monthFirst, zone, line })
+    return (days.length - 1) * DAY_SECONDS
   }
 }

@@ -15,7 +15,7 @@ export interface Series {
   readonly rhs: number[]
 }
 
-export interface CellValue {
+interface CellValue {
   readonly value: number
   readonly unit?: TempUnit
   /** Neither a number nor a way to say that there is none. */
@@ -41,6 +41,7 @@ export const tempScale = (tempUnit: TempUnit) =>
   scaleOf('temp', { ...STORED_UNITS, tempUnit })
 
 export function converted(value: number, from: TempUnit, to: TempUnit) {
+  if (from === to) return value
   const source = tempScale(from)
   const target = tempScale(to)
   return (

@@ -1,37 +1,34 @@
 import { vpdOf } from '../../reading/formulas'
-import type { Sample } from './hours'
+import type { Samples } from './samples'
 
 /** How long a logged change stands in for the other measure's rows. */
 const HOLD_SECONDS = 3 * 3600
 
-/** Gives each row with both measures its VPD. */
-export const vpdPerRow = (leafOffsetC: number) => (samples: Sample[]) => {
-  for (let i = 0; i < samples.length; i++) {
-    const sample = samples[i] as Sample
-    const { temp, rh } = sample
-    if (temp !== undefined && rh !== undefined)
-      sample.vpd = vpdOf(temp, rh, leafOffsetC)
-  }
-  return samples
-}
-
 /**
  * Gives each change its VPD with the other measure as it then stood. It must
- * see the hours oldest first.
+ * see the rows oldest first.
  */
-export function vpdPerChange(leafOffsetC: number) {
-  let warmth: Sample | undefined
-  let damp: Sample | undefined
-  return (samples: Sample[]) => {
-    samples.sort((a, b) => a.at - b.at)
-    samples.forEach((sample, index) => {
-      if (sample.temp !== undefined) warmth = sample
-      if (sample.rh !== undefined) damp = sample
-      if (warmth?.temp === undefined || damp?.rh === undefined) return
-      if (samples[index + 1]?.at === sample.at) return
-      if (Math.abs(warmth.at - damp.at) <= HOLD_SECONDS)
-        sample.vpd = vpdOf(warmth.temp, damp.rh, leafOffsetC)
-    })
-    return samples
+export function vpdPerChange(
+  { instants, temps, rhs, vpds }: Samples,
+  leafOffsetC: number
+) {
+  let temp = 0
+  let rh = 0
+  let tempUntil = 0
+  let rhUntil = 0
+  return (row: number, place: number, rows: readonly number[]) => {
+    const at = instants[row] as number
+    const percent = rhs[row] as number
+    if (percent >= 0) {
+      rh = percent
+      rhUntil = at + HOLD_SECONDS
+    } else {
+      temp = temps[row] as number
+      tempUntil = at + HOLD_SECONDS
+    }
+    const next = rows[place + 1]
+    if (next !== undefined && instants[next] === at) return
+    if (at <= tempUntil && at <= rhUntil)
+      vpds[row] = vpdOf(temp, rh, leafOffsetC)
   }
 }
