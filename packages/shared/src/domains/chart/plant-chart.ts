@@ -4,7 +4,7 @@ import type { Entry } from '../entry/schema'
 import { growIdOn } from '../plant/history'
 import type { Plant } from '../plant/schema'
 import { METRICS, type Metric } from '../reading/metrics'
-import type { SensorLog } from '../sensor/merge'
+import type { GrowLog } from '../sensor/merge'
 import type { SensorImport } from '../sensor/schema'
 import { SENSOR_METRICS } from '../sensor/summary'
 import type { Units } from '../units/schema'
@@ -19,18 +19,11 @@ import {
 } from './points'
 import { HOUR, placed, xOfMoment } from './position'
 
-interface GrowSensor {
-  readonly growId: string
-  readonly sensor: string
-  /** The plant's targets don't apply to it. */
-  readonly isElsewhere?: boolean
-}
-
 export interface PlantRecords {
   /** Newest first. */
   readonly entries: readonly Entry[]
   /** Of every grow that the plant has stood in. */
-  readonly logs: readonly (GrowSensor & SensorLog)[]
+  readonly logs: readonly GrowLog[]
 }
 
 /** The entries of a period, and the hours logged where the plant stood at the time. */
@@ -51,7 +44,7 @@ export const recordsIn = (
 export type PeriodRecords = ReturnType<typeof recordsIn>
 
 export interface Track {
-  readonly source: 'typed' | 'runoff' | GrowSensor
+  readonly source: 'typed' | 'runoff' | Omit<GrowLog, 'hours'>
   readonly points: readonly ReadingPoint[]
   readonly stats: Stats
 }

@@ -1,7 +1,7 @@
 import { dayOf } from '../calendar/moment'
 import type { Entry } from '../entry/schema'
 import type { Plant } from '../plant/schema'
-import type { SensorLog } from '../sensor/merge'
+import type { GrowLog, SensorLog } from '../sensor/merge'
 import { standsIn } from '../sensor/stay'
 import type { RangeOn } from '../target/lookup'
 
@@ -17,13 +17,11 @@ export interface Run {
 /** What sensors logged beside a plant, in each grow that it stood in. */
 export const sensorsBeside = (
   plant: Plant,
-  logsByGrow: ReadonlyMap<string, readonly SensorLog[]>
+  logs: readonly GrowLog[]
 ): SensorLog[] =>
-  [...logsByGrow]
-    .flatMap(([growId, logs]) =>
-      logs.map(({ sensor, hours }) => ({
-        sensor,
-        hours: hours.filter(({ at }) => standsIn(plant, growId, dayOf(at))),
-      }))
-    )
+  logs
+    .map(({ growId, sensor, hours }) => ({
+      sensor,
+      hours: hours.filter(({ at }) => standsIn(plant, growId, dayOf(at))),
+    }))
     .filter(({ hours }) => hours.length > 0)

@@ -8,6 +8,12 @@ export interface SensorLog {
   readonly hours: readonly HourSummary[]
 }
 
+export interface GrowLog extends SensorLog {
+  readonly growId: string
+  /** The plants' targets don't apply to it. */
+  readonly isElsewhere?: boolean
+}
+
 const valuesIn = ({ temp, rh }: Summary) =>
   (temp?.count ?? 0) + (rh?.count ?? 0)
 
