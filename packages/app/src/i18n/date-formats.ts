@@ -7,7 +7,6 @@ const STYLES = {
   weekday: { weekday: 'short', day: 'numeric', month: 'short' },
   long: { weekday: 'long', day: 'numeric', month: 'long' },
   full: { day: 'numeric', month: 'short', year: 'numeric' },
-  month: { month: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>
 type Style = keyof typeof STYLES
 

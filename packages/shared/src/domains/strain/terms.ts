@@ -1,6 +1,6 @@
+import { folded } from '../common/folded'
 import type { Strain } from './schema'
 
-const ACCENT = /[\u0300-\u036f]/g
 const SPELT_OUT: Readonly<Record<string, string>> = {
   '&': ' and ',
   '+': ' plus ',
@@ -12,10 +12,7 @@ const WORD = /\d+|[a-z\u00c0-\u1fff\u2070-\uffff]+/g
 
 /** The words of a text, without case, accents and punctuation. */
 export const wordsOf = (text: string): readonly string[] =>
-  text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(ACCENT, '')
+  folded(text)
     .replace(/[&+ßø]/g, (sign) => SPELT_OUT[sign] ?? sign)
     .match(WORD) ?? []
 
