@@ -11,7 +11,7 @@ test('a plant gets the logs of its own grows and lifetime', async () => {
   const imports = [
     { sensor: 'Box', growId: 'box' },
     { sensor: 'Shed', growId: 'shed' },
-    { sensor: 'Last year', from: '2025-03-10T08:00' },
+    { sensor: 'Earlier', from: '2025-03-10T08:00' },
     { sensor: 'Hall', isElsewhere: true },
   ].map((fields) =>
     aSensorLog({ from: '2026-03-10T08:00', hours: 3, ...fields })
