@@ -22,7 +22,11 @@ export interface DiaryStore {
   /** The photo files that some entry shows. */
   readonly listPhotosInUse: Read<ReadonlySet<string>>
   readonly readAll: Read<Diary>
-  readonly commit: (change: Change) => Write
+  /** `onProgress` hears the share of its entries and sensor hours done. */
+  readonly commit: (
+    change: Change,
+    onProgress?: (share: number) => void
+  ) => Write
   /** Puts another diary in this one's place in one commit, readable or not. */
   readonly replaceAll: (diary: Diary) => Write
   /** Leaves the store as on a fresh install. */

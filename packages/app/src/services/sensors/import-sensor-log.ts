@@ -14,7 +14,8 @@ export const importSensorLog = Effect.fnUntraced(function* (
   preview: SensorPreview,
   readings: PreviewSensor,
   destination: Sensor & { growId: string },
-  isCancelled: () => boolean
+  isCancelled: () => boolean,
+  onProgress: (share: number) => void
 ) {
   const diary = yield* DiaryRepository
   const { id, createdAt } = yield* stamp({})
@@ -23,7 +24,10 @@ export const importSensorLog = Effect.fnUntraced(function* (
     id,
     now: createdAt,
   })
-  yield* diary.commit({ put: { sensorImports: [sensorImport], sensorHours } })
+  yield* diary.commit(
+    { put: { sensorImports: [sensorImport], sensorHours } },
+    onProgress
+  )
   if (!isCancelled()) return true
   // A commit can't stop halfway, so it is taken back.
   yield* removeImport(id)

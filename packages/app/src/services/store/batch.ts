@@ -16,7 +16,10 @@ interface Piece<R> {
 }
 
 /** The new values of one commit, and the old ones that it makes obsolete. */
-export function newBatch(storage: KeyValueStore) {
+export function newBatch(
+  storage: KeyValueStore,
+  advance: (records: number) => void
+) {
   // Not a stored counter: that would start over once the root is lost.
   const stamp = Date.now().toString(36) + Math.random().toString(36).slice(2, 8)
   const added: string[] = []
@@ -63,6 +66,7 @@ export function newBatch(storage: KeyValueStore) {
       for (const ref of refs) retired.push(folder + ref)
     },
     flush,
+    advance,
     /** Keeps a long commit small in memory, and the app responsive. */
     breathe: Effect.suspend(() =>
       pendingCharacters < FLUSH_CHARACTERS ? pace : Effect.andThen(flush, pace)

@@ -74,7 +74,9 @@ export function editChunks<R extends Timed>(
   edit: SeriesEdit<R>,
   keyOf: KeyOf<R>
 ) {
-  const parts = route(chunks, edit, keyOf)
+  // Routing a whole import would hold up the screen, and has only one answer.
+  const isNew = chunks.length === 0 && edit.put.length > 0
+  const parts = isNew ? new Map([[0, edit]]) : route(chunks, edit, keyOf)
   const after: (Chunk<R> | [R, ...R[]])[] = [...chunks]
   const replaced: Chunk<R>[] = []
   for (const [position, part] of [...parts].sort(([a], [b]) => b - a)) {

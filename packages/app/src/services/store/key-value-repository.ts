@@ -90,12 +90,13 @@ function storeOver(storage: KeyValueStore): DiaryStore {
     listSensorHours: (importId) => read(readSensorHours(importId)),
     listPhotosInUse: read(readPhotosInUse),
     readAll: read(readWholeDiary),
-    commit: (change) =>
+    commit: (change, onProgress) =>
       write(
         Effect.gen(function* () {
           const diary = yield* load
           const { core } = diary.state()
-          yield* diary.commit(yield* tryPlan(() => planChange(core, change)))
+          const plan = yield* tryPlan(() => planChange(core, change))
+          yield* diary.commit(plan, onProgress)
         })
       ),
     replaceAll: (whole) =>

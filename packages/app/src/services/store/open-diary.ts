@@ -9,6 +9,7 @@ import { ROOT_KEY } from '@/services/store/format'
 import type { KeyValueStore } from '@/services/store/key-value'
 import { type SeriesReader, seriesReader } from '@/services/store/read-series'
 import type { State } from '@/services/store/state'
+import { progressOf } from '@/services/store/write-series'
 import { writeState } from '@/services/store/write-state'
 
 const rootNaming = (top: string) =>
@@ -85,8 +86,11 @@ export function openDiary(
           return discard([])
         }
       ),
-    commit: Effect.fnUntraced(function* (plan: Plan) {
-      const batch = newBatch(storage)
+    commit: Effect.fnUntraced(function* (
+      plan: Plan,
+      onProgress?: (share: number) => void
+    ) {
+      const batch = newBatch(storage, progressOf(plan, onProgress))
       const next = yield* Effect.tapError(
         writeState({ batch, reader }, state, plan),
         () => discard(batch.added)

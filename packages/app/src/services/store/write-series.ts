@@ -1,11 +1,13 @@
 import { instantOf } from '@fanleaf/shared/calendar/moment'
 import type { RecordOf } from '@fanleaf/shared/diary/integrity'
 import { joinDigests } from '@fanleaf/shared/diary/join-digests'
+import type { Plan } from '@fanleaf/shared/diary/plan-change'
 import { KEY_OF } from '@fanleaf/shared/diary/schema'
-import type {
-  SeriesEdit,
-  SeriesName,
-  Timed,
+import {
+  SERIES_NAMES,
+  type SeriesEdit,
+  type SeriesName,
+  type Timed,
 } from '@fanleaf/shared/diary/series'
 import { asStored } from '@fanleaf/shared/diary/stored-form'
 import { type Digest, digestOf } from '@fanleaf/shared/entry/digest'
@@ -76,6 +78,18 @@ const addChunks = <R extends Timed>(batch: Batch, folder: string, run: R[]) =>
     records,
   }))
 
+/** Turns `writeSeries`' counts into a share. It passes over each record twice. */
+export function progressOf(plan: Plan, onProgress?: (share: number) => void) {
+  const total = SERIES_NAMES.flatMap((name) =>
+    [...plan[name].values()].map(({ put }) => put.length * 2)
+  ).reduce((sum, count) => sum + count, 0)
+  let done = 0
+  return (records: number) => {
+    done += records
+    onProgress?.(Math.min(1, done / total))
+  }
+}
+
 /** Adds one owner's changed values to the batch. No row is left of no records. */
 export const writeSeries = Effect.fnUntraced(function* <K extends SeriesName>(
   { batch, reader }: { batch: Batch; reader: SeriesReader },
@@ -88,6 +102,7 @@ export const writeSeries = Effect.fnUntraced(function* <K extends SeriesName>(
   for (const run of chunksOf(edit.put, MAX_CHUNK_RECORDS)) {
     yield* batch.breathe
     put.push(...(yield* tryPlan(() => asStored(name, run))))
+    batch.advance(run.length)
   }
   const old = yield* reader.chunksOf(name, before)
   const edited = editChunks<RecordOf<K>>(old, { ...edit, put }, KEY_OF[name])
@@ -102,6 +117,7 @@ export const writeSeries = Effect.fnUntraced(function* <K extends SeriesName>(
       const added = yield* tryPlan(() => addChunks(batch, folder, part))
       chunks.push(...added)
       written.push(...added)
+      batch.advance(part.length)
       yield* batch.breathe
     } else chunks.push(part)
   }

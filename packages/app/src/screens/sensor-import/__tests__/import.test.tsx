@@ -145,12 +145,15 @@ test('Cancel stops the reading', async () => {
   expect(control('Choose a file')).toBeOnTheScreen()
 })
 
-test('Cancel during a slow save leaves nothing behind', async () => {
+test('a slow save shows its progress, and Cancel leaves nothing behind', async () => {
   const slow = Layer.effect(
     DiaryRepository,
     DiaryRepository.useSync((diary) => ({
       ...diary,
-      commit: (change) => Effect.delay(diary.commit(change), 1000),
+      commit(change, onProgress) {
+        onProgress?.(0.4)
+        return Effect.delay(diary.commit(change), 1000)
+      },
     }))
   )
   const app = await openImport({
@@ -162,7 +165,9 @@ test('Cancel during a slow save leaves nothing behind', async () => {
   await pick(app, tentLog({ rows: 90 }))
   await press('Import')
   await wait(400)
-  shows('Importing')
+  expect(
+    screen.getByRole('progressbar', { name: 'Importing' })
+  ).toHaveAccessibilityValue({ now: 40 })
   await press('Cancel')
   await wait(3000)
   await settle()

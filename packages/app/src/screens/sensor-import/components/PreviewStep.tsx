@@ -1,3 +1,4 @@
+import { round } from '@fanleaf/shared/common/round'
 import type { Grow } from '@fanleaf/shared/grow/schema'
 import {
   readSensorDraft,
@@ -16,6 +17,7 @@ import { useTranslation } from 'react-i18next'
 import { FormScreen } from '@/components/layout/Forms'
 import { GRACE_MS } from '@/components/layout/Loaded'
 import { Aside, Notice } from '@/components/ui/Notice'
+import { ProgressBar } from '@/components/ui/ProgressBar'
 import { useForm } from '@/hooks/useForm'
 import { useOutline } from '@/hooks/useOutline'
 import { useSensorImports } from '@/hooks/useSensorImports'
@@ -60,6 +62,7 @@ export function PreviewStep({
     meetsAPlant(readings.hours, grow.id, plants)
   )
   const isGone = useIsGone()
+  const [share, setShare] = useState(0)
   const rows = t('sensor.rows', { count: readings.total.rows })
   const [suggested] = useState(() =>
     sensorDraftOf(
@@ -77,7 +80,8 @@ export function PreviewStep({
         preview,
         readings,
         { ...sensor, growId: grow.id },
-        isGone
+        isGone,
+        (done) => setShare(round(done, 2))
       ),
     onSaved: (isStored) => {
       if (!isStored) return
@@ -94,7 +98,9 @@ export function PreviewStep({
           icon="hourglass-top"
           title={t('sensor.importing')}
           message={rows}
-        />
+        >
+          <ProgressBar label={t('sensor.importing')} value={share} />
+        </Notice>
       </FileStep>
     )
 
