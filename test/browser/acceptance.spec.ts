@@ -94,7 +94,7 @@ test('4: 25 °C and 50 % give a red VPD of 1.58 in flowering', async ({
 }) => {
   await openPlant(app, { since: { ...VEGETATIVE, flowering: '2026-04-05' } })
   await startEntry(app, 'Climate', { Temperature: '25', Humidity: '50' })
-  await expect(app.find('group', 'VPD')).toContainText(/1\.58 kPa.*Too high/)
+  await expect(app.find('group', 'VPD')).toContainText(/1\.58\skPa.*Too high/)
   await app.press('Save')
   await expectLight(app, 'VPD 1.58 kPa, Too high', RED)
 })

@@ -46,7 +46,7 @@ for (const button of ['Repeat: Spring tent', 'Repeat for all 4'])
     await tap(app.find('button', 'Save'))
     await expect(app.text('4 entries saved')).toBeVisible()
     expect(await taps()).toBe(2)
-    await expectLogged(app, page, /^Watering · 1,500 ml(?!.*(pH|EC|Pots))/)
+    await expectLogged(app, page, /^Watering · 1,500\sml(?!.*(pH|EC|Pots))/)
   })
 
 test('a new watering with pH and EC takes 4 taps', async ({ app, page }) => {
@@ -60,7 +60,7 @@ test('a new watering with pH and EC takes 4 taps', async ({ app, page }) => {
   await tap(app.find('button', 'Save'))
   await expect(app.text('4 entries saved')).toBeVisible()
   expect(await taps()).toBe(4)
-  await expectLogged(app, page, /1,200 ml.*pH 6.4.*EC 1.6/)
+  await expectLogged(app, page, /1,200\sml.*pH 6.4.*EC 1.6/)
 })
 
 test('a climate reading for a grow takes 3 taps', async ({ app, page }) => {
@@ -72,7 +72,7 @@ test('a climate reading for a grow takes 3 taps', async ({ app, page }) => {
   await tap(app.find('button', 'Save'))
   await expect(app.text('4 entries saved')).toBeVisible()
   expect(await taps()).toBe(3)
-  await expectLogged(app, page, /VPD 1.58 kPa/)
+  await expectLogged(app, page, /VPD 1.58\skPa/)
 })
 
 test('a watering for four plants fits the screen', async ({ app }) => {

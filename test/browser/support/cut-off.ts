@@ -3,6 +3,8 @@ export const findCutOff = (page) =>
   page.evaluate(() => {
     const SLACK = 2
     const LEAST_SCROLL_HEIGHT = 160
+    const LOOSE_UNIT =
+      /\d (%|°[CF]|kPa|ppm|mS|µ?mol|ml|L|gal|g|oz|h|W|[MG]B)(?!\p{L})/u
     const front =
       [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document.body
     const faults = new Set()
@@ -49,6 +51,8 @@ export const findCutOff = (page) =>
       if (element.matches('button, input, [aria-checked], [role=tab]'))
         faults.add(faultOf(element, { top, bottom, left, right }))
       if ([...element.childNodes].some((node) => node instanceof Text)) {
+        if (LOOSE_UNIT.test(element.textContent))
+          faults.add(`“${element.textContent}” can break before its unit`)
         const range = new Range()
         range.selectNodeContents(element)
         const text = range.getBoundingClientRect()

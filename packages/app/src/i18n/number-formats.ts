@@ -11,6 +11,10 @@ import { cachedBy } from '@/utils/cached-by'
 /** Stands where nothing was recorded. */
 export const NO_VALUE = '—'
 
+/** No line breaks between a value and its unit. */
+export const withSymbol = (value: string | number, symbol: string) =>
+  symbol ? `${value}\u00a0${symbol}` : `${value}`
+
 export function numberFormats(locale: string, units: Units) {
   const grouped = cachedBy(
     (minimumFractionDigits: number) =>
@@ -24,7 +28,7 @@ export function numberFormats(locale: string, units: Units) {
   const decimalMark = number(1.5).includes(',') ? ',' : '.'
   const unit = (quantity: Quantity) => scaleOf(quantity, units).symbol
   const withUnit = (quantity: Quantity, text: string) =>
-    `${text} ${unit(quantity)}`.trim()
+    withSymbol(text, unit(quantity))
   const value = (quantity: Quantity, stored: number) =>
     number(
       toShown(quantity, stored, units),

@@ -10,8 +10,7 @@ export function useMeansText() {
     dotted(
       ...SENSOR_METRICS.map(
         (metric) =>
-          spreads[metric] &&
-          format.measure(metric, spreads[metric].mean).replace(' ', '\u00a0')
+          spreads[metric] && format.measure(metric, spreads[metric].mean)
       )
     ) || NO_VALUE
 }

@@ -23,7 +23,7 @@ import { useTranslation } from 'react-i18next'
 import { useToday } from '@/contexts/TodayContext'
 import { useOutline } from '@/hooks/useOutline'
 import { useFormat } from '@/i18n/LocaleContext'
-import { NO_VALUE } from '@/i18n/number-formats'
+import { NO_VALUE, withSymbol } from '@/i18n/number-formats'
 import { dotted } from '@/utils/join'
 
 /** One figure in words. What wasn't recorded has no text. */
@@ -38,7 +38,7 @@ export interface RunFigure {
 const MANY_ML = 10_000
 
 const percentText = (tally: Tally | undefined) =>
-  tally && `${percentOf(tally.inRange, tally.of)} %`
+  tally && withSymbol(percentOf(tally.inRange, tally.of), '%')
 
 /** The figures that summaries and comparisons share. */
 export function useRunFigures() {
@@ -75,7 +75,7 @@ export function useRunFigures() {
     )
     return {
       ...figure,
-      text: `${format.number(ratio, 2)} g/W`,
+      text: withSymbol(format.number(ratio, 2), 'g/W'),
       detail: t(isPart ? 'run.lampPart' : 'run.lamp', {
         watts: format.measure('watts', lampWatts),
       }),

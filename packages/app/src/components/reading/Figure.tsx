@@ -21,7 +21,9 @@ export function Figure({
   return (
     <Text variant="figure">
       {format.value(quantity, value)}
-      <Text variant="caption" tone="muted">{` ${format.unit(quantity)}`}</Text>
+      <Text variant="caption" tone="muted">
+        {format.withUnit(quantity, '')}
+      </Text>
     </Text>
   )
 }

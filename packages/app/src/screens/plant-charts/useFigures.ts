@@ -2,6 +2,7 @@ import type { Stats } from '@fanleaf/shared/chart/points'
 import type { Metric } from '@fanleaf/shared/reading/metrics'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '@/i18n/LocaleContext'
+import { withSymbol } from '@/i18n/number-formats'
 import type { Figures } from '@/screens/plant-charts/components/StatsRow'
 import { spoken } from '@/utils/join'
 
@@ -21,7 +22,7 @@ export function useFigures(metric: Metric) {
       })
     )
     if (stats.percentInRange !== undefined) {
-      const shown = `${stats.percentInRange} %`
+      const shown = withSymbol(stats.percentInRange, '%')
       cells.push({ name: t('chart.stats.inRange'), shown, said: shown })
     }
     const parts = cells.map(({ name, said }) => `${name} ${said}`)

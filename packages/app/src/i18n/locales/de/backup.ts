@@ -26,7 +26,7 @@ export const backup: Translation<typeof en.backup> = {
   pastLimit:
     'Dein Tagebuch ist zu groß für ein Komplett-Backup. „Backup exportieren“ funktioniert weiterhin.',
   progress: {
-    percent: '{{percent}} %',
+    percent: '{{percent}}\u00a0%',
     finishing: 'Gleich fertig',
     stay: 'Lass Fanleaf so lange geöffnet.',
   },
@@ -96,7 +96,7 @@ export const backup: Translation<typeof en.backup> = {
     newerFormat:
       'Dieses Backup stammt von einer neueren Fanleaf-Version. Aktualisiere zuerst die App.',
     tooLarge:
-      'Das Backup ist zu groß. Möglich sind 256 MB Tagebuch, 64 MB pro Foto und 100 GB für alle Fotos.',
+      'Das Backup ist zu groß. Möglich sind 256\u00a0MB Tagebuch, 64\u00a0MB pro Foto und 100\u00a0GB für alle Fotos.',
     tooManyFiles:
       'Das Backup enthält zu viele Dateien. Möglich sind 100.000 Fotos.',
     encrypted:

@@ -103,7 +103,7 @@ export const sensor: Translation<typeof en.sensor> = {
   refusal: {
     title: 'Nichts zu importieren',
     tooLarge:
-      'Die Datei ist größer als {{maxMegabytes}} MB. Exportiere einen kürzeren Zeitraum.',
+      'Die Datei ist größer als {{maxMegabytes}}\u00a0MB. Exportiere einen kürzeren Zeitraum.',
     unreadable: 'Die Datei ließ sich nicht öffnen.',
     empty: 'Die Datei ist leer.',
     archive:
@@ -134,7 +134,7 @@ export const sensor: Translation<typeof en.sensor> = {
     typed: 'Eingetragen',
   },
   week: {
-    percent: '{{percent}} % im Ziel',
+    percent: '{{percent}}\u00a0% im Ziel',
     share: '{{metric}}: {{inRange}} von {{hours}} Stunden im Ziel',
     all: 'Mittel',
     day: 'Tag',

@@ -37,7 +37,7 @@ export const settings: Translation<typeof en.settings> = {
     title: 'Zielbereiche',
     detail: 'Welche Werte in jeder Phase im Ziel sind',
     explanation:
-      'Ein Messwert ist im Zielbereich grün, bis 10 % der Bereichsbreite außerhalb gelb und darüber hinaus rot.',
+      'Ein Messwert ist im Zielbereich grün, bis 10\u00a0% der Bereichsbreite außerhalb gelb und darüber hinaus rot.',
     min: '{{name}} min.',
     max: '{{name}} max.',
     reset: 'Auf Standard zurücksetzen',

@@ -50,12 +50,12 @@ export const terms: Translation<typeof en.terms> = {
     ec: 'EC',
   },
   brief: {
-    temp: '{{value}} {{unit}}',
-    rh: '{{value}} {{unit}}',
-    vpd: '{{value}} {{unit}}',
-    dli: 'DLI {{value}}',
-    ph: 'pH {{value}}',
-    ec: 'EC {{value}} {{unit}}',
+    temp: '{{value}}\u00a0{{unit}}',
+    rh: '{{value}}\u00a0{{unit}}',
+    vpd: '{{value}}\u00a0{{unit}}',
+    dli: 'DLI\u00a0{{value}}',
+    ph: 'pH\u00a0{{value}}',
+    ec: 'EC {{value}}\u00a0{{unit}}',
   },
   verdict: {
     tooLow: 'Zu niedrig',

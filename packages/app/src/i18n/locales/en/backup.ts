@@ -22,7 +22,7 @@ export const backup = {
   pastLimit:
     'Your diary is too large for a full backup. “Export backup” still works.',
   progress: {
-    percent: '{{percent}} %',
+    percent: '{{percent}}\u00a0%',
     finishing: 'Almost done',
     stay: 'Keep Fanleaf open until this is done.',
   },
@@ -90,7 +90,7 @@ export const backup = {
     newerFormat:
       'A newer version of Fanleaf made this backup. Update the app first.',
     tooLarge:
-      'The backup is too large. The limits are 256 MB for the diary, 64 MB for one photo and 100 GB for all.',
+      'The backup is too large. The limits are 256\u00a0MB for the diary, 64\u00a0MB for one photo and 100\u00a0GB for all.',
     tooManyFiles:
       'The backup holds too many files. The limit is 100,000 photos.',
     encrypted:

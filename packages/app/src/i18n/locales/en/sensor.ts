@@ -99,7 +99,7 @@ export const sensor = {
   refusal: {
     title: 'Nothing to import',
     tooLarge:
-      'The file is larger than {{maxMegabytes}} MB. Export a shorter period.',
+      'The file is larger than {{maxMegabytes}}\u00a0MB. Export a shorter period.',
     unreadable: 'The file could not be opened.',
     empty: 'The file is empty.',
     archive:
@@ -128,7 +128,7 @@ export const sensor = {
     typed: 'Typed in',
   },
   week: {
-    percent: '{{percent}} % in range',
+    percent: '{{percent}}\u00a0% in range',
     share: '{{metric}}: {{inRange}} of {{hours}} hours in range',
     all: 'Mean',
     day: 'Day',

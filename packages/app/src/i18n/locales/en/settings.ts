@@ -34,7 +34,7 @@ export const settings = {
     title: 'Target ranges',
     detail: 'What counts as in range, for each phase',
     explanation:
-      'A reading is green inside its range, amber up to 10 % of the range’s width outside, and red beyond.',
+      'A reading is green inside its range, amber up to 10\u00a0% of the range’s width outside, and red beyond.',
     min: '{{name}} min',
     max: '{{name}} max',
     reset: 'Reset to defaults',

@@ -7,6 +7,7 @@ import { Loaded } from '@/components/layout/Loaded'
 import { Notice } from '@/components/ui/Notice'
 import { ProgressBar } from '@/components/ui/ProgressBar'
 import { useSensorLogs } from '@/hooks/useSensorLogs'
+import { withSymbol } from '@/i18n/number-formats'
 import { PreviewStep } from '@/screens/sensor-import/components/PreviewStep'
 import {
   FileQuestion,
@@ -59,7 +60,7 @@ export function FileSteps({ grow, file, onPick, onClose }: Props) {
           <Notice
             icon="sensors"
             title={t('sensor.reading')}
-            message={`${Math.round(share * 100)} %`}
+            message={withSymbol(Math.round(share * 100), '%')}
           >
             <ProgressBar label={t('sensor.reading')} value={share} />
           </Notice>
