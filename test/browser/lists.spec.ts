@@ -1,5 +1,6 @@
 import { aDiary, aGrow, anEntry, aPlant } from '@test/fixtures/records'
 import { expect, test } from './support/app'
+import { settle } from './support/tour/guide'
 
 test('a diary that shrinks while it is measured throws nothing', async ({
   app,
@@ -20,4 +21,33 @@ test('a diary that shrinks while it is measured throws nothing', async ({
     await search.clear()
     await expect(app.text('Plain water').first()).toBeAttached()
   }
+})
+
+test('Tab walks a long list in order, both ways and after a new row', async ({
+  app,
+  page,
+}) => {
+  const amounts = Array.from({ length: 24 }, (_, row) => 124 - row)
+  const entries = amounts.map((amountMl, row) =>
+    anEntry({ amountMl, at: `2026-03-10T08:${50 - row}:00.000+01:00` })
+  )
+  await app.open({
+    diary: aDiary({ grows: [aGrow()], plants: [aPlant()], entries }),
+    url: '/plant/haze/diary',
+  })
+  const row = (amount) =>
+    app.find('button', new RegExp(`^Watering · ${amount}`))
+  const step = async (key, amount) => {
+    await settle(page)
+    await page.keyboard.press(key)
+    await expect(row(amount)).toBeFocused()
+  }
+  await app.press('New entry')
+  await app.fill({ 'Amount per plant': '125' })
+  await app.press('Save')
+  await row(125).waitFor()
+  await app.find('radio', 'Care').focus()
+
+  for (const amount of [125, ...amounts]) await step('Tab', amount)
+  for (const amount of amounts.toReversed()) await step('Shift+Tab', amount + 1)
 })

@@ -5,8 +5,14 @@ import {
   type FlashListRef,
   useFlashListContext,
 } from '@shopify/flash-list'
-import type { Ref } from 'react'
+import {
+  type ComponentRef,
+  type Ref,
+  type RefObject,
+  useLayoutEffect,
+} from 'react'
 import { Platform, View, type ViewProps } from 'react-native'
+import { placeRow } from '@/components/ui/access/row-order'
 
 /**
  * A list of any length. Only the rows in view are drawn. It changes its layouts
@@ -30,12 +36,18 @@ export function List<Item>(
   )
 }
 
+interface CellProps extends ViewProps {
+  index: number
+  ref: RefObject<ComponentRef<typeof View> | null>
+}
+
 /**
  * A browser reports layouts late, and FlashList throws on one for a row that
  * a shrunken list no longer has.
  */
-function Cell({ index, onLayout, ...props }: ViewProps & { index: number }) {
+function Cell({ index, onLayout, ...props }: CellProps) {
   const list = useFlashListContext()
+  useLayoutEffect(() => placeRow(props.ref.current, index), [props.ref, index])
   return (
     <View
       {...props}
