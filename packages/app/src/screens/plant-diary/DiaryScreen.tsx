@@ -17,12 +17,15 @@ import { useSettled } from '@/hooks/useSettled'
 import { useFormat } from '@/i18n/LocaleContext'
 import { DiaryCard } from '@/screens/plant-diary/components/DiaryCard'
 import { DiarySearch } from '@/screens/plant-diary/components/DiarySearch'
+import { useAdditions } from '@/screens/plant-diary/useAdditions'
 import { cx } from '@/utils/join'
 
 export function DiaryScreen() {
+  // No filter, search or scroll position may hide an entry that was just saved.
+  const additions = useAdditions()
   return (
     <PlantTabScreen tab="diary">
-      <Entries />
+      <Entries key={additions} />
       <NewEntryFab />
     </PlantTabScreen>
   )

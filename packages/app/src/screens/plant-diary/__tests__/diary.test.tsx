@@ -73,6 +73,27 @@ describe('a plant’s diary', () => {
     ])
   })
 
+  test('shows a new entry that its filter and search would hide', async () => {
+    await openDiary()
+    await press('Care')
+    await type('Search notes and products', 'nothing like it')
+    await press('New entry')
+    await type('Amount per plant', '750')
+    await press('Save')
+    expectShown('Watering · 750 ml')
+    expect(control('All')).toBeChecked()
+  })
+
+  test('keeps its filter when a deletion is undone', async () => {
+    await openDiary()
+    await press('Care')
+    await press(/^Training, /)
+    await press('Delete entry')
+    await press('Delete')
+    await press('Undo')
+    expect(daysListed()).toEqual([33])
+  })
+
   test('keeps values exact when saved in other units', async () => {
     const app = await openDiary({
       settings: { volumeUnit: 'gal', ecUnit: 'ppm700' },
