@@ -89,11 +89,11 @@ export function useRunFigures() {
 
   const water = (ml: number) =>
     format.units.volumeUnit === 'ml' && ml >= MANY_ML
-      ? `${format.number(round(ml / 1000, 2))} L`
+      ? withSymbol(format.number(round(ml / 1000, 2)), 'L')
       : format.measure('amount', ml)
 
   const product = (ml: number) =>
-    `${format.number(round(ml, ml < 1 ? 4 : 1))} ml`
+    withSymbol(format.number(round(ml, ml < 1 ? 4 : 1)), 'ml')
 
   const supply = (given: Supply, textOf: (ml: number) => string) => ({
     text: given.ml === undefined ? undefined : textOf(given.ml),

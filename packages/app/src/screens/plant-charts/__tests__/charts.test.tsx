@@ -49,7 +49,7 @@ test('a screen reader steps to a point and edits its entry, and the chart follow
   await perform('decrement')
   await perform('decrement')
   expect(chart()).toHaveAccessibilityValue({
-    text: /^21.6 °C, A little low, .*30.*Day 30$/,
+    text: /^21.6\s°C, A little low, .*30.*Day 30$/,
   })
   expect(control(/^Open entry, 21.6 °C/)).toBeOnTheScreen()
 
