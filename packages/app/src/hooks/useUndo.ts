@@ -24,6 +24,6 @@ export function useUndo<Input>(revert: (input: Input) => UseCase<unknown>) {
       onLapse: afterwards && (() => void run(afterwards)),
     }
     retry.current = { ...action, label: t('common.tryAgain') }
-    notifyDone(message, { ...action, label: t('logging.undo') })
+    notifyDone(message, { ...action, label: t('logging.undo'), icon: 'undo' })
   }
 }

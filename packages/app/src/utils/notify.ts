@@ -8,10 +8,13 @@ import { createElement } from 'react'
 import { Platform } from 'react-native'
 import { toast } from 'sonner-native'
 import { announceToast } from '@/components/ui/access/Announcer'
+import type { IconName } from '@/components/ui/Icon'
 import { OfferToast } from '@/components/ui/OfferToast'
 
 export interface Action {
   label: string
+  /** Stands for the label on a narrow screen. */
+  icon?: IconName
   onClick: () => void
   /** Told when the offer has gone without being taken. */
   onLapse?: () => void
@@ -25,7 +28,7 @@ const tick = () =>
     ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
     : impactAsync(ImpactFeedbackStyle.Light)
 
-function offer(message: string, { label, onClick, onLapse }: Action) {
+function offer(message: string, { onClick, onLapse, ...button }: Action) {
   // A toast that is fading out can still be pressed.
   let isOpen = true
   const lapse = () => {
@@ -38,7 +41,7 @@ function offer(message: string, { label, onClick, onLapse }: Action) {
     toast.dismiss()
     onClick()
   }
-  toast.custom(createElement(OfferToast, { message, label, onPress }), {
+  toast.custom(createElement(OfferToast, { message, ...button, onPress }), {
     duration: LONG_MS,
     onDismiss: lapse,
     onAutoClose: lapse,

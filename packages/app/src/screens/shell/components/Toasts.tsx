@@ -11,17 +11,14 @@ import { FLOATING_SHADOW, FONTS } from '@/theme/tokens'
 const FADE = { enter: FadeIn, exit: FadeOut }
 
 const HEADER_BUTTON_SPACE = 64
-const WIDTH = { min: 240, max: 360 }
+const MAX_WIDTH = 512
 
 /** Toasts lie over the title, where nothing is tapped and no keyboard reaches. */
 export function Toasts() {
   const colors = useColors()
   const screenWidth = useWindowDimensions().width
-  const width = Math.min(
-    Math.max(screenWidth - 2 * HEADER_BUTTON_SPACE, WIDTH.min),
-    WIDTH.max
-  )
-  const left = Math.max(HEADER_BUTTON_SPACE, (screenWidth - width) / 2)
+  const width = Math.min(screenWidth - 2 * HEADER_BUTTON_SPACE, MAX_WIDTH)
+  const left = (screenWidth - width) / 2
   return (
     <>
       <Toaster
@@ -41,11 +38,12 @@ export function Toasts() {
           style: {
             ...FLOATING_SHADOW,
             backgroundColor: colors.tint,
-            borderColor: colors.line,
+            borderColor: colors.outline,
             borderWidth: 1,
             borderRadius: 28,
             marginHorizontal: 0,
-            paddingVertical: 14,
+            minHeight: 54,
+            paddingVertical: 6,
           },
           toastContentStyle: { alignItems: 'center', gap: 8 },
           titleStyle: {
