@@ -17,7 +17,8 @@ export function ScoreBadge({ report, size }: Props) {
   const value = String(report.score?.value ?? NO_VALUE)
   return (
     <Pill
-      look={report.score?.light}
+      // A dash alone on a disc would look like a button that removes the plant.
+      look={report.score?.light ?? (size === 'worded' ? 'neutral' : 'bare')}
       text={size === 'worded' ? t('plant.score.short', { value }) : value}
       spokenLabel={words.score}
       isLarge={size !== 'small'}

@@ -2,6 +2,7 @@ import { type Criteria, SORTS } from '@fanleaf/shared/strain/search'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ChoiceSheet } from '@/components/strain/ChoiceSheet'
+import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
 
@@ -22,10 +23,11 @@ export function SortButton({ sort, hasQuery, onChange }: Props) {
     <>
       <Touchable
         label={label}
-        className="max-w-full justify-center"
+        className="max-w-full flex-row items-center gap-1"
         onPress={() => setOpen(true)}
       >
-        <Text variant="label" tone="accent">
+        <Icon name="sort" size={18} />
+        <Text variant="label" tone="accent" className="shrink">
           {label}
         </Text>
       </Touchable>

@@ -1,4 +1,3 @@
-import type { Light } from '@fanleaf/shared/reading/verdict'
 import { View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
@@ -10,12 +9,13 @@ const LOOKS = {
   red: { box: 'bg-red-soft', tone: 'red', icon: 'error' },
   neutral: { box: 'bg-tint', tone: 'secondary', icon: undefined },
   accent: { box: 'bg-green-soft', tone: 'green', icon: undefined },
+  bare: { box: '', tone: 'muted', icon: undefined },
 } as const
 
 interface Props {
   text: string
   /** A traffic light comes with its own icon. */
-  look?: Light | 'neutral' | 'accent'
+  look?: keyof typeof LOOKS
   /** For a screen reader, where the text leaves the status unsaid. */
   spokenLabel?: string
   isLarge?: boolean

@@ -2,7 +2,7 @@ import { unitsFor } from '@fanleaf/shared/units/regional'
 import { useLocales } from 'expo-localization'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { LeafMark } from '@/components/LeafMark'
 import { LegalNotices } from '@/components/LegalNotices'
 import { COLUMN, Footer, Screen } from '@/components/layout/Screen'
@@ -11,12 +11,14 @@ import { Notice } from '@/components/ui/Notice'
 import { Text } from '@/components/ui/Text'
 import { useCommand } from '@/hooks/useCommand'
 import { confirmAge } from '@/services/settings/confirm-age'
+import { cx } from '@/utils/join'
 
 export function GateScreen() {
   const { t } = useTranslation()
   const [region] = useLocales()
   const [hasDeclined, setDeclined] = useState(false)
   const confirm = useCommand(confirmAge)
+  const isShort = useWindowDimensions().height < 740
 
   if (hasDeclined) {
     return (
@@ -34,19 +36,30 @@ export function GateScreen() {
 
   return (
     <Screen>
-      <ScrollView contentContainerClassName="grow justify-between gap-4 md:justify-center">
-        <View className={COLUMN}>
-          <View className="items-center gap-1 pt-14 pb-7">
-            <LeafMark size={112} />
-            <Text role="heading" variant="display" className="pt-3">
-              {t('common.appName')}
-            </Text>
-            <Text tone="muted" className="text-center">
-              {t('gate.tagline')}
-            </Text>
+      <View className="flex-1 md:justify-center">
+        <ScrollView
+          tabIndex={0}
+          className="web:-outline-offset-2 md:grow-0"
+          contentContainerClassName="pb-4"
+        >
+          <View className={COLUMN}>
+            <View
+              className={cx(
+                'items-center gap-1',
+                isShort ? 'py-3' : 'pt-14 pb-7'
+              )}
+            >
+              <LeafMark size={isShort ? 56 : 112} />
+              <Text role="heading" variant="display" className="pt-3">
+                {t('common.appName')}
+              </Text>
+              <Text tone="muted" className="text-center">
+                {t('gate.tagline')}
+              </Text>
+            </View>
+            <LegalNotices />
           </View>
-          <LegalNotices />
-        </View>
+        </ScrollView>
         <Footer>
           <Button
             label={t('gate.confirm')}
@@ -58,7 +71,7 @@ export function GateScreen() {
             onPress={() => setDeclined(true)}
           />
         </Footer>
-      </ScrollView>
+      </View>
     </Screen>
   )
 }

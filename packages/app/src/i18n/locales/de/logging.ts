@@ -18,6 +18,7 @@ export const logging: Translation<typeof en.logging> = {
     lastAmount: 'zuletzt {{amount}} pro Pflanze',
     since_one: 'seit gestern',
     since_other: 'seit {{count}} Tagen',
+    repeatBoth: 'Für beide wiederholen',
     repeatAll: 'Für alle {{count}} wiederholen',
     repeatFor: 'Für {{names}} wiederholen',
     waterFirst: '{{names}} gießen',

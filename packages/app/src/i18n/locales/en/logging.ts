@@ -15,6 +15,7 @@ export const logging = {
     lastAmount: 'last {{amount}} per plant',
     since_one: 'due yesterday',
     since_other: 'due {{count}} days ago',
+    repeatBoth: 'Repeat for both',
     repeatAll: 'Repeat for all {{count}}',
     repeatFor: 'Repeat for {{names}}',
     waterFirst: 'Water {{names}}',

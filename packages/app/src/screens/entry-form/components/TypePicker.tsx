@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
+import { useIsNarrow } from '@/components/ui/useIsNarrow'
 import { cx } from '@/utils/join'
 
 export function TypePicker({
@@ -19,6 +20,7 @@ export function TypePicker({
   onChange: (type: EntryType) => void
 }) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   return (
     <View
       role="radiogroup"
@@ -37,7 +39,8 @@ export function TypePicker({
               label={label}
               aria-checked={type === value}
               className={cx(
-                'grow flex-row items-center justify-center gap-1.5 rounded-[20px] border p-2',
+                'grow items-center justify-center rounded-[20px] border px-2',
+                isNarrow ? 'py-1' : 'flex-row gap-1.5 py-2',
                 type === value ? 'border-fill bg-fill' : 'border-line bg-card'
               )}
               style={{ minWidth: '30%' }}

@@ -63,7 +63,9 @@ export function WaterDueCard({ grow, plants, daysLate }: DueWatering) {
           icon="replay"
           label={
             common && group.length > 1
-              ? t('logging.due.repeatAll', { count: group.length })
+              ? t(`logging.due.repeat${group.length === 2 ? 'Both' : 'All'}`, {
+                  count: group.length,
+                })
               : t('logging.due.repeatFor', namesOf(group))
           }
           onPress={open(group)}
