@@ -4,17 +4,20 @@ import { findCutOff } from './support/cut-off'
 import { watchMotion } from './support/motion'
 import { TOUR } from './support/tour'
 import { guideFor, settle } from './support/tour/guide'
+import { ROUTES, routeOf } from './support/tour/routes'
 
 /** Walks a leg, and gives what `check` found and what moved at each stop. */
-async function walk(leg, { check, ...options }) {
+async function walk({ leg, routes }, { check, ...options }) {
   const takeMotion = await watchMotion(options.page)
   const faults = []
+  const unseen = new Set(routes)
   const onStop = async (name) => {
+    unseen.delete(routeOf(options.page.url()))
     for (const fault of [...(await check()), ...takeMotion()])
       faults.push(`${name}: ${fault}`)
   }
   await leg(guideFor({ ...options, onStop }))
-  return faults
+  return [...faults, ...[...unseen].map((route) => `no stop at ${route}`)]
 }
 
 async function axeFaults(page, colorScheme) {
@@ -35,6 +38,11 @@ async function axeFaults(page, colorScheme) {
       nodes.map(({ html }) => `${id} in ${colorScheme} at ${html}`)
     )
 }
+
+test('the tour has a stop at every route', () => {
+  const toured = Object.values(TOUR).flatMap(({ routes = [] }) => routes)
+  expect(toured.sort()).toEqual([...ROUTES].sort())
+})
 
 test.describe('with reduced motion from the start', () => {
   test.use({ contextOptions: { reducedMotion: 'reduce' } })

@@ -4,7 +4,11 @@ import { launch } from '@test/stand-ins/stored-diary'
 import { runPromise } from 'effect/Effect'
 import { appOn, expect, test } from './support/app'
 import { drawJpeg } from './support/pictures'
-import { everythingStored, storeJpegs } from './support/stored-files'
+import {
+  everythingStored,
+  storedKeys,
+  storeJpegs,
+} from './support/stored-files'
 
 const photos = [aPhoto('first'), aPhoto('second')]
 const diary = aDiary({
@@ -30,8 +34,6 @@ async function stateOf(page) {
   const files = stored.filter(([key]) => key.endsWith('.jpg'))
   return { tempUnit: settings.tempUnit, lists, files }
 }
-
-const storedKeys = async (page) => [...(await everythingStored(page)).keys()]
 
 test('export, "Delete all data", restore, and everything is back', async ({
   app,

@@ -51,7 +51,9 @@ export async function everythingStored(page) {
   return new Map(pairs.map(([key, bytes]) => [key, Buffer.from(bytes)]))
 }
 
+export const storedKeys = async (page) => [
+  ...(await everythingStored(page)).keys(),
+]
+
 export const storedPictures = async (page) =>
-  [...(await everythingStored(page)).keys()].filter((key) =>
-    key.endsWith('.jpg')
-  )
+  (await storedKeys(page)).filter((key) => key.endsWith('.jpg'))

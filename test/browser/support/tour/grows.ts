@@ -1,7 +1,9 @@
 import { tentLog } from '@test/fixtures/sensor-file'
+import { startingWith } from '../app'
 import { NAMES } from './diary'
 
-export async function grows({ open, see, press, menu, dismiss, leave, card }) {
+export async function grows(guide) {
+  const { open, see, press, menu, dismiss, leave, card } = guide
   await open('/')
   await see('Home', 'backup.reminder.title')
   await press(NAMES.attic)
@@ -32,6 +34,10 @@ export async function grows({ open, see, press, menu, dismiss, leave, card }) {
   await see('readings log', 'sensor.week.night')
   await card('sensor.lights.at', { time: '' })
   await see('lights-on sheet', 'sensor.lights.title')
+  await dismiss()
+  await guide.scrollTo(startingWith(guide.t('terms.entryType.climate')))
+  await card('terms.entryType.climate')
+  await see('choice of an entry', 'entry.log.whose')
 }
 
 export async function sensorImport({ open, see, press, pick }) {

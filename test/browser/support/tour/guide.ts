@@ -61,7 +61,9 @@ export function guideFor({ app, page, language, onOpen, onStop }) {
       expect(async () => {
         await page.mouse.move(160, 500)
         await page.mouse.wheel(0, 400)
-        await expect(app.find('button', name)).toBeVisible({ timeout: 200 })
+        await expect(app.find('button', name).first()).toBeVisible({
+          timeout: 200,
+        })
       }).toPass({ intervals: [0] }),
     async menu(key) {
       await press('common.moreOptions')
@@ -89,10 +91,10 @@ export function guideFor({ app, page, language, onOpen, onStop }) {
         buffer: Buffer.from(content),
       })
     },
-    async open(url, { isFresh = false } = {}) {
-      if (!isFresh)
+    async open(url, { diary = DIARY } = {}) {
+      if (diary)
         await storeJpegs(page, PHOTO_PATHS, await drawJpeg(page, 90, 120))
-      await app.open({ url, now: NOW, diary: !isFresh && DIARY })
+      await app.open({ url, now: NOW, diary })
       await page.getByRole('heading').first().waitFor()
       await onOpen?.()
     },

@@ -1,5 +1,5 @@
 import { drawJpeg } from '../pictures'
-import { NAMES } from './diary'
+import { DIARY, NAMES } from './diary'
 
 export async function plantTabs({ open, see, press, tab, card, leave, page }) {
   await open('/plant/haze-1')
@@ -53,6 +53,8 @@ export async function entryForm(guide) {
   await choose('terms.entryType.care')
   await see('care', 'entry.careKind')
   await choose('terms.entryType.photo')
+  await pick('photo.library', 'notes.jpg', 'No picture')
+  await see('refused photo', 'photo.refusal.notPictures', { names: '' })
   await pick('photo.library', 'leaf.jpg', await drawJpeg(page, 90, 120))
   await see('photo entry', 'photo.remove', { number: 1 })
   await press('common.close')
@@ -105,9 +107,14 @@ export async function pastRuns(guide) {
   await open('/grow/first-run')
   await card(NAMES['widow-2'])
   await see('ended plant', 'harvest.end.revert')
+  await press('harvest.end.revert')
+  await see('dialog to resume', 'harvest.end.revertMessage')
+  await guide.dismiss()
   await leave()
   await card(NAMES.widow)
   await see('curing plant', 'harvest.edit')
+  await tab('plant.tabs.diary')
+  await see('read-only diary', 'entry.readOnly')
   await menu('run.summary')
   await see('plant summary', 'run.photos')
   await leave()
@@ -120,4 +127,7 @@ export async function pastRuns(guide) {
   await see('compared curves', 'run.compare.alignment')
   await tab('run.compare.tabs.photos')
   await see('compared photos', 'run.compare.later')
+  const { id } = DIARY.entries.find(({ plantId }) => plantId === 'widow')
+  await guide.page.goto(`/entry/widow/${id}`)
+  await see('read-only entry', 'entry.readOnly')
 }

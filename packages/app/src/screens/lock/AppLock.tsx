@@ -4,6 +4,7 @@ import { OwnerContext } from '@/contexts/OwnerContext'
 import { useHiddenPreview } from '@/hooks/useHiddenPreview'
 import { useOwnerPresence } from '@/hooks/useOwnerPresence'
 import { LockScreen } from '@/screens/lock/LockScreen'
+import { cx } from '@/utils/join'
 
 /** Covers the app until its owner unlocks it. What it covers stays as it was. */
 export function AppLock({
@@ -23,7 +24,11 @@ export function AppLock({
 
   return (
     <OwnerContext value={ask}>
-      <View collapsable={false} aria-hidden={isLocked} className="flex-1">
+      <View
+        collapsable={false}
+        aria-hidden={isLocked}
+        className={cx('flex-1', isLocked && 'web:invisible')}
+      >
         {children}
       </View>
       {isLocked && <LockScreen onUnlock={ask} />}
