@@ -1,5 +1,5 @@
 import type { FormResult, Problems } from '@fanleaf/shared/common/form-reader'
-import { useRef, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { UseCase } from '@/contexts/ServicesContext'
 import { useCommand } from '@/hooks/useCommand'
@@ -29,8 +29,7 @@ export interface Form<Draft> extends Submission {
   patch: (fields: Partial<Draft>) => void
   /** Changes fields in a way that doesn't count as the grower's edit. */
   prefill: (fields: Partial<Draft>) => void
-  errorOf: (field: string) => string | undefined
-  /** The props that tie a text field to its error and to focus. */
+  /** The props that tie a field to its error and to focus. */
   field: (name: string) => {
     error: string | undefined
     ref: (input: FormInput | null) => void
@@ -64,6 +63,7 @@ export function useForm<Draft, Value, Result>(
   const [saveFailure, setSaveFailure] = useState<string>()
   const [halfTyped, setHalfTyped] = useState<{ name: string; draft: Draft }>()
   const [inputs] = useState(() => new Map<string, FormInput | null>())
+  const [refused, setRefused] = useState<readonly string[]>([])
   // A ref, because a double tap lands before the next render.
   const isTaken = useRef(false)
 
@@ -75,6 +75,14 @@ export function useForm<Draft, Value, Result>(
   const faulty = Object.keys(problems)
   const mistyped = faulty.filter((name) => problems[name]?.code !== 'required')
   const longMistyped = useSettled(mistyped.join(), TYPING_PAUSE_MS)?.split(',')
+
+  // After the render that draws the errors, and may bring the field itself.
+  useEffect(() => {
+    refused
+      .map((name) => inputs.get(name))
+      .find(Boolean)
+      ?.focus()
+  }, [refused, inputs])
 
   const command = useCommand(options.save, {
     onDone: options.onSaved,
@@ -108,7 +116,6 @@ export function useForm<Draft, Value, Result>(
       setInitial((old) => ({ ...old, ...fields }))
       patch(fields)
     },
-    errorOf,
     field,
     bind: (key) => ({
       ...field(key),
@@ -126,14 +133,10 @@ export function useForm<Draft, Value, Result>(
       for (const [name, input] of inputs) {
         if (!input?.isHalfTyped?.()) continue
         setHalfTyped({ name, draft })
-        return input.focus()
+        return setRefused([name])
       }
       setHalfTyped(undefined)
-      if (value === undefined)
-        return faulty
-          .map((name) => inputs.get(name))
-          .find(Boolean)
-          ?.focus()
+      if (value === undefined) return setRefused([...faulty])
       isTaken.current = true
       command.mutate(value)
     },

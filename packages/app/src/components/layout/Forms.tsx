@@ -1,10 +1,11 @@
 import { usePreventRemove } from 'expo-router'
-import type { ReactNode } from 'react'
+import { type ReactNode, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Header, type HeaderProps } from '@/components/layout/Headers'
 import { COLUMN, Footer, Screen } from '@/components/layout/Screen'
 import { Fields } from '@/components/ui/access/Fields'
+import type { Scroller } from '@/components/ui/access/fields-props'
 import { Button } from '@/components/ui/Button'
 import { ErrorText } from '@/components/ui/ErrorText'
 import {
@@ -55,14 +56,17 @@ export function FormScreen({
   children,
   ...header
 }: ScreenProps) {
+  const scroller = useRef<Scroller>(null)
   return (
     <Screen>
       <FormReleaseContext value={form.release}>
         <Header closes {...header} />
       </FormReleaseContext>
-      <KeyboardScroll>
+      <KeyboardScroll ref={scroller}>
         <View className={cx(COLUMN, 'gap-4 pt-1 pb-6')}>
-          <Fields onSubmit={form.submit}>{children}</Fields>
+          <Fields scroller={scroller} onSubmit={form.submit}>
+            {children}
+          </Fields>
         </View>
       </KeyboardScroll>
       <AboveKeyboard>
@@ -82,16 +86,20 @@ export function FormSheet({
   children,
   ...sheet
 }: Props & SheetProps) {
+  const scroller = useRef<Scroller>(null)
   const askToDiscard = useDiscardQuestion()
   // A browser's Back and reload reach past the sheet, to the screen under it.
   usePreventRemove(form.isDirty, () => askToDiscard(onClose))
   return (
     <Sheet
       {...sheet}
+      scroller={scroller}
       footer={<SaveBar form={form} />}
       onClose={() => (form.isDirty ? askToDiscard(onClose) : onClose())}
     >
-      <Fields onSubmit={form.submit}>{children}</Fields>
+      <Fields scroller={scroller} onSubmit={form.submit}>
+        {children}
+      </Fields>
     </Sheet>
   )
 }

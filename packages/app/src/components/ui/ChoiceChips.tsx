@@ -1,6 +1,6 @@
 import { View, type ViewProps } from 'react-native'
 import { Chip } from '@/components/ui/Chip'
-import { Field, useFieldNote } from '@/components/ui/Field'
+import { Field, type FieldProps, useFieldNote } from '@/components/ui/Field'
 
 interface Props<Option> {
   label: string
@@ -41,11 +41,12 @@ export function ChoiceChips<Option extends string | number>({
 
 /** The same under a visible label, for forms. */
 export function ChoiceField<Option extends string | number>(
-  props: Props<Option> & { error?: string; hint?: string }
+  props: Props<Option> & Omit<FieldProps, 'className'>
 ) {
   const { noteId, described } = useFieldNote(props)
   return (
     <Field
+      ref={props.ref}
       noteId={noteId}
       label={props.label}
       error={props.error}

@@ -1,7 +1,18 @@
-import { type ReactNode, useId } from 'react'
+import {
+  type ComponentRef,
+  type ReactNode,
+  type Ref,
+  type RefObject,
+  useId,
+  useImperativeHandle,
+  useRef,
+} from 'react'
 import { View } from 'react-native'
+import { useReveal } from '@/components/ui/access/Fields'
+import type { Typable } from '@/components/ui/access/fields-props'
 import { ErrorText } from '@/components/ui/ErrorText'
 import { Text } from '@/components/ui/Text'
+import type { FormInput } from '@/hooks/useForm'
 import { cx } from '@/utils/join'
 
 export interface FieldProps {
@@ -9,6 +20,14 @@ export interface FieldProps {
   error?: string
   hint?: string
   className?: string
+  ref?: Ref<FormInput>
+}
+
+interface Props extends FieldProps {
+  noteId?: string
+  /** Of a field that is typed in. */
+  input?: RefObject<Typable | null>
+  children: ReactNode
 }
 
 /** The outline that text and date fields share. */
@@ -40,10 +59,20 @@ export function Field({
   hint,
   className,
   noteId,
+  input,
+  ref,
   children,
-}: FieldProps & { noteId?: string; children: ReactNode }) {
+}: Props) {
+  const box = useRef<ComponentRef<typeof View>>(null)
+  const reveal = useReveal()
+  useImperativeHandle(ref, () => ({
+    focus: () => box.current && reveal(box.current, input?.current),
+  }))
   return (
-    <View className={cx('max-w-full gap-1.5', className)}>
+    <View
+      ref={box}
+      className={cx('max-w-full gap-1.5 web:scroll-my-2', className)}
+    >
       <Text variant="small" tone="muted">
         {label}
       </Text>

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react'
+import type { ReactNode, Ref } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Appear } from '@/components/ui/Appear'
+import type { Scroller } from '@/components/ui/access/fields-props'
 import { IconButton } from '@/components/ui/IconButton'
 import { KeyboardInset } from '@/components/ui/keyboard/Keyboard'
 import { Overlay } from '@/components/ui/overlay/Overlay'
@@ -14,24 +15,31 @@ export interface SheetProps {
   onClose: () => void
   /** Stays in view while the content scrolls. */
   footer?: ReactNode
+  scroller?: Ref<Scroller>
   children: ReactNode
 }
 
 /** A bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, onClose, footer, children }: SheetProps) {
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  scroller,
+  children,
+}: SheetProps) {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
   return (
     <Overlay label={title} onClose={onClose}>
       <KeyboardInset>
         <View
-          className="flex-1 justify-end"
+          className="flex-1 justify-end md:justify-center md:pb-[24px]"
           style={{ paddingTop: insets.top + 24 }}
         >
           <Scrim onPress={onClose} />
           <Appear rise={48} className="w-full max-w-column shrink self-center">
             <View
-              className="shrink rounded-t-sheet bg-page"
+              className="shrink rounded-t-sheet bg-page md:overflow-hidden md:rounded-b-sheet"
               style={{ paddingBottom: insets.bottom }}
             >
               <View className="flex-row items-center gap-3 p-[16px] pl-[20px]">
@@ -43,6 +51,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
                 />
               </View>
               <ScrollView
+                ref={scroller}
                 keyboardShouldPersistTaps="handled"
                 contentContainerClassName="gap-4 px-[16px] pb-[16px]"
               >

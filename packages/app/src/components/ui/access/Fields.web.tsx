@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react'
+import type { FieldsProps, Reveal } from '@/components/ui/access/fields-props'
 
 /** A real form, so that Enter in a single-line field saves. */
-export function Fields(props: { onSubmit: () => void; children: ReactNode }) {
+export function Fields(props: FieldsProps) {
   return (
     <form
       noValidate
@@ -17,4 +17,12 @@ export function Fields(props: { onSubmit: () => void; children: ReactNode }) {
       <button hidden type="submit" />
     </form>
   )
+}
+
+export const useReveal = (): Reveal => (field) => {
+  if (!(field instanceof HTMLElement)) return
+  field
+    .querySelector<HTMLElement>('input, textarea, [tabindex="0"]')
+    ?.focus({ preventScroll: true })
+  field.scrollIntoView({ block: 'nearest' })
 }

@@ -8,6 +8,7 @@ import {
   useKeyboardState,
 } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import type { FieldsProps } from '@/components/ui/access/fields-props'
 import { IconButton } from '@/components/ui/IconButton'
 
 export { KeyboardProvider } from 'react-native-keyboard-controller'
@@ -29,9 +30,15 @@ export function KeyboardInset({ children }: Props) {
 }
 
 /** Scrolls the focused field clear of the keyboard. */
-export function KeyboardScroll({ children }: Props) {
+export function KeyboardScroll({
+  ref,
+  children,
+}: Props & { ref: FieldsProps['scroller'] }) {
   return (
     <KeyboardAwareScrollView
+      ref={(view) => {
+        ref.current = view
+      }}
       bottomOffset={CLEARANCE}
       keyboardShouldPersistTaps="handled"
     >

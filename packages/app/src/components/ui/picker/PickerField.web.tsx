@@ -2,6 +2,7 @@ import { momentAt } from '@fanleaf/shared/calendar/moment'
 import { useImperativeHandle, useRef, useState } from 'react'
 import { Field, fieldBox, useFieldNote } from '@/components/ui/Field'
 import type { PickerProps } from '@/components/ui/picker/picker-props'
+import type { FormInput } from '@/hooks/useForm'
 import { cx } from '@/utils/join'
 
 /** Each input's text is a slice of `2026-03-01T08:10`. */
@@ -27,15 +28,17 @@ export function PickerField({
   const [typed, setTyped] = useState('')
   const { type, from, to } = INPUTS[mode]
   const textOf = (date: Date) => momentAt(date).slice(from, to)
+  const field = useRef<FormInput>(null)
   const input = useRef<HTMLInputElement>(null)
   useImperativeHandle(ref, () => ({
-    focus: () => input.current?.focus(),
+    focus: () => field.current?.focus(),
     isHalfTyped: () =>
       !value && Boolean(typed || input.current?.validity.badInput),
   }))
 
   return (
     <Field
+      ref={field}
       noteId={noteId}
       label={label}
       error={error}

@@ -1,6 +1,4 @@
-import type { Ref } from 'react'
 import type { FieldProps } from '@/components/ui/Field'
-import type { FormInput } from '@/hooks/useForm'
 
 export interface PickerProps extends FieldProps {
   mode: 'date' | 'datetime' | 'time'
@@ -12,6 +10,4 @@ export interface PickerProps extends FieldProps {
   onChange: (value: Date | undefined) => void
   isOptional?: boolean
   allowsFuture?: boolean
-  /** Set in a browser only, where a date is typed. */
-  ref?: Ref<FormInput>
 }

@@ -41,29 +41,28 @@ export function AmountFields({ form, surroundings, recent }: FieldsProps) {
 
   const amounts = recentValuesOf(recent, 'amountMl').slice(0, RECENT_AMOUNTS)
   return (
-    <View className="flex-row flex-wrap items-end gap-x-3">
-      <NumberField
-        quantity="amount"
-        label={t('entry.number.amountMl')}
-        className={HALF}
-        autoFocus={isNeeded && amountMl === ''}
-        placeholder={placeholder}
-        {...form.bind('amountMl')}
-      />
-      {amounts.length > 0 && (
-        <View className="max-w-full flex-row flex-wrap gap-x-1.5 pb-1.5">
-          {amounts.map((amount) => (
-            <Suggestion
-              key={amount}
-              text={format.value('amount', amount)}
-              label={t('logging.use', {
-                value: format.measure('amount', amount),
-              })}
-              onPress={() => form.patch({ amountMl: amount })}
-            />
-          ))}
-        </View>
-      )}
-    </View>
+    <NumberField
+      quantity="amount"
+      label={t('entry.number.amountMl')}
+      autoFocus={isNeeded && amountMl === ''}
+      placeholder={placeholder}
+      {...form.bind('amountMl')}
+      beside={
+        amounts.length > 0 && (
+          <View className="max-w-full flex-row flex-wrap gap-x-1.5">
+            {amounts.map((amount) => (
+              <Suggestion
+                key={amount}
+                text={format.value('amount', amount)}
+                label={t('logging.use', {
+                  value: format.measure('amount', amount),
+                })}
+                onPress={() => form.patch({ amountMl: amount })}
+              />
+            ))}
+          </View>
+        )
+      }
+    />
   )
 }

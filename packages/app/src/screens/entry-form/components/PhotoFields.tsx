@@ -24,14 +24,15 @@ export function PhotoFields({ form }: { form: Form<EntryDraft> }) {
   const { pick, refusals } = usePhotoPicking(form, add)
   const { type, photos = [], isAddingPhotos } = form.draft
   if (type !== 'photo') return null
+  const { error, ref } = form.field('photos')
 
   return (
     <>
       <Field
+        ref={ref}
         label={t('photo.add')}
         error={
-          form.errorOf('photos') &&
-          t(isAddingPhotos ? 'photo.stillAdding' : 'photo.required')
+          error && t(isAddingPhotos ? 'photo.stillAdding' : 'photo.required')
         }
         hint={t(isAddingPhotos ? 'photo.adding' : 'photo.privacy')}
       >

@@ -16,7 +16,7 @@ export function PlantChooser({
   plants: readonly Plant[]
 }) {
   const { t } = useTranslation()
-  const { value: plantIds, onChange, error } = form.bind('plantIds')
+  const { value: plantIds, onChange, ...field } = form.bind('plantIds')
   const everyId = plants.map(({ id }) => id)
   const choosable = recipientsOf({ ...form.draft, plantIds: everyId }, plants)
   const chosen = recipientsOf(form.draft, plants)
@@ -30,7 +30,7 @@ export function PlantChooser({
       : tooYoung && t('entry.notGerminated', { names: tooYoung })
 
   return (
-    <Field label={t('entry.plants')} error={error} hint={hint}>
+    <Field label={t('entry.plants')} hint={hint} {...field}>
       <View
         role="group"
         aria-label={t('entry.plants')}

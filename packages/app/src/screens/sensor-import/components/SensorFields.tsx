@@ -19,19 +19,21 @@ export function SensorFields({ form, known, writtenName }: Props) {
   const { t } = useTranslation()
   const { identity, isElsewhere } = form.draft
   const name = typeof identity === 'object' ? identity.known : undefined
+  const { error, ref } = form.field('identity')
   const question = t('sensor.preview.open', { name: writtenName })
 
   return (
     <>
       {known.length > 0 && (
         <ChoiceField
+          ref={ref}
           label={t('sensor.preview.which')}
           hint={
             identity === 'open'
               ? question
               : name && t('sensor.preview.continues', { name })
           }
-          error={form.errorOf('identity') && question}
+          error={error && question}
           options={[...known.map((sensor) => sensor.name), NEW]}
           labelOf={(option) => option || t('sensor.preview.newSensor')}
           value={identity === 'new' ? NEW : name}
