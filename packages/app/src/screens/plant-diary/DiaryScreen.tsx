@@ -1,3 +1,4 @@
+import type { Entry } from '@fanleaf/shared/entry/schema'
 import { searchEntries } from '@fanleaf/shared/entry/search'
 import { DIARY_FILTERS, type DiaryFilter } from '@fanleaf/shared/entry/types'
 import { growDayOn, isRunning } from '@fanleaf/shared/plant/history'
@@ -45,6 +46,11 @@ function Entries() {
   const isOpen = isRunning(plant)
   const why = digest.entryCount > 0 ? 'filtered' : isOpen ? 'new' : 'closed'
 
+  const shownOf = (items: readonly Entry[]) => {
+    const matches = searchEntries(items, query)
+    return isSettled ? matches : matches.slice(0, FIRST_MATCHES)
+  }
+
   const header = (
     <View className={cx(COLUMN, 'gap-3 pb-1')}>
       {digest.entryCount > 0 && <DiarySearch onSearch={setQuery} />}
@@ -63,10 +69,7 @@ function Entries() {
     <Loaded query={entries}>
       {(items) => (
         <Timeline
-          items={searchEntries(items, query).slice(
-            0,
-            isSettled ? undefined : FIRST_MATCHES
-          )}
+          items={shownOf(items)}
           entryOf={(entry) => entry}
           headingOf={(day) => ({
             title: t('plant.day', { day: growDayOn(plant, day) }),
