@@ -22,7 +22,7 @@ export function OfferToast({ message, label, icon, onPress }: Props) {
       className="flex-row flex-wrap items-center justify-end gap-x-2 rounded-[28px] border border-outline bg-tint p-[4px] pl-[16px]"
       style={FLOATING_SHADOW}
     >
-      <Text variant="label" className="shrink grow basis-20">
+      <Text variant="label" className="max-w-full grow basis-20">
         {message}
       </Text>
       {isNarrow && icon ? (
