@@ -75,6 +75,28 @@ test('a second tab waits outside until it takes over', async ({
   expect(await first.call('grows')).toEqual(['tent', 'attic'])
 })
 
+test('a full disk refuses a save, and the diary still opens and erases', async ({
+  context,
+  baseURL,
+}) => {
+  const tab = await openTab(context, baseURL)
+  const tools = await context.newCDPSession(tab.page)
+  const limit = (quotaSize) =>
+    tools.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize })
+  await limit(120_000)
+  expect(await tab.call('save', 'tent')).toBe('done')
+  // The browser asks again once the room that it knew of is used up.
+  await limit(1)
+  await expect
+    .poll(() => tab.call('save', 'tent'), { intervals: [0] })
+    .toBe('SaveError')
+
+  await tab.load()
+  expect(await tab.call('grows')).toEqual(['tent'])
+  expect(await tab.call('save', 'attic')).toBe('SaveError')
+  expect(await tab.call('erase')).toBe('done')
+})
+
 test.describe('without Web Locks, as on plain http', () => {
   test.beforeEach(({ context }) =>
     context.addInitScript(() => {

@@ -1,6 +1,13 @@
 import * as Effect from 'effect/Effect'
 import * as Layer from 'effect/Layer'
-import { createStore, getMany, keys, promisifyRequest, set } from 'idb-keyval'
+import {
+  createStore,
+  get,
+  getMany,
+  keys,
+  promisifyRequest,
+  set,
+} from 'idb-keyval'
 import { openElsewhere, tryRead, tryWrite } from '@/services/store/attempts'
 import { KeyValue, type Pair } from '@/services/store/key-value'
 import { tabLease } from '@/services/store/tab-lease'
@@ -12,10 +19,18 @@ const database = createStore('fanleaf', 'values')
 const newWriters = new BroadcastChannel('fanleaf-writer')
 
 const lease = tabLease(async (token) => {
-  await set(WRITER_KEY, token, database)
+  try {
+    await set(WRITER_KEY, token, database)
+  } catch (error) {
+    // A full disk must not shut the diary. The lock alone keeps other tabs out.
+    const stored = navigator.locks && (await get<string>(WRITER_KEY, database))
+    if (stored) return stored
+    throw error
+  }
   newWriters.postMessage(null)
   // Not awaited: Firefox asks the user. Plain http has no `storage`.
   navigator.storage?.persist().catch(() => {})
+  return token
 })
 
 async function read(wanted: readonly string[]) {

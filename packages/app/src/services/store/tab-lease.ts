@@ -6,9 +6,9 @@ const HANDOVER_MS = 500
 /**
  * Decides which browser tab may write. A Web Lock keeps a second tab out.
  * Plain http has no locks, so there the newest tab wins. Either way the winner
- * stores a token through `register`, which each of its writes must find again.
+ * stores a token through `register`, and each write must find the one it gave.
  */
-export function tabLease(register: (token: string) => Promise<void>) {
+export function tabLease(register: (token: string) => Promise<string>) {
   const listeners = new Set<() => void>()
   let token: string | undefined
   let wasLost = false
@@ -54,14 +54,12 @@ export function tabLease(register: (token: string) => Promise<void>) {
   async function claim(steal: boolean) {
     if (!(await win(steal))) return false
     const fresh = crypto.getRandomValues(new Uint32Array(4)).join('-')
-    try {
-      await register(fresh)
-    } catch (error) {
+    const stored = await register(fresh).catch((error) => {
       lose()
       throw error
-    }
+    })
     const stolenMeanwhile = navigator.locks && !unlock
-    if (!stolenMeanwhile) token = fresh
+    if (!stolenMeanwhile) token = stored
     return !stolenMeanwhile
   }
 
