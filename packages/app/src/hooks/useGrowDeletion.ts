@@ -5,14 +5,17 @@ import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { useDeletion } from '@/hooks/useDeletion'
 import { useOutline } from '@/hooks/useOutline'
+import { usePendingUndo } from '@/hooks/usePendingUndo'
 import { useContentsText } from '@/i18n/useContentsText'
 import { deleteGrow } from '@/services/grows/delete-grow'
+import { sentences } from '@/utils/join'
 import { notifyDone } from '@/utils/notify'
 
 export function useGrowDeletion() {
   const { t } = useTranslation()
   const contentsText = useContentsText()
   const outline = useOutline()
+  const undo = usePendingUndo()
   const ask = useDeletion(deleteGrow, () => {
     router.dismissTo('/')
     notifyDone(t('grow.deleted'))
@@ -31,13 +34,14 @@ export function useGrowDeletion() {
     const moved =
       outline.plants.filter((plant) => hasStoodIn(plant, grow.id)).length -
       plants.length
-    const sentences = [
+    const message = sentences(
       contents ? t('common.deletesAlso', { contents }) : t('common.noUndo'),
       moved > 0 && t('harvest.move.stay', { count: moved }),
-    ]
+      !!undo && t('backup.undo.deletesToo')
+    )
     ask(grow.id, {
       title: t('common.deleteNamed', { name: grow.name }),
-      message: sentences.filter(Boolean).join(' '),
+      message,
     })
   }
 }

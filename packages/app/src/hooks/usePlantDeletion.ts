@@ -2,13 +2,16 @@ import type { PlantReport } from '@fanleaf/shared/diary/plant-report'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { useDeletion } from '@/hooks/useDeletion'
+import { usePendingUndo } from '@/hooks/usePendingUndo'
 import { useContentsText } from '@/i18n/useContentsText'
 import { deletePlant } from '@/services/plants/delete-plant'
+import { sentences } from '@/utils/join'
 import { notifyDone } from '@/utils/notify'
 
 export function usePlantDeletion({ plant, digest }: PlantReport) {
   const { t } = useTranslation()
   const contentsText = useContentsText()
+  const undo = usePendingUndo()
   const ask = useDeletion(deletePlant, () => {
     router.dismissTo('/')
     router.push(`/grow/${plant.growId}`)
@@ -22,9 +25,10 @@ export function usePlantDeletion({ plant, digest }: PlantReport) {
     })
     ask(plant.id, {
       title: t('common.deleteNamed', { name: plant.name }),
-      message: contents
-        ? t('common.deletesAlso', { contents })
-        : t('common.noUndo'),
+      message: sentences(
+        contents ? t('common.deletesAlso', { contents }) : t('common.noUndo'),
+        !!undo && t('backup.undo.deletesToo')
+      ),
     })
   }
 }

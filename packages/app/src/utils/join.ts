@@ -6,4 +6,7 @@ export const dotted = (...parts: Part[]) => parts.filter(Boolean).join(' · ')
 /** The same for a screen reader. */
 export const spoken = (...parts: Part[]) => parts.filter(Boolean).join(', ')
 
-export const cx = (...classes: Part[]) => classes.filter(Boolean).join(' ')
+export const sentences = (...parts: Part[]) => parts.filter(Boolean).join(' ')
+
+/** Class names join the same way. */
+export const cx = sentences

@@ -5,6 +5,10 @@ import { ProgressBar } from '@/components/ui/ProgressBar'
 import { Sheet } from '@/components/ui/Sheet'
 import { Text } from '@/components/ui/Text'
 import type { Progress } from '@/hooks/useLongCommand'
+import { useSettled } from '@/hooks/useSettled'
+
+/** A double tap's second half lands on this sheet, and must not cancel. */
+const DOUBLE_TAP_MS = 500
 
 export function ProgressSheet({
   title,
@@ -13,16 +17,18 @@ export function ProgressSheet({
 }: Progress & { title: string }) {
   const { t } = useTranslation()
   const isFinishing = share === 1
+  const isSettled = useSettled(true, DOUBLE_TAP_MS)
+  const stop = () => isSettled && cancel()
   return (
     <Sheet
       title={title}
-      onClose={cancel}
+      onClose={stop}
       footer={
         <Button
           variant="outlined"
           label={t('common.cancel')}
           disabled={isFinishing}
-          onPress={cancel}
+          onPress={stop}
         />
       }
     >

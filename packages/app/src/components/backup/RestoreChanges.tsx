@@ -1,3 +1,4 @@
+import { photoNamesOf } from '@fanleaf/shared/backup/format'
 import type { RestorePlan } from '@fanleaf/shared/backup/plan'
 import { type Lists, STAMPED_LISTS } from '@fanleaf/shared/backup/records'
 import { useTranslation } from 'react-i18next'
@@ -39,9 +40,14 @@ export function RestoreChanges({ plan, newPhotoCount }: Props) {
       )
     )
   }
+  const photoCounts = {
+    added: newPhotoCount,
+    changed: 0,
+    removed: photoNamesOf(plan.removed.entries).length,
+  }
   const changes = KINDS.map((row) => ({
     ...row,
-    detail: describe(plan[row.kind], row.kind === 'added' ? newPhotoCount : 0),
+    detail: describe(plan[row.kind], photoCounts[row.kind]),
   })).filter(({ detail }) => detail)
 
   return (

@@ -14,7 +14,7 @@ import { useMomentText } from '@/i18n/useMomentText'
 import type { Inspection } from '@/services/backup/inspect-backup'
 import { mergeBackup } from '@/services/backup/merge-backup'
 import { replaceWithBackup } from '@/services/backup/replace-with-backup'
-import { dotted } from '@/utils/join'
+import { dotted, sentences } from '@/utils/join'
 import { notifyDone, notifyFailed } from '@/utils/notify'
 
 const WAYS = ['merge', 'replace'] as const
@@ -35,7 +35,8 @@ export function RestoreSheet({ inspection, onClose }: Props) {
     present === 'unreadable' ? 'replace' : 'merge'
   )
   const { start, progress } = useLongCommand(
-    (onProgress) => USE_CASES[way](inspection, onProgress),
+    (onProgress) =>
+      USE_CASES[way](inspection, onProgress, t('recovery.ownerName')),
     {
       onDone: () => {
         onClose()
@@ -85,6 +86,9 @@ export function RestoreSheet({ inspection, onClose }: Props) {
           hint={t(`backup.restore.${way}.hint`)}
         />
       )}
+      {present === 'unreadable' && (
+        <Aside icon="warning-amber" text={t('backup.restore.overRemains')} />
+      )}
       <RestoreChanges
         plan={inspection[way]}
         newPhotoCount={inspection.newPhotoCount}
@@ -92,11 +96,11 @@ export function RestoreSheet({ inspection, onClose }: Props) {
       {missingPhotoCount > 0 && (
         <Aside
           icon="hide-image"
-          text={t('backup.restore.missing', { count: missingPhotoCount })}
+          text={sentences(
+            t('backup.restore.missing', { count: missingPhotoCount }),
+            backup.kind === 'json' && t('backup.restore.useZip')
+          )}
         />
-      )}
-      {present === 'unreadable' && (
-        <Aside icon="warning-amber" text={t('backup.restore.noUndo')} />
       )}
     </Sheet>
   )

@@ -25,7 +25,7 @@ export interface Inspection {
   readonly missingPhotoCount: number
   /**
    * The diary on the device. On a blank one, merging is all there is to offer.
-   * An unreadable one can only be replaced, and that can't be undone.
+   * An unreadable one can only be replaced.
    */
   readonly present: 'blank' | 'inUse' | 'unreadable'
   readonly merge: RestorePlan

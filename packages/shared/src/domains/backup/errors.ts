@@ -15,6 +15,7 @@ export class BackupError extends Schema.TaggedError<BackupError>()(
       'encrypted',
       'unsupportedCompression',
       'severalBackups',
+      'zipInZip',
       'notUtf8',
       'unreadable',
     ]),

@@ -22,16 +22,19 @@ const HEAD_BYTES = 1024
 const folderOf = ({ path }: Member) => path.slice(0, path.lastIndexOf('/') + 1)
 const nameOf = (member: Member) => member.path.slice(folderOf(member).length)
 
-/** A full backup's document in any folder, or else a zipped JSON export. */
+/** A full backup's document in any folder, or else a JSON file of any name. */
 function findDocument(members: readonly Member[]) {
   const named = (test: (name: string) => boolean) =>
     members.filter((member) => test(nameOf(member)))
   const full = named((name) => name === DOCUMENT_NAME)
-  const [document, another] = full.length
-    ? full
-    : named((name) => name.startsWith(FORMAT_NAME) && name.endsWith('.json'))
+  // The twins that macOS adds start with a dot.
+  const loose = named((name) => /^[^.].*\.(json|zip)$/i.test(name))
+  const ours = loose.filter((member) => nameOf(member).includes(FORMAT_NAME))
+  const [known, rival] = full.length ? full : ours
+  if (rival) throw refusal('severalBackups')
+  const document = known ?? (loose.length === 1 ? loose[0] : undefined)
   if (!document) throw refusal('foreign')
-  if (another) throw refusal('severalBackups')
+  if (/zip$/i.test(document.path)) throw refusal('zipInZip')
   return document
 }
 
@@ -46,7 +49,8 @@ async function openArchive(source: FileSource): Promise<Backup> {
   // Names come from the decoded diary, never from the archive's paths.
   const unused = new Map(members.map((member) => [member.path, member]))
   const files: ArchivedFile[] = []
-  for (const name of photoNamesOf(content.diary.entries)) {
+  const names = photoNamesOf(content.diary.entries)
+  for (const name of names) {
     for (const folder of PHOTO_FOLDERS) {
       const member = unused.get(`${folderOf(document)}${folder}/${name}`)
       if (!member) continue
@@ -65,8 +69,9 @@ async function openArchive(source: FileSource): Promise<Backup> {
   // A photo whose listed name is damaged must not pass for a missing one.
   for (const member of unused.values()) await locate(source, member)
 
-  const kind = nameOf(document) === DOCUMENT_NAME ? 'full' : 'json'
-  return { kind, ...content, files }
+  // Without its photos it must not count as the last full backup.
+  const isFull = files.length > 0 || names.length === 0
+  return { kind: isFull ? 'full' : 'json', ...content, files }
 }
 
 /**
@@ -77,6 +82,7 @@ export async function openBackup(source: FileSource): Promise<Backup> {
   if (source.size === 0) throw refusal('empty')
   const head = await source.read(0, HEAD_BYTES)
   if (LocalHeader.isAt(head)) return openArchive(source)
+  if (head[0] === 0xff && head[1] === 0xfe) throw refusal('notUtf8')
   if (!/^\s*\{/.test(new TextDecoder().decode(head))) throw refusal('foreign')
   checkDocumentLimit(source.size)
   const content = await readDocument(await source.read(0, source.size))

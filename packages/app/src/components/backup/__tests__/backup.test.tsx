@@ -52,11 +52,13 @@ test('a full backup restores from the empty Home of a new phone', async () => {
   expect(app.fileExchange.open.size).toBe(0)
 })
 
-test('a cancelled backup says so, and its date stays', async () => {
+test('a backup outlasts a double tap; cancelled, it says so, and its date stays', async () => {
   await openTent({
     layer: Layer.succeed(FileExchange, { send: () => Effect.never }),
   })
   await press('Full backup')
+  await press('Cancel')
+  await wait(500)
   expect(
     screen.getByRole('progressbar', { name: 'Making a full backup' })
   ).toBeOnTheScreen()
@@ -81,7 +83,7 @@ test('a replace names what goes, survives a full disk, and can be undone', async
   await press('Restore a backup')
   expect(screen.queryByText('Will be removed')).toBeNull()
   await press('Replace')
-  shows('1 grow (Spring tent) · 1 plant · 3 entries')
+  shows('1 grow (Spring tent) · 1 plant · 3 entries · 2 photos')
 
   app.repository.failNextWrite()
   await press('Replace diary')
@@ -96,6 +98,15 @@ test('a replace names what goes, survives a full disk, and can be undone', async
   expect(sorted(await app.stored())).toEqual(before)
   expect(app.fileStore.namesIn('photos')).toEqual(['a.jpg', 'b.jpg'])
   expect(screen.queryByText('Undo the restore')).toBeNull()
+})
+
+test('deleting a grow says that it leaves a replaced diary too', async () => {
+  const replacedAt = Date.parse('2026-04-09T12:00:00Z')
+  const files = { [`undo/${replacedAt}.diary.json`]: asBackup(tentDiary()) }
+  await openTent({ url: '/grow/tent', files })
+  await press('More options')
+  await press('Delete grow')
+  shows(/It also goes from the diary that a restore replaced/)
 })
 
 test.each([
@@ -122,7 +133,7 @@ test.each([
   ['Remind me later', 0],
 ])('"%s" ends the reminder on Home', async (label, sent) => {
   const app = await openTent({ url: '/' })
-  shows('Your entries since Mar 10 are in no full backup.')
+  shows('Your changes since Mar 10 are in no full backup.')
   await press(label)
   await settle()
   expect(screen.queryByText('Time for a backup')).toBeNull()
@@ -138,7 +149,7 @@ test('Home reminds of a back-dated entry, once it is drawn', async () => {
   expect(screen.queryByText('Time for a backup')).toBeNull()
   await wait(500)
   await settle()
-  shows('Your entries since Mar 20 are in no full backup.')
+  shows('Your changes since Mar 20 are in no full backup.')
   await press('Back up now')
   await settle()
   expect(screen.queryByText('Time for a backup')).toBeNull()

@@ -1,3 +1,4 @@
+import { entry } from '@/i18n/locales/de/entry'
 import type * as en from '@/i18n/locales/en'
 import type { Translation } from '@/i18n/translation'
 
@@ -32,7 +33,8 @@ export const backup: Translation<typeof en.backup> = {
   },
   reminder: {
     title: 'Zeit für ein Backup',
-    detail: 'Deine Einträge seit dem {{date}} sind in keinem Komplett-Backup.',
+    detail:
+      'Deine Änderungen seit dem {{date}} sind in keinem Komplett-Backup.',
     action: 'Jetzt sichern',
     dismiss: 'Später erinnern',
   },
@@ -62,8 +64,10 @@ export const backup: Translation<typeof en.backup> = {
       '{{count}} Foto ist weder in dieser Datei noch auf diesem Gerät. Sein Eintrag zeigt einen Platzhalter.',
     missing_other:
       '{{count, number}} Fotos sind weder in dieser Datei noch auf diesem Gerät. Ihre Einträge zeigen einen Platzhalter.',
-    noUndo:
-      'Das ersetzt, was von deinem Tagebuch übrig ist, auch die Zwischenstände. Es lässt sich nicht rückgängig machen.',
+    useZip:
+      'Ein Komplett-Backup enthält die Fotos. Wurde es entpackt, packe seinen Ordner wieder als Zip-Datei und wähle diese.',
+    overRemains:
+      'Das ersetzt, was von deinem Tagebuch übrig ist, auch wenn es neuer ist. Was lesbar ist, kannst du 7 Tage lang in den Einstellungen zurückholen.',
     running: 'Backup wird eingespielt',
     done: 'Backup eingespielt',
   },
@@ -105,6 +109,8 @@ export const backup: Translation<typeof en.backup> = {
       'Fanleaf kennt die Komprimierung dieser Zip-Datei nicht. Entpacke sie und packe sie mit den üblichen Einstellungen neu.',
     severalBackups:
       'Die Zip-Datei enthält mehrere Backups. Entpacke sie und wähle eins.',
+    zipInZip:
+      'Die Zip-Datei enthält eine weitere Zip-Datei. Entpacke sie und wähle die innere.',
     notUtf8:
       'Die Datei hat eine andere Textkodierung. Speichere sie als UTF-8.',
     unreadable:
@@ -115,7 +121,9 @@ export const backup: Translation<typeof en.backup> = {
     until: 'Möglich bis {{date}}',
     title: 'Einspielen zurücknehmen?',
     message:
-      'Das am {{date}} ersetzte Tagebuch kommt mit seinen Fotos zurück. Was du seitdem eingetragen hast, bleibt.',
+      'Das am {{date}} ersetzte Tagebuch kommt mit seinen Fotos zurück. Was du seitdem eingetragen hast, bleibt, und Gelöschtes bleibt gelöscht.',
+    deletesToo:
+      'Das Löschen gilt auch für das Tagebuch, das du durch ein Backup ersetzt hast, samt allem, was dort dazugehört.',
     action: 'Zurückholen',
     done: 'Dein früheres Tagebuch ist zurück',
   },
@@ -129,19 +137,12 @@ export const backup: Translation<typeof en.backup> = {
       day: 'Tag',
       phase: 'Phase',
       type: 'Art',
+      ...entry.number,
       amountMl: 'Menge',
-      ph: 'pH',
-      ec: 'EC',
-      runoffPh: 'Drain-pH',
-      runoffEc: 'Drain-EC',
-      tempC: 'Temperatur',
-      rhPct: 'Luftfeuchte',
       vpdKpa: 'VPD',
-      ppfd: 'PPFD',
-      lightHours: 'Lichtstunden',
       dli: 'DLI',
-      product: 'Produkt',
-      dosage: 'Dosierung',
+      product: entry.product,
+      dosage: entry.dosage,
       careKind: 'Pflege',
       note: 'Notiz',
     },

@@ -33,7 +33,7 @@ export const privacy: Translation<typeof en.privacy> = {
   },
   copies: {
     title: 'Sicherheitskopien',
-    text: 'Zwei automatische Zwischenstände bleiben auf diesem Gerät, dazu 7 Tage lang das Tagebuch, das beim Einspielen eines Backups ersetzt wurde. „Alle Daten löschen“ entfernt auch sie.',
+    text: 'Zwei automatische Zwischenstände bleiben auf diesem Gerät, dazu 7 Tage lang das Tagebuch, das beim Einspielen eines Backups ersetzt wurde. Was du löschst, verschwindet auch daraus.',
   },
   exports: {
     title: 'Exporte sind nicht verschlüsselt',

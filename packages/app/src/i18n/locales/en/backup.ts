@@ -1,3 +1,5 @@
+import { entry } from '@/i18n/locales/en/entry'
+
 export const backup = {
   full: {
     label: 'Full backup',
@@ -28,7 +30,7 @@ export const backup = {
   },
   reminder: {
     title: 'Time for a backup',
-    detail: 'Your entries since {{date}} are in no full backup.',
+    detail: 'Your changes since {{date}} are in no full backup.',
     action: 'Back up now',
     dismiss: 'Remind me later',
   },
@@ -58,8 +60,10 @@ export const backup = {
       '{{count}} photo is neither in this file nor on this device. Its entry shows a placeholder.',
     missing_other:
       '{{count, number}} photos are neither in this file nor on this device. Their entries show a placeholder.',
-    noUndo:
-      'This takes the place of what is left of your diary, snapshots included. It can’t be undone.',
+    useZip:
+      'A full backup has the photos. If it was unpacked, zip its folder again and choose that.',
+    overRemains:
+      'This takes the place of what is left of your diary, which may be newer. For 7 days, Settings can bring back what is readable.',
     running: 'Restoring',
     done: 'Backup restored',
   },
@@ -98,6 +102,7 @@ export const backup = {
     unsupportedCompression:
       'The zip uses a compression that Fanleaf can’t read. Unpack it, and zip it again with standard settings.',
     severalBackups: 'The zip holds several backups. Unpack it and choose one.',
+    zipInZip: 'The zip holds another zip. Unpack it and choose that one.',
     notUtf8: 'The file was saved in another text encoding. Save it as UTF-8.',
     unreadable:
       'The file could not be read. Save it to this device and try again.',
@@ -107,7 +112,9 @@ export const backup = {
     until: 'Possible until {{date}}',
     title: 'Undo the restore?',
     message:
-      'The diary that was replaced on {{date}} comes back with its photos. What you wrote since then stays.',
+      'The diary that was replaced on {{date}} comes back with its photos. What you wrote since then stays, and what you deleted stays deleted.',
+    deletesToo:
+      'It also goes from the diary that a restore replaced, with all it holds there.',
     action: 'Bring it back',
     done: 'Your earlier diary is back',
   },
@@ -121,19 +128,12 @@ export const backup = {
       day: 'Day',
       phase: 'Phase',
       type: 'Type',
+      ...entry.number,
       amountMl: 'Amount',
-      ph: 'pH',
-      ec: 'EC',
-      runoffPh: 'Runoff pH',
-      runoffEc: 'Runoff EC',
-      tempC: 'Temperature',
-      rhPct: 'Humidity',
       vpdKpa: 'VPD',
-      ppfd: 'PPFD',
-      lightHours: 'Light hours',
       dli: 'DLI',
-      product: 'Product',
-      dosage: 'Dosage',
+      product: entry.product,
+      dosage: entry.dosage,
       careKind: 'Care',
       note: 'Note',
     },

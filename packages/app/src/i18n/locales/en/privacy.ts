@@ -30,7 +30,7 @@ export const privacy = {
   },
   copies: {
     title: 'Safety copies',
-    text: 'Two automatic snapshots stay on this device, and for 7 days the diary that a restore replaced. “Delete all data” removes them too.',
+    text: 'Two automatic snapshots stay on this device, and for 7 days the diary that a restore replaced. What you delete leaves them too.',
   },
   exports: {
     title: 'Exported files are not encrypted',

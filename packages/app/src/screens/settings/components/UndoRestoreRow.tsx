@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { Row } from '@/components/ui/Rows'
 import { useConfirm } from '@/contexts/ConfirmContext'
-import { queryKeys } from '@/hooks/query-keys'
 import { useCommand } from '@/hooks/useCommand'
-import { useRead } from '@/hooks/useRead'
+import { usePendingUndo } from '@/hooks/usePendingUndo'
 import { useMomentText } from '@/i18n/useMomentText'
-import { getPendingUndo } from '@/services/backup/get-pending-undo'
 import { undoReplace } from '@/services/backup/undo-replace'
 import { notifyDone } from '@/utils/notify'
 
@@ -13,7 +11,7 @@ export function UndoRestoreRow() {
   const { t } = useTranslation()
   const confirm = useConfirm()
   const momentText = useMomentText()
-  const { data: pending } = useRead(queryKeys.pendingUndo, getPendingUndo)
+  const pending = usePendingUndo()
   const undo = useCommand(() => undoReplace, {
     onDone: () => notifyDone(t('backup.undo.done')),
   })

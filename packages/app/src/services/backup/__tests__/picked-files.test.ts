@@ -55,6 +55,20 @@ test.each([
   ],
   ['as zipped JSON', json, zipSync({ 'fanleaf-backup-1.json': strToU8(json) })],
   [
+    'renamed and then zipped',
+    json,
+    zipSync({
+      'My plants.JSON': strToU8(json),
+      '__MACOSX/._My plants.JSON': strToU8('Finder'),
+    }),
+  ],
+  ['zipped without its photos', json, zipSync({ 'diary.json': strToU8(json) })],
+  [
+    'whose document was renamed',
+    zip,
+    zipSync(renamed((p) => p.replace('diary', 'diary (2)'))),
+  ],
+  [
     'with paths that point elsewhere',
     zip,
     zipSync({
@@ -81,6 +95,16 @@ test.each([
   ['half the JSON', json.slice(0, json.length / 2), 'truncated'],
   ['a newer format', edited({ version: 2, grows: {} }), 'newerFormat'],
   ['JSON saved as Latin-1', Buffer.from(json, 'latin1'), 'notUtf8'],
+  ['JSON saved as UTF-16', Buffer.from(`\ufeff${json}`, 'utf16le'), 'notUtf8'],
+  ['a zip that was zipped', zipSync({ 'Plants/June.zip': zip }), 'zipInZip'],
+  [
+    'both exports in one zip',
+    zipSync({
+      'fanleaf-backup.zip': zip,
+      'fanleaf-backup.json': strToU8(json),
+    }),
+    'severalBackups',
+  ],
   ['a trailing comma', json.replace(/}\n$/, ',}'), 'damaged'],
   ['a missing list', edited({ recipes: undefined }), 'damaged'],
   ['entries without their plant', edited({ plants: [] }), 'damaged'],
