@@ -1,6 +1,6 @@
 import { folded } from '../../common/folded'
 import type { TempUnit } from '../preview'
-import type { Meaning } from './words'
+import { type Meaning, saysCurrent } from './words'
 
 /** A column with its meaning and its first cells. */
 export interface Field extends Meaning {
@@ -40,13 +40,28 @@ const repeats = (field: Field, other: Field) =>
   sameLabel(field, other) &&
   worth(other) >= worth(field)
 
+const isSetpointOf = (field: Field, other: Field) =>
+  !field.chosen &&
+  field.role === other.role &&
+  sameLabel(field, other) &&
+  saysCurrent(other.header) &&
+  !saysCurrent(field.header)
+
+/** Some loggers give each measure a channel, or one of them a further remark. */
+function namedApart(a: Pair, b: Pair) {
+  const [one = '', other = ''] = [a, b]
+    .map(({ label }) => `${folded(label)} `.replace(/^(ch(annel)? ?\d+)? /, ''))
+    .sort()
+  return !other.startsWith(one)
+}
+
 /** A lone temperature and a lone humidity are one sensor, unless named apart. */
 function withLonersJoined(pairs: Pair[]) {
   const [a, b, ...more] = pairs.filter(({ temp, rh }) => !temp || !rh)
   if (!a || !b || more.length > 0) return pairs
   const temp = a.temp ?? b.temp
   const rh = a.rh ?? b.rh
-  if (!temp || !rh || (a.label && b.label && !temp.chosen && !rh.chosen))
+  if (!temp || !rh || (namedApart(a, b) && !temp.chosen && !rh.chosen))
     return pairs
   return pairs
     .filter((pair) => pair !== b)
@@ -59,7 +74,12 @@ export function channelsOf(fields: readonly Field[]): Channel[] {
   for (const field of fields) {
     const { role, label } = field
     if (role !== 'temp' && role !== 'rh') continue
-    if (fields.some((other) => repeats(field, other))) continue
+    if (
+      fields.some(
+        (other) => repeats(field, other) || isSetpointOf(field, other)
+      )
+    )
+      continue
     const pair = pairs.find((each) => sameLabel(each, field) && !each[role])
     if (pair) pair[role] = field
     else pairs.push({ label, [role]: field })

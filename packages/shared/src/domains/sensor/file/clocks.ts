@@ -12,7 +12,7 @@ const CLOCK = new RegExp(
   '^(?:t|[\\s,_-]+(?:(?:at|um|à|om) )?)' +
     '(\\d\\d?)[:.h](\\d\\d?)(?:[:.](\\d\\d?)(?:[.,]\\d+)?)?' +
     '\\s*(?:([ap])\\.?\\s?m\\.?|uhr)?' +
-    `\\s*(z|utc|gmt)?(${OFFSET})?(?: ?[a-z]{1,3}[sde]t| utc)?\\s*$`,
+    `\\s*(z|utc|gmt)?(${OFFSET})?(?: ?[a-z]{1,3}[sde]t| utc| \\([^()]+\\))?\\s*$`,
   'i'
 )
 
@@ -46,6 +46,13 @@ export function clockIn(rest: string): WrittenClock | undefined {
     zone: m[5] || m[6] ? offsetSeconds(m[6]) : undefined,
   }
 }
+
+const CLOCK_FIRST =
+  /^(\D*(?: \d\d? )?)(\d\d?:[\d:]+(?:\s[ap]m)?(?: (?:gmt|utc|[a-z]{1,3}[sde]t\b)\S*)?),? (.*\d{4})\s*$/i
+
+/** Moves a time of day that stands before the year to the end. */
+export const clockLast = (cell: string) =>
+  cell.length > MAX_TIME_LENGTH ? cell : cell.replace(CLOCK_FIRST, '$1$3 $2')
 
 /** What stands before and after a time's seconds, unless those are 0. */
 const AROUND_SECONDS = /^(\D*\d+:\d+:)[0.]*[1-9][\d.]*(.*)$/

@@ -1,4 +1,3 @@
-import { folded } from '../../common/folded'
 import { refused } from '../errors'
 import type {
   Answers,
@@ -9,8 +8,9 @@ import type {
 } from '../preview'
 import { type Channel, channelsOf, type Field } from './channels'
 import { clockIn, zoneIn } from './clocks'
-import { countedTime, dateIn, orderShownBy } from './dates'
+import { countedTime, dateIn } from './dates'
 import type { Head } from './header'
+import { statedAbove } from './preamble'
 import { dayOrderIn, isDecoy, meaningOf, namesKind, unitIn } from './words'
 
 /** Where a file keeps what. Column numbers are -1 where there is none. */
@@ -29,13 +29,21 @@ export interface Layout {
   readonly zone: number | undefined
 }
 
+/** Some loggers head their row numbers with their own name, such as "Tent Temp". */
+const numbersRows = (cells: readonly string[]) =>
+  cells.length > 1 && cells.every((cell, place) => cell === `${place + 1}`)
+
 function fieldsOf({ header, sample }: Head, roles: Answers['roles']): Field[] {
+  const cellsOf = (index: number) =>
+    sample.map((row) => row[index]?.trim() ?? '').filter(Boolean)
   const meanings = header.map(meaningOf)
+  if (meanings[0]?.role !== 'sensor' && numbersRows(cellsOf(0)))
+    meanings[0] = meaningOf('')
   const has = (role: ColumnRole) =>
     meanings.some((meaning, index) => (roles?.[index] ?? meaning.role) === role)
   return meanings.map((meaning, index) => {
     const text = (header[index] ?? '').trim()
-    const cells = sample.map((row) => row[index]?.trim() ?? '').filter(Boolean)
+    const cells = cellsOf(index)
     const unit = meaning.unit ?? unitIn(cells[0] ?? '')
     let { role } = meaning
     if (role === 'ignored' && has('value') && namesKind(text)) role = 'sensor'
@@ -101,27 +109,6 @@ function timeFieldsOf(fields: readonly Field[]) {
   }
 }
 
-const STATES_UNIT = /\bunit[sea]?\b|unidad|einheit|eenheid|°|celsius/
-
-function statedAbove({ preamble }: Head) {
-  const lines = preamble.map((row) => row.join(' ').trim())
-  const units = new Set(
-    lines
-      .filter((line) => STATES_UNIT.test(folded(line)))
-      .flatMap((line) => unitIn(line) ?? [])
-  )
-  const shown = orderShownBy(
-    preamble.flat().flatMap((cell) => dateIn(cell) ?? [])
-  )
-  const device = preamble.find(([key = '']) => meaningOf(key).role === 'sensor')
-  return {
-    unit: units.size === 1 ? [...units][0] : undefined,
-    dayOrder:
-      dayOrderIn(lines.join(' ')) ?? (shown === 'mixed' ? undefined : shown),
-    device: device?.[1]?.trim() ?? '',
-  }
-}
-
 export function layoutOf(head: Head, roles: Answers['roles']): Layout {
   const fields = fieldsOf(head, roles)
   const { date, clock } = timeFieldsOf(fields)
@@ -161,6 +148,6 @@ export function layoutOf(head: Head, roles: Answers['roles']): Layout {
     names: names.map((field) => field.index),
     channels,
     dayOrder: dayOrderIn(date.header) ?? above.dayOrder,
-    zone: zoneIn(`${date.header} ${clock?.header ?? ''}`),
+    zone: zoneIn(`${date.header} ${clock?.header ?? ''}`) ?? above.zone,
   }
 }

@@ -51,9 +51,13 @@ export function rowsOf(text: string, delimiter: string): Row[] {
   const tight = text.replaceAll(`${delimiter} "`, `${delimiter}"`)
   const { data, errors } = split(tight, delimiter)
   const lines = tight.split('\n')
-  // A stray quote would swallow the lines below it.
-  if (errors.length > 0)
-    return lines.map((line) => split(line, delimiter).data[0] ?? [])
+  if (errors.length > 0) {
+    // A stray quote would swallow the lines below, and `"Power" (dBm)` the next cell.
+    const needless = new RegExp(`"([^"${delimiter}]*)"`, 'g')
+    return lines.map(
+      (line) => split(line.replace(needless, '$1'), delimiter).data[0] ?? []
+    )
+  }
   if (data.length === lines.length) return data
   return data.flatMap((row) =>
     row

@@ -1,6 +1,6 @@
 import type { Day } from '../../calendar/day'
 import type { DayOrder, Question } from '../preview'
-import { Clocks, type WrittenClock } from './clocks'
+import { Clocks, clockLast, type WrittenClock } from './clocks'
 import {
   countedTime,
   DAY_SECONDS,
@@ -43,6 +43,7 @@ export class Timeline {
   private dateText = '\n'
   private zone: number | undefined
   private base = 0
+  private isCountingUp = false
 
   constructor(private readonly fileZone: number | undefined) {}
 
@@ -54,12 +55,19 @@ export class Timeline {
       if (clock && clock.zone === this.zone) return this.base + clock.seconds
     }
     const counted = countedTime(cell)
-    if (counted)
+    // A clock that was never set counts seconds, which for a while look like days.
+    this.isCountingUp =
+      (this.isCountingUp || !counted) && cell.length < 7 && /^\d+$/.test(cell)
+    if (counted && !this.isCountingUp)
       return (
         this.baseOf(counted.date, counted.clock, line) + counted.clock.seconds
       )
     const date = dateIn(cell)
-    const clock = date && clocks.read(cell, date.text.length)
+    if (!date) {
+      const turned = clockLast(cell)
+      return dateIn(turned) ? this.stampOf(turned, line) : -1
+    }
+    const clock = clocks.read(cell, date.text.length)
     if (!clock) return -1
     this.dateText = date.text
     this.zone = clock.zone
