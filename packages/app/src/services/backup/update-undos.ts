@@ -4,7 +4,7 @@ import {
   selectRecords,
 } from '@fanleaf/shared/backup/records'
 import {
-  isWrittenDuring,
+  isEditedBetween,
   type RemovedKeys,
   withLaterChanges,
 } from '@fanleaf/shared/backup/undo'
@@ -38,7 +38,7 @@ export const updateUndos = Effect.fnUntraced(function* (
     ({ at }) => instantOf(at) <= newest.replacedAt
   )
   const edited = selectRecords({ ...present, entries, sensorHours: [] }, () =>
-    isWrittenDuring(newest)
+    isEditedBetween(newest.replacedAt, Date.now())
   )
   const isUnseen = isEditedAfter(Math.min(...undos.map((one) => one.writtenAt)))
   const hasNews = STAMPED_LISTS.some(

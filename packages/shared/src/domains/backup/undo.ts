@@ -17,18 +17,13 @@ export const UNDO_DAYS = 7
 /** A clock that corrects itself by less wasn't set back. */
 const DRIFT_MS = 60_000
 
-interface Period {
-  readonly replacedAt: number
-  readonly expiresAt: number
-}
-
 export type RemovedKeys = Partial<Record<StampedList, readonly string[]>>
 
-export const isWrittenDuring =
-  ({ replacedAt, expiresAt }: Period) =>
+export const isEditedBetween =
+  (after: number, until: number) =>
   ({ updatedAt }: Stamped) => {
     const instant = instantOf(updatedAt)
-    return instant > replacedAt && instant < expiresAt
+    return instant > after && instant <= until
   }
 
 /**
@@ -67,12 +62,16 @@ const growIdsOf = ({ plants, todos, sensorImports }: Collections) =>
 export function diaryAfterUndo(
   before: Diary,
   present: Diary,
-  period: Period,
+  { replacedAt, expiresAt }: { replacedAt: number; expiresAt: number },
   now: number
 ): Diary {
-  const isRecent = isWrittenDuring(period)
-  // Then no stamp tells what is new, so all that the old diary lacks stays.
-  const isClockSetBack = now < period.replacedAt - DRIFT_MS
+  const isRecent = isEditedBetween(replacedAt, now)
+  // Where no stamp can tell what is new, all that the old diary lacks stays.
+  const isClockSetBack =
+    now < replacedAt - DRIFT_MS ||
+    STAMPED_LISTS.some((name) =>
+      present[name].some(isEditedBetween(now, expiresAt))
+    )
   const recent = selectRecords(present, () => isRecent)
 
   const oldPlants = byKey(before, 'plants')

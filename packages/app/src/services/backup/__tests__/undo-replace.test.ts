@@ -88,6 +88,18 @@ test.each([
   )
 })
 
+test('a backup that seems to lie ahead of the clock doesn’t pass for an edit', async () => {
+  const named = (name, day) => ({
+    grows: [aGrow({ name, updatedAt: momentAt(june(day)) })],
+  })
+  const phone = await tentPhone(named('Newer', 3))
+  const zip = await (await tentPhone(named('Older', 2))).zip()
+  await phone.restore(replaceWithBackup, zip)
+
+  await phone.run(undoReplace)
+  expect(await phone.diary()).toMatchObject(named('Newer', 3))
+})
+
 test('an undo that can’t be saved stays on offer', async () => {
   const phone = await tentPhone()
   await replace(phone, 'balcony')
