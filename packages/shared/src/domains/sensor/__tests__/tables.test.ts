@@ -18,7 +18,11 @@ test.each([
   ],
   [
     'row numbers under the logger’s name',
-    ['Temp Logger,Time,Celsius(°C),RH', `1,${EIGHT},22,55`, `2,${NINE},24,57`],
+    [
+      'Temp Logger,Time,Celsius(°C),RH',
+      `1,${EIGHT},22,55`,
+      `2.0,${NINE},24,57`,
+    ],
   ],
   [
     'humidity as a fraction',

@@ -11,6 +11,7 @@ import { clockIn, zoneIn } from './clocks'
 import { countedTime, dateIn } from './dates'
 import type { Head } from './header'
 import { statedAbove } from './preamble'
+import { valueIn } from './values'
 import { dayOrderIn, isDecoy, meaningOf, namesKind, unitIn } from './words'
 
 /** Where a file keeps what. Column numbers are -1 where there is none. */
@@ -31,14 +32,18 @@ export interface Layout {
 
 /** Some loggers head their row numbers with their own name, such as "Tent Temp". */
 const numbersRows = (cells: readonly string[]) =>
-  cells.length > 1 && cells.every((cell, place) => cell === `${place + 1}`)
+  cells.length > 1 &&
+  cells.every((cell, place) => valueIn(cell).value === place + 1)
 
 function fieldsOf({ header, sample }: Head, roles: Answers['roles']): Field[] {
   const cellsOf = (index: number) =>
     sample.map((row) => row[index]?.trim() ?? '').filter(Boolean)
-  const meanings = header.map(meaningOf)
-  if (meanings[0]?.role !== 'sensor' && numbersRows(cellsOf(0)))
-    meanings[0] = meaningOf('')
+  const meanings = header.map((text, index) => {
+    const meaning = meaningOf(text)
+    const isMeasure = meaning.role === 'temp' || meaning.role === 'rh'
+    const isCounter = isMeasure && !meaning.unit && numbersRows(cellsOf(index))
+    return isCounter ? meaningOf('') : meaning
+  })
   const has = (role: ColumnRole) =>
     meanings.some((meaning, index) => (roles?.[index] ?? meaning.role) === role)
   return meanings.map((meaning, index) => {
