@@ -27,8 +27,9 @@ export async function strains(guide) {
   await fill('strain.search.label', NAMES.own)
   await card(NAMES.own)
   await see('own strain', 'strain.opinion')
-  await press('common.moreOptions')
-  await see('strain menu', 'strain.own.delete')
+  await press('strain.own.delete')
+  await see('dialog about a strain', 'strain.own.deleteMessage')
+  await dismiss()
   await press('strain.own.edit')
   await see('strain form', 'common.save')
 }

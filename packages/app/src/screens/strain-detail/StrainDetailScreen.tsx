@@ -11,7 +11,7 @@ import { useFavorites } from '@/hooks/useFavorites'
 import { useOutline } from '@/hooks/useOutline'
 import { Opinion } from '@/screens/strain-detail/components/Opinion'
 import { OwnResults } from '@/screens/strain-detail/components/OwnResults'
-import { OwnStrainMenu } from '@/screens/strain-detail/components/OwnStrainMenu'
+import { OwnStrainActions } from '@/screens/strain-detail/components/OwnStrainActions'
 import { StrainFacts } from '@/screens/strain-detail/components/StrainFacts'
 import { StrainFigures } from '@/screens/strain-detail/components/StrainFigures'
 import { StrainPlants } from '@/screens/strain-detail/components/StrainPlants'
@@ -49,12 +49,7 @@ export function StrainDetailScreen() {
             ? t('strain.own.mark')
             : names && t('strain.alsoCalled', { names })
         }
-        action={
-          <>
-            <FavoriteButton strain={strain} favorites={favorites} />
-            {own && <OwnStrainMenu strain={own} />}
-          </>
-        }
+        action={<FavoriteButton strain={strain} favorites={favorites} />}
       />
       <ScreenScroll>
         <StrainFigures
@@ -69,6 +64,7 @@ export function StrainDetailScreen() {
         <Opinion strain={strain} opinion={opinion} />
         <OwnResults strainId={strain.id} />
         <StrainPlants strainId={strain.id} />
+        {own && <OwnStrainActions strain={own} />}
       </ScreenScroll>
     </Screen>
   )
