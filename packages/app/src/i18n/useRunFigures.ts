@@ -19,6 +19,7 @@ import {
   harvestTimingOf,
   STRETCHES,
 } from '@fanleaf/shared/run/timing'
+import { toShown } from '@fanleaf/shared/units/quantities'
 import { useTranslation } from 'react-i18next'
 import { useToday } from '@/contexts/TodayContext'
 import { useOutline } from '@/hooks/useOutline'
@@ -87,9 +88,13 @@ export function useRunFigures() {
       ? undefined
       : t('run.stars', { value: format.number(rating) })
 
+  // Three decimals, as in "10.422 gal", would read like thousands.
   const water = (ml: number) =>
-    format.units.volumeUnit === 'ml' && ml >= MANY_ML
-      ? withSymbol(format.number(round(ml / 1000, 2)), 'L')
+    ml >= MANY_ML
+      ? format.withUnit(
+          'mixVolume',
+          format.number(round(toShown('mixVolume', ml, format.units), 2))
+        )
       : format.measure('amount', ml)
 
   const product = (ml: number) =>

@@ -1,3 +1,4 @@
+import { anEntry } from '@test/fixtures/records'
 import { aSensor, finishedDiary, sensorLists } from '@test/fixtures/runs'
 import { press } from '@test/screens/actions'
 import { expectShown } from '@test/screens/expectations'
@@ -62,4 +63,17 @@ test('a grow’s summary says what is missing', async () => {
     Bloom: ['—'],
     'Readings in range, pH': ['—'],
   })
+})
+
+test.each([
+  ['ml', '39.45 L'],
+  ['l', '39.45 L'],
+  ['gal', '10.42 gal'],
+])('much water in %s has two decimals', async (volumeUnit, total) => {
+  const diary = finishedDiary({
+    settings: { volumeUnit },
+    entries: [anEntry({ amountMl: 39_452 })],
+  })
+  await openApp({ now, url: '/summary/haze', diary })
+  expectFigures({ 'Water given': [total] })
 })
