@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import type { IconName } from '@/components/ui/Icon'
+import { useIsNarrow } from '@/components/ui/useIsNarrow'
 import { useOutline } from '@/hooks/useOutline'
 import { openNewEntry, openRepeat } from '@/utils/entry-routes'
 
@@ -13,6 +14,7 @@ import { openNewEntry, openRepeat } from '@/utils/entry-routes'
 export function QuickLog({ grow: { id: growId, name } }: { grow: Grow }) {
   const { t } = useTranslation()
   const outline = useOutline()
+  const isNarrow = useIsNarrow()
   const plants = outline.plants.filter((plant) => plant.growId === growId)
   if (!plants.some(isRunning)) return null
   const pour = latestPourOf(lastWateringsOf(outline, plants))
@@ -21,7 +23,7 @@ export function QuickLog({ grow: { id: growId, name } }: { grow: Grow }) {
     <Button
       isCompact
       variant="tinted"
-      icon={icon}
+      icon={isNarrow ? undefined : icon}
       label={action}
       spokenLabel={t('logging.inGrow', { action, name })}
       className="grow"

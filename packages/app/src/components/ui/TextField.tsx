@@ -5,7 +5,6 @@ import {
   Field,
   type FieldProps,
   fieldBox,
-  HALF,
   useFieldNote,
 } from '@/components/ui/Field'
 import { useEchoedText } from '@/components/ui/useEchoedText'
@@ -54,7 +53,9 @@ export function TextField({
       className={className}
     >
       <View className="flex-row flex-wrap items-center gap-x-3">
-        <View className={cx(fieldBox(error, isFocused), HALF, 'max-w-full')}>
+        <View
+          className={cx(fieldBox(error, isFocused), 'max-w-full grow basis-24')}
+        >
           <TextInput
             ref={typable}
             aria-label={label}

@@ -10,6 +10,7 @@ import { PlantCard } from '@/components/plant/PlantCard'
 import { Button } from '@/components/ui/Button'
 import { Notice } from '@/components/ui/Notice'
 import { Group, Row } from '@/components/ui/Rows'
+import { useIsNarrow } from '@/components/ui/useIsNarrow'
 import { usePlantReports } from '@/hooks/usePlantReports'
 import { useFormat } from '@/i18n/LocaleContext'
 import { GrowMenu } from '@/screens/grow-detail/components/GrowMenu'
@@ -23,6 +24,8 @@ export function GrowDetailScreen() {
 
 function GrowDetail({ grow }: { grow: Grow }) {
   const { t } = useTranslation()
+  // Without icons the two buttons still share a row.
+  const isNarrow = useIsNarrow()
   const format = useFormat()
   const reports = usePlantReports(grow)
   const setup = dotted(
@@ -68,14 +71,14 @@ function GrowDetail({ grow }: { grow: Grow }) {
         <View className="flex-row flex-wrap gap-2">
           <Button
             variant={reports.length > 0 ? 'outlined' : 'filled'}
-            icon="add"
+            icon={isNarrow ? undefined : 'add'}
             label={t('plant.add')}
             className="grow"
             onPress={() => router.navigate(`/grow/${grow.id}/new-plant`)}
           />
           <Button
             variant={reports.length > 0 ? 'filled' : 'outlined'}
-            icon="edit-note"
+            icon={isNarrow ? undefined : 'edit-note'}
             label={t('entry.log.title')}
             className="grow"
             onPress={() => router.navigate(`/grow/${grow.id}/readings`)}

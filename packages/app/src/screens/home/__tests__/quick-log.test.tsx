@@ -77,6 +77,15 @@ test('the due card comes with the day, and follows the last watering', async () 
   expect(screen.getByText('4 plants due for water')).toBeOnTheScreen()
 })
 
+test('the due card calls two plants both', async () => {
+  const diary = wateredTent()
+  for (const plant of diary.plants.slice(2)) plant.waterEveryDays = 2
+  const app = await openApp({ diary })
+  await press('Repeat for both')
+  await press('Save')
+  expect(loggedToday(await app.stored())).toHaveLength(2)
+})
+
 test('the due card repeats each mix for the due plants that had it', async () => {
   const diary = wateredTent({ grow: { waterEveryDays: 2 } })
   const bloom = { type: 'feeding', product: 'Bloom', dosageMlPerL: 2 }
