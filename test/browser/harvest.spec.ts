@@ -51,9 +51,9 @@ test('a plant is harvested, weighed and compared with another', async ({
     await chart.press(key)
     await expect(chart).toHaveAttribute('aria-valuetext', words)
   }
-  await expectPoint('Home', '21.0 °C, Haze 1 · Day 14')
-  await expectPoint('End', '27.0 °C, Kush · Day 39')
+  await expectPoint('Home', '21.0\u00a0°C, Haze 1 · Day 14')
+  await expectPoint('End', '27.0\u00a0°C, Kush · Day 39')
   await app.choose('Flowering day')
-  await expectPoint('Home', '23.0 °C, Haze 1 · Flowering day 2')
-  await expectPoint('End', '27.0 °C, Kush · Flowering day 8')
+  await expectPoint('Home', '23.0\u00a0°C, Haze 1 · Flowering day 2')
+  await expectPoint('End', '27.0\u00a0°C, Kush · Flowering day 8')
 })

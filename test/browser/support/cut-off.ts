@@ -51,7 +51,11 @@ export const findCutOff = (page) =>
       if (element.matches('button, input, [aria-checked], [role=tab]'))
         faults.add(faultOf(element, { top, bottom, left, right }))
       if ([...element.childNodes].some((node) => node instanceof Text)) {
-        if (LOOSE_UNIT.test(element.textContent))
+        // Alone, the two part only where they can't fit a line.
+        if (
+          / .* /.test(element.textContent) &&
+          LOOSE_UNIT.test(element.textContent)
+        )
           faults.add(`“${element.textContent}” can break before its unit`)
         const range = new Range()
         range.selectNodeContents(element)

@@ -34,11 +34,18 @@ interface Props extends TextProps {
   isPinned?: boolean
 }
 
+/** A value and unit too wide for a line of their own part between the two, not inside one. */
+const breakable = (text: TextProps['children']) =>
+  typeof text === 'string' && !text.includes(' ')
+    ? text.replace(/\u00a0(?=.)/, ' ')
+    : text
+
 export function Text({
   variant = 'body',
   tone = 'ink',
   isPinned,
   className,
+  children,
   ...props
 }: Props) {
   return (
@@ -53,6 +60,8 @@ export function Text({
         className
       )}
       {...props}
-    />
+    >
+      {breakable(children)}
+    </NativeText>
   )
 }

@@ -11,7 +11,7 @@ import { FLOATING_SHADOW, FONTS } from '@/theme/tokens'
 const FADE = { enter: FadeIn, exit: FadeOut }
 
 const HEADER_BUTTON_SPACE = 64
-const MAX_WIDTH = 512
+const MAX_WIDTH = 480
 
 /** Toasts lie over the title, where nothing is tapped and no keyboard reaches. */
 export function Toasts() {

@@ -1,3 +1,4 @@
+import { anEntry } from '@test/fixtures/records'
 import { wateredTent } from '@test/fixtures/watered-tent'
 import { expect, test } from './support/app'
 
@@ -10,6 +11,23 @@ test('the gate shows both answers without scrolling', async ({ app }) => {
   await app.open()
   for (const answer of ['I am 18 or older', 'I am under 18'])
     await expect(app.find('button', answer)).toBeInViewport(WHOLLY)
+})
+
+test('a unit with no room beside its value stays whole', async ({ app }) => {
+  const light = { type: 'light', ppfd: 2500, lightHours: 12, dli: 108 }
+  const entries = [anEntry({ plantId: 'haze-1', ...light })]
+  await app.open({
+    ...TENT,
+    diary: wateredTent({ entries }),
+    url: '/plant/haze-1',
+  })
+  const lines = await app.text('mol/m²/d').evaluate(({ firstChild }) => {
+    const unit = new Range()
+    unit.selectNodeContents(firstChild)
+    unit.setStart(firstChild, 1)
+    return unit.getClientRects().length
+  })
+  expect(lines).toBe(1)
 })
 
 test.describe('Save brings into view the error of', () => {
@@ -64,7 +82,7 @@ const coveredBy = (page, text) =>
         .map((control) => control.ariaLabel)
     })
 
-for (const width of [320, 360])
+for (const width of [320, 360, 820])
   test.describe(`at ${width} px in German`, () => {
     test.use({ viewport: { width, height: 640 }, locale: 'de-DE' })
 
@@ -75,5 +93,13 @@ for (const width of [320, 360])
       expect(await coveredBy(page, '4 Einträge gespeichert')).toEqual([])
       await app.press('Rückgängig')
       await expect.poll(() => coveredBy(page, 'Rückgängig gemacht')).toEqual([])
+
+      await app.press(/^Haze 1/)
+      await app.press('Weitere Optionen')
+      await app.press('Pflanze bearbeiten')
+      await app.press('Speichern')
+      await expect
+        .poll(() => coveredBy(page, 'Pflanze gespeichert'))
+        .toEqual([])
     })
   })
