@@ -7,10 +7,11 @@ import { layoutOf } from './file/layout'
 import { sensorName } from './file/names'
 import { between, type Pause, pacer } from './file/pacer'
 import { samplesOf } from './file/samples'
+import type { Series } from './file/series'
 import { eachSlice } from './file/slices'
 import { summarise } from './file/summarise'
 import { writtenText } from './file/timeline'
-import { type Series, type SettledUnit, unitOf } from './file/values'
+import { type SettledUnit, unitOf } from './file/values'
 import { vpdPerChange } from './file/vpd'
 import type {
   Answers,

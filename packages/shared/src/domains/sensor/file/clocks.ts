@@ -56,7 +56,7 @@ export const clockLast = (cell: string) =>
 
 /** What stands before and after a time's seconds, unless those are 0. */
 const AROUND_SECONDS = /^(\D*\d+:\d+:)[0.]*[1-9][\d.]*(.*)$/
-const MAX_REMEMBERED = 20_000
+const MAX_REMEMBERED = 100_000
 
 /**
  * A quick `clockIn`. Days share their times, so each is parsed once. Seconds
@@ -64,35 +64,37 @@ const MAX_REMEMBERED = 20_000
  */
 export class Clocks {
   private readonly whole = new Map<string, WrittenClock>()
-  private readonly minutes = new Map<string, WrittenClock>()
-  /** Where the seconds last stood, counted from the end. */
-  private before = 0
-  private after = 0
+  /** By what follows the seconds, then by what precedes them. */
+  private readonly byEnding = new Map<string, Map<string, WrittenClock>>()
+  private parsed = 0
+  /** Of the time last parsed: its length from the seconds on, and its ending. */
+  private tail = 0
+  private ending = ''
+  private minutes = new Map<string, WrittenClock>()
 
   /** The time of day that a cell holds from `start` on. */
   read(cell: string, start: number): WrittenClock | undefined {
-    if (this.before === 0)
+    if (this.tail === 0)
       return this.whole.get(cell.slice(start)) ?? this.learn(cell.slice(start))
-    const from = cell.length - this.before
-    const to = cell.length - this.after
-    const minute = this.minutes.get(cell.slice(start, from) + cell.slice(to))
-    const second = +cell.slice(from, to)
-    return minute && second >= 0 && second < 60
+    const { tail, ending } = this
+    const minute = this.minutes.get(cell.slice(start, -tail))
+    const second = +cell.slice(-tail, cell.length - ending.length)
+    return minute && second >= 0 && second < 60 && cell.endsWith(ending)
       ? { seconds: minute.seconds + (second | 0), zone: minute.zone }
       : this.learn(cell.slice(start))
   }
 
   private learn(text: string) {
     const clock = clockIn(text)
-    if (!clock || this.whole.size + this.minutes.size >= MAX_REMEMBERED)
-      return clock
+    if (!clock || this.parsed++ >= MAX_REMEMBERED) return clock
     const match = AROUND_SECONDS.exec(text)
     const before = match?.[1] ?? text
-    const after = match?.[2] ?? ''
-    this.before = text.length - before.length
-    this.after = after.length
+    this.tail = text.length - before.length
+    this.ending = match?.[2] ?? ''
+    this.minutes = this.byEnding.get(this.ending) ?? new Map()
+    this.byEnding.set(this.ending, this.minutes)
     const seconds = clock.seconds - (clock.seconds % 60)
-    if (match) this.minutes.set(before + after, { seconds, zone: clock.zone })
+    if (match) this.minutes.set(before, { seconds, zone: clock.zone })
     else this.whole.set(text, clock)
     return clock
   }

@@ -3,10 +3,11 @@ import { refused } from '../errors'
 import type { Channel } from './channels'
 import { startsAnotherTable } from './header'
 import type { Layout } from './layout'
+import { Series } from './series'
 import { Skips } from './skips'
 import { isBlank, type Row, rowsOf } from './slices'
 import { Timeline } from './timeline'
-import { converted, type Series, valueIn } from './values'
+import { converted, valueIn } from './values'
 import { meaningOf } from './words'
 
 /** Leads two of a row's cells into a series. */
@@ -85,7 +86,7 @@ export class Collector {
 
   /** The series that hold a value, in the file's order. */
   filled() {
-    return [...this.series.values()].filter(({ lines }) => lines.length > 0)
+    return [...this.series.values()].filter(({ count }) => count > 0)
   }
 
   /** Some loggers, and merged cells, name a sensor in its first row only. */
@@ -109,10 +110,12 @@ export class Collector {
           : (this.rhs.get(row[route.rh]) ?? this.numberIn(row[route.rh], line))
       if (!temp && !rh && Number.isNaN(temp) && Number.isNaN(rh)) continue
       const { series } = route
-      series.lines.push(line)
-      series.stamps.push(stamp)
-      series.temps.push(temp)
-      series.rhs.push(rh)
+      const place = series.count++
+      if (place === series.lines.length) series.makeRoom()
+      series.lines[place] = line
+      series.stamps[place] = stamp
+      series.temps[place] = temp
+      series.rhs[place] = rh
       taken = true
     }
     if (taken || this.lastUnreadableLine === line) return
@@ -175,15 +178,8 @@ export class Collector {
     const known = this.series.get(folded(key))
     if (unit && known?.unit && known.unit !== unit)
       return this.route(`${key} °${unit}`, channel)
-    const series = known ?? {
-      label,
-      logsChanges: value >= 0 && (temp === value || rh === value),
-      unit: this.layout.unit,
-      lines: [],
-      stamps: [],
-      temps: [],
-      rhs: [],
-    }
+    const logsChanges = value >= 0 && (temp === value || rh === value)
+    const series = known ?? new Series(label, logsChanges, this.layout.unit)
     if (unit) series.unit = unit
     this.series.set(folded(key), series)
     return { series, temp, rh, temps: new Map() }

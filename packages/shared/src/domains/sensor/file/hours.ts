@@ -4,7 +4,7 @@ import { HOUR_SECONDS, momentsFrom } from './periods'
 import type { Samples } from './samples'
 
 /** One measure over a list of rows, from one place in it up to another. */
-export function spreadOf(
+function spreadOf(
   values: Float64Array,
   rows: readonly number[],
   from: number,
@@ -29,6 +29,15 @@ export function spreadOf(
     ? { count, min: mean, mean, max: mean }
     : { count, min: trimmed(min), mean, max: trimmed(max) }
 }
+
+export const spreadsOf = (
+  { temps, rhs, vpds }: Samples,
+  rows: readonly number[]
+) => ({
+  temp: spreadOf(temps, rows, 0, rows.length),
+  rh: spreadOf(rhs, rows, 0, rows.length),
+  vpd: spreadOf(vpds, rows, 0, rows.length),
+})
 
 /** Gives a function that sums up a period's rows, oldest first, by clock hour. */
 export function hourMaker({ instants, temps, rhs, vpds }: Samples) {

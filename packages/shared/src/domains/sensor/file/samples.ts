@@ -2,8 +2,9 @@ import { vpdOf } from '../../reading/formulas'
 import type { DayOrder, TempUnit } from '../preview'
 import type { Collector } from './collector'
 import { type Pause, ROWS_PER_PAUSE } from './pacer'
+import type { Series } from './series'
 import { writtenText } from './timeline'
-import { type Series, tempScale } from './values'
+import { tempScale } from './values'
 
 interface Period {
   /** The places of its rows. */
@@ -39,18 +40,17 @@ export async function samplesOf(
   { timeline, skips }: Collector,
   pause: Pause
 ): Promise<Samples> {
-  const { lines, stamps, temps: degrees, rhs: shares } = series
+  const { count, lines, stamps, temps: degrees, rhs: shares } = series
   const { factor, offset } = tempScale(unit)
   // A spreadsheet keeps 55 % as 0.55, and no air stays at or below 1 %.
   const toPercent = shares.some((share) => share > 1) ? 1 : 100
-  const count = stamps.length
   const instants = new Uint32Array(count)
   const temps = new Float64Array(count)
   const rhs = new Float64Array(count)
   const vpds = new Float64Array(count).fill(Number.NaN)
   const periods = new Map<number, Period>()
 
-  const drop = (values: number[], row: number) => {
+  const drop = (values: Float64Array, row: number) => {
     skips.add('impossibleValue', lines[row] as number, `${values[row]}`)
     return Number.NaN
   }

@@ -1,7 +1,7 @@
 import type { PreviewSensor } from '../preview'
 import { type HourSummary, type Spreads, spreadsOver } from '../summary'
 import { DAY_SECONDS } from './dates'
-import { hourMaker, spreadOf } from './hours'
+import { hourMaker, spreadsOf } from './hours'
 import { type Pause, ROWS_PER_PAUSE } from './pacer'
 import { momentOf } from './periods'
 import type { Samples } from './samples'
@@ -15,7 +15,7 @@ export async function summarise(
   pairChange: ReturnType<typeof vpdPerChange> | undefined,
   pause: Pause
 ) {
-  const { instants, temps, rhs, vpds, periods } = samples
+  const { instants, periods } = samples
   const instantOf = (row: number) => instants[row] as number
   const rowsIn = (period: number) => periods.get(period)?.rows ?? []
   const starts = Uint32Array.from(periods.keys()).sort()
@@ -39,7 +39,9 @@ export async function summarise(
     if (pairChange) rows.forEach(pairChange)
     const ofPeriod = hoursOf(rows, period)
     hours.push(...ofPeriod)
-    totals.push(spreadsOver(ofPeriod))
+    // Either gives the same, and a row costs half of what an hour does.
+    const isSparse = rows.length < 2 * ofPeriod.length
+    totals.push(isSparse ? spreadsOf(samples, rows) : spreadsOver(ofPeriod))
     if (count === 0) opening = rows
     count += rows.length
     end = instantOf(rows.at(-1) as number)
@@ -55,12 +57,13 @@ export async function summarise(
     first: momentOf(instantOf(row)),
     last: momentOf(end),
   })
-  const [temp, rh, vpd] = [temps, rhs, vpds].map((values) =>
-    spreadOf(values, lastDay, 0, lastDay.length)
-  )
   const summaries: Summaries = {
     total: { rows: count, ...spanFrom(opening), ...spreadsOver(totals) },
-    recent: { rows: lastDay.length, ...spanFrom(lastDay), temp, rh, vpd },
+    recent: {
+      rows: lastDay.length,
+      ...spanFrom(lastDay),
+      ...spreadsOf(samples, lastDay),
+    },
     hours,
   }
   return { summaries, outerRows: opening.concat(lastDay) }

@@ -1,19 +1,8 @@
 import { QUANTITIES, scaleOf } from '../../units/quantities'
 import { STORED_UNITS } from '../../units/schema'
 import type { PreviewSensor, Question, TempUnit } from '../preview'
+import type { Series } from './series'
 import { unitIn } from './words'
-
-/** One sensor's rows in the file's order. A missing value is NaN. */
-export interface Series {
-  readonly label: string
-  /** Each row holds one measure, which stands until its next row. */
-  readonly logsChanges: boolean
-  unit: TempUnit | undefined
-  readonly lines: number[]
-  readonly stamps: number[]
-  readonly temps: number[]
-  readonly rhs: number[]
-}
 
 interface CellValue {
   readonly value: number
@@ -55,7 +44,7 @@ const HOTTEST_C = QUANTITIES.temp.max
 const MAX_PROBES = 2000
 
 /** Nothing grows mostly below 32 °F, or mostly above 50 °C. */
-function unitShownBy(temps: readonly number[], first: number) {
+function unitShownBy(temps: Float64Array, first: number) {
   // An odd step also meets the temperatures where measures take turns.
   const step = Math.floor((temps.length - first) / MAX_PROBES) | 1
   const probes: number[] = []
@@ -71,9 +60,11 @@ export type SettledUnit = Pick<PreviewSensor, 'unit' | 'unitFrom'>
 
 /** A series' unit, or the question if the file leaves it open. */
 export function unitOf(
-  { unit, temps, lines }: Series,
+  series: Series,
   answer: TempUnit | undefined
 ): SettledUnit | Question {
+  const { unit, lines } = series
+  const temps = series.temps.subarray(0, series.count)
   const first = temps.findIndex(Number.isFinite)
   if (first < 0) return {}
   const shown = unitShownBy(temps, first)
