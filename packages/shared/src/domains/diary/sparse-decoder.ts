@@ -1,33 +1,25 @@
-import { hasProperty, isObject } from 'effect/Predicate'
+import { memoize } from 'effect/Function'
+import { isObject } from 'effect/Predicate'
 import * as Schema from 'effect/Schema'
-import { isOptional } from 'effect/SchemaAST'
+import {
+  type Arrays,
+  type AST,
+  isArrays,
+  isObjects,
+  isOptional,
+  type Objects,
+} from 'effect/SchemaAST'
 
 const REMEMBERED_VALUES = 1000
 
-interface Struct {
-  readonly fields: Schema.Struct.Fields
-}
-
-const isOptionalStruct = (
-  field: Schema.Struct.Fields[string]
-): field is typeof field & { schema: Struct } =>
-  !field.ast.checks &&
-  hasProperty(field, 'schema') &&
-  hasProperty(field.schema, 'fields')
-
 /** Tells whether parsed JSON is already what decoding it would give. */
-function voucherFor(struct: Struct): (json: unknown) => boolean {
+type Voucher = (json: unknown) => boolean
+
+function structVoucher({ propertySignatures }: Objects): Voucher {
   const fields = new Map(
-    Object.entries(struct.fields).map(([name, schema]) => [
+    propertySignatures.map(({ name, type }) => [
       name,
-      {
-        accepts: Schema.is(schema),
-        accepted: new Set<unknown>(),
-        isRequired: !isOptional(schema.ast),
-        vouchesFor: isOptionalStruct(schema)
-          ? voucherFor(schema.schema)
-          : undefined,
-      },
+      { vouchesFor: voucherFor(type), isRequired: !isOptional(type) },
     ])
   )
   const required = [...fields.values()].filter((one) => one.isRequired).length
@@ -37,26 +29,50 @@ function voucherFor(struct: Struct): (json: unknown) => boolean {
     let missing = required
     for (const name in json) {
       const field = fields.get(name)
-      if (!field) return false
+      if (!field?.vouchesFor(json[name])) return false
       if (field.isRequired) missing--
-      const value = json[name]
-      if (field.accepted.has(value) || field.vouchesFor?.(value)) continue
-      if (typeof value === 'object' || !field.accepts(value)) return false
-      if (field.accepted.size === REMEMBERED_VALUES) field.accepted.clear()
-      field.accepted.add(value)
     }
     return missing === 0
   }
 }
 
+function listVoucher({ checks }: Arrays, item: AST): Voucher {
+  const list = Schema.Array(Schema.Unknown)
+  const isList = checks ? Schema.is(list.check(...checks)) : Array.isArray
+  const vouchesFor = voucherFor(item)
+  return (json) => isList(json) && json.every(vouchesFor)
+}
+
+const valueVoucher = memoize((ast: AST): Voucher => {
+  let accepts: Voucher | undefined
+  const accepted = new Set<unknown>()
+  return (json) => {
+    if (accepted.has(json)) return true
+    accepts ??= Schema.is(Schema.make(ast))
+    if (typeof json === 'object' || !accepts(json)) return false
+    if (accepted.size === REMEMBERED_VALUES) accepted.clear()
+    accepted.add(json)
+    return true
+  }
+})
+
+function voucherFor(ast: AST): Voucher {
+  if (isObjects(ast) && !ast.checks) return structVoucher(ast)
+  if (isArrays(ast) && ast.elements.length === 0) {
+    const [item, ...tail] = ast.rest
+    if (item && tail.length === 0) return listVoucher(ast, item)
+  }
+  return valueVoucher(ast)
+}
+
 /**
  * Decodes as the schema does, in half the time where records fill few of many
- * fields and repeat their values: it visits only the fields present, and checks
+ * fields or repeat their values: it visits only the fields present, and checks
  * a value once. Whatever it can't vouch for goes to the schema's own decoder.
- * For a struct with no check across its fields and no transformation.
+ * For a schema that transforms nothing.
  */
-export function sparseDecoder<A>(struct: Schema.Codec<A> & Struct) {
-  const decode = Schema.decodeUnknownSync(struct)
-  const vouchesFor = voucherFor(struct)
-  return (json: unknown) => (vouchesFor(json) ? (json as A) : decode(json))
-}
+export const sparseDecoder = memoize((schema: Schema.Codec<unknown>) => {
+  const vouchesFor = voucherFor(schema.ast)
+  return (json: unknown) =>
+    vouchesFor(json) ? json : Schema.decodeUnknownSync(schema)(json)
+})

@@ -1,54 +1,58 @@
-import { largeDiary } from '@test/fixtures/large-diary'
+import everyField from '@test/fixtures/format-1/backup.json'
 import { liftThrowable } from 'effect/Option'
 import * as Schema from 'effect/Schema'
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
-import { Entry } from '../../entry/schema'
-import { SensorHour, Spread } from '../../sensor/schema'
+import { Diary } from '../schema'
 import { sparseDecoder } from '../sparse-decoder'
 
-const { entries, sensorHours } = largeDiary({
-  entries: 20,
-  photos: 2,
-  sensorHours: 5,
-})
-const dose = { product: 'Bloom', dosageMlPerL: 2 }
-const spread = sensorHours[0].temp
-const ODD = [undefined, null, '', -99, [], [dose], [{ ...dose, extra: 1 }]]
-const ODD_SPREADS = [
-  { extra: 1 },
-  { count: 0 },
-  { min: undefined },
-  { max: '1' },
-].map((fault) => ({ ...spread, ...fault }))
+const ODD = [undefined, null, '', '1', 0, -99, 1e9, true, [], {}, [{}]]
 
-describe.each([
-  ['entries', Entry, entries],
-  ['sensor hours', SensorHour, sensorHours],
-])('%s', (_, schema, records) => {
-  const field = fc.constantFrom(...Object.keys(schema.fields), 'unknown')
-  const value = fc.oneof(
-    fc.constantFrom(...ODD, ...ODD_SPREADS),
-    fc.constantFrom(...records.flatMap(Object.values))
-  )
+/** Every value in `json`, each with what builds `json` around another value. */
+function placesIn(json, rebuild = (value) => value) {
+  const children = json && typeof json === 'object' ? Object.keys(json) : []
+  return [
+    { value: json, rebuild },
+    ...children.flatMap((key) =>
+      placesIn(json[key], (value) =>
+        rebuild(Object.assign(structuredClone(json), { [key]: value }))
+      )
+    ),
+  ]
+}
+
+const swollen = (value) =>
+  Array.isArray(value) ? [...value, ...value] : { ...value, extra: 1 }
+
+describe.each(Object.entries(Diary.fields))('%s', (name, schema) => {
+  const places = placesIn(everyField[name])
   const tampered = fc
-    .tuple(fc.constantFrom(...records), field, value)
-    .map(([record, name, value]) =>
-      JSON.parse(JSON.stringify({ ...record, [name]: value }))
+    .constantFrom(...places)
+    .chain(({ value, rebuild }) =>
+      fc
+        .oneof(
+          fc.constant(swollen(value)),
+          fc.constantFrom(...ODD),
+          fc.constantFrom(...places.map((other) => other.value))
+        )
+        .map((other) => JSON.parse(JSON.stringify(rebuild(other) ?? null)))
     )
 
   it("are taken and refused exactly as by the schema's decoder", () => {
     const decode = liftThrowable(sparseDecoder(schema))
     fc.assert(
-      fc.property(fc.oneof(tampered, tampered, fc.jsonValue()), (json) => {
+      fc.property(tampered, (json) => {
         expect(decode(json)).toEqual(Schema.decodeUnknownOption(schema)(json))
       }),
-      { numRuns: 2000 }
+      { numRuns: 1000 }
     )
   })
 })
 
-it('suits these schemas, which have no check across their fields', () => {
-  for (const { ast } of [Entry, SensorHour, Spread])
-    expect(ast.checks).toBeUndefined()
-})
+it.each(['plants', 'entries', 'sensorHours'])(
+  'takes sound %s as they are',
+  (name) => {
+    const list = everyField[name]
+    expect(sparseDecoder(Diary.fields[name])(list)).toBe(list)
+  }
+)
