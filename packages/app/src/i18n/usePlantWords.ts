@@ -43,6 +43,15 @@ export const stageText = (t: TFunction, stage: HarvestStage) =>
     ? t('harvest.drying', { day: stage.day })
     : t('harvest.curing', { week: stage.week })
 
+/** The score with its colour in words, for a screen reader. */
+export const scoreText = (t: TFunction, score: PlantReport['score']) =>
+  score
+    ? t('plant.score.spoken', {
+        value: score.value,
+        status: t(`terms.light.${score.light}`),
+      })
+    : t('plant.score.none')
+
 /** The phrases that cards and headers share about a plant. */
 export function usePlantWords({ plant, outlook, score, gauges }: PlantReport) {
   const { t } = useTranslation()
@@ -62,12 +71,7 @@ export function usePlantWords({ plant, outlook, score, gauges }: PlantReport) {
       t('plant.harvestOn', { date: format.day(outlook.harvestDate) }),
     countdown,
     overdue: (outlook.daysLeft ?? 0) < 0 ? countdown : undefined,
-    score: score
-      ? t('plant.score.spoken', {
-          value: score.value,
-          status: t(`terms.light.${score.light}`),
-        })
-      : t('plant.score.none'),
+    score: scoreText(t, score),
     causes: dotted(
       ...(score?.causes ?? []).map(({ metric, verdict }) =>
         t(`terms.cause.${verdict}`, { metric: t(`terms.metric.${metric}`) })

@@ -3,7 +3,7 @@ import { isRunning } from '@fanleaf/shared/plant/history'
 import { useTranslation } from 'react-i18next'
 import { Pill } from '@/components/ui/Pill'
 import { NO_VALUE } from '@/i18n/number-formats'
-import { usePlantWords } from '@/i18n/usePlantWords'
+import { scoreText } from '@/i18n/usePlantWords'
 
 interface Props {
   report: PlantReport
@@ -12,7 +12,6 @@ interface Props {
 
 export function ScoreBadge({ report, size }: Props) {
   const { t } = useTranslation()
-  const words = usePlantWords(report)
   if (!isRunning(report.plant)) return null
   const value = String(report.score?.value ?? NO_VALUE)
   return (
@@ -20,7 +19,7 @@ export function ScoreBadge({ report, size }: Props) {
       // A dash alone on a disc would look like a button that removes the plant.
       look={report.score?.light ?? (size === 'worded' ? 'neutral' : 'bare')}
       text={size === 'worded' ? t('plant.score.short', { value }) : value}
-      spokenLabel={words.score}
+      spokenLabel={scoreText(t, report.score)}
       isLarge={size !== 'small'}
     />
   )

@@ -1,3 +1,4 @@
+import { compareDays } from '@fanleaf/shared/calendar/day'
 import type { Grow } from '@fanleaf/shared/grow/schema'
 import { isRunning } from '@fanleaf/shared/plant/history'
 import { router } from 'expo-router'
@@ -24,7 +25,7 @@ export function GrowCard({ grow }: { grow: Grow }) {
   const isWateredAlike = differing.length === 0
   const [next] = running
     .map(({ outlook }) => outlook)
-    .sort((a, b) => (a.harvestDate < b.harvestDate ? -1 : 1))
+    .sort((a, b) => compareDays(a.harvestDate, b.harvestDate))
 
   return (
     <Card className="gap-2">
