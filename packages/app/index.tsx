@@ -1,10 +1,14 @@
 import '@expo/metro-runtime'
+// In a browser each route is a file of its own. These stay in the first one.
+import './app/_layout'
+import './app/(diary)/_layout'
+import './app/(diary)/(tabs)/_layout'
+import './app/(diary)/(tabs)/index'
 import { registerRootComponent } from 'expo'
 import { ExpoRoot } from 'expo-router'
+import { ctx as routes } from 'expo-router/_ctx'
 import { ServicesProvider } from '@/contexts/ServicesContext'
 import { DeviceServices } from '@/services/device-services'
-
-const routes = require.context('./app')
 
 registerRootComponent(() => (
   <ServicesProvider layer={DeviceServices}>

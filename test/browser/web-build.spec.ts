@@ -1,6 +1,13 @@
 import { readdirSync, readFileSync } from 'node:fs'
 import { aDiary, aGrow } from '@test/fixtures/records'
-import { expect, test } from './support/app'
+import { appOn, expect, test } from './support/app'
+
+function builtCode() {
+  const folder = 'dist/web/_expo/static/js/web'
+  return readdirSync(folder)
+    .map((name) => readFileSync(`${folder}/${name}`, 'utf8'))
+    .join()
+}
 
 test.describe('with its service worker', () => {
   test.use({ serviceWorkers: 'allow' })
@@ -22,6 +29,55 @@ test.describe('with its service worker', () => {
     await expect(app.find('heading', 'Spring tent')).toBeVisible()
     expect(failed).toEqual([])
   })
+})
+
+test('a launch fetches every screen, and none of the heavy code', async ({
+  app,
+  page,
+  context,
+}) => {
+  const scripts = []
+  page.on('response', (response) => {
+    if (response.url().endsWith('.js')) scripts.push(response.text())
+  })
+  await app.open({ diary: aDiary({ grows: [aGrow()] }) })
+  await expect(app.find('button', 'Spring tent')).toBeVisible()
+  const code = async () => (await Promise.all(scripts)).join()
+  await expect
+    .poll(async () => (await code()).includes('GrowFormScreen'))
+    .toBe(true)
+  await page.waitForLoadState('networkidle')
+  // Skia, the catalogue, the zip code and the CSV code.
+  for (const trace of [
+    'CanvasKit',
+    'Super Silver Haze',
+    'invalid zip data',
+    'UndetectableDelimiter',
+  ]) {
+    expect(builtCode().includes(trace), trace).toBe(true)
+    expect((await code()).includes(trace), trace).toBe(false)
+  }
+
+  await context.setOffline(true)
+  await app.press('New grow')
+  await app.fill({ Name: 'Balcony' })
+  await app.press('Save')
+  await expect(app.find('heading', 'Balcony')).toBeVisible()
+})
+
+test('a screen whose file didn’t arrive opens on the next try', async ({
+  page,
+}) => {
+  // Not the fixture: React reports the failed fetch as an error.
+  const app = appOn(page)
+  await page.route('**/targets-*.js', (route) => route.abort())
+  await app.open({ diary: aDiary(), url: '/targets' })
+  await expect(app.find('button', 'Try again')).toBeVisible()
+  await page.unrouteAll()
+  await app.press('Try again')
+  await app.tab('Settings')
+  await app.press('Target ranges')
+  await expect(app.find('heading', 'Target ranges')).toBeVisible()
 })
 
 test('the page may talk to its own origin only', async ({
@@ -46,10 +102,7 @@ test('the page may talk to its own origin only', async ({
 })
 
 test('the build holds no stand-in and no sample data', () => {
-  const folder = 'dist/web/_expo/static/js/web'
-  const code = readdirSync(folder)
-    .map((name) => readFileSync(`${folder}/${name}`, 'utf8'))
-    .join()
+  const code = builtCode()
   expect(code.includes('Create your first grow')).toBe(true)
   for (const trace of [
     'failNextWrite',

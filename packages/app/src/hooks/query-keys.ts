@@ -3,6 +3,7 @@ export const queryKeys = {
   catalogue: ['strains', 'catalogue'] as const,
   typoIndex: ['strains', 'typoIndex'] as const,
   launch: ['launch'] as const,
+  toasts: ['toasts'] as const,
   diary: ['diary'] as const,
   pendingUndo: ['diary', 'pendingUndo'] as const,
   damage: ['diary', 'damage'] as const,

@@ -6,34 +6,28 @@ import {
   useState,
 } from 'react'
 import { AccessibilityInfo } from 'react-native'
-import { ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated'
 
-const ReducedMotionContext = createContext(true)
+const ReducedMotionContext = createContext<boolean | undefined>(undefined)
+
+/** Undefined until the system has answered. */
+export const useMotionSetting = () => useContext(ReducedMotionContext)
 
 /** Follows the system setting live, which Reanimated's own hook doesn't. */
-export const useReducedMotion = () => useContext(ReducedMotionContext)
+export const useReducedMotion = () => useMotionSetting() ?? true
 
 export function MotionProvider({ children }: { children: ReactNode }) {
-  const [isReduced, setReduced] = useState(true)
-  const [wasSwitchedOn, setSwitchedOn] = useState(false)
+  const [isReduced, setReduced] = useState<boolean>()
 
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then(setReduced)
     const subscription = AccessibilityInfo.addEventListener(
       'reduceMotionChanged',
-      (isOn) => {
-        setReduced(isOn)
-        setSwitchedOn(isOn)
-      }
+      setReduced
     )
     return () => subscription.remove()
   }, [])
 
   return (
-    <ReducedMotionContext value={isReduced}>
-      {/* Reanimated, which moves the toasts, reads the setting only at launch. */}
-      {wasSwitchedOn && <ReducedMotionConfig mode={ReduceMotion.Always} />}
-      {children}
-    </ReducedMotionContext>
+    <ReducedMotionContext value={isReduced}>{children}</ReducedMotionContext>
   )
 }

@@ -2,6 +2,7 @@ import { splitFinished } from '@fanleaf/shared/run/finished'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { Restore } from '@/components/backup/Restore'
+import { AfterFirstFrame } from '@/components/layout/AfterFirstFrame'
 import { TabTitle } from '@/components/layout/Headers'
 import { Screen, ScreenScroll } from '@/components/layout/Screen'
 import { Button } from '@/components/ui/Button'
@@ -28,7 +29,9 @@ export function HomeScreen() {
       <ScreenScroll>
         <TabTitle title={t('home.title')} subtitle={today} />
         <DueList />
-        <FoundPhotosNotice />
+        <AfterFirstFrame>
+          <FoundPhotosNotice />
+        </AfterFirstFrame>
         <BackupReminder />
         {grows.length === 0 && (
           <Notice
@@ -54,7 +57,9 @@ export function HomeScreen() {
         {current.map((grow) => (
           <GrowCard key={grow.id} grow={grow} />
         ))}
-        {finished.length > 0 && <FinishedGrows finished={finished} />}
+        <AfterFirstFrame>
+          {finished.length > 0 && <FinishedGrows finished={finished} />}
+        </AfterFirstFrame>
       </ScreenScroll>
     </Screen>
   )

@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo'
 import type { ErrorBoundaryProps } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { Screen, ScreenScroll } from '@/components/layout/Screen'
@@ -7,9 +8,12 @@ import { useJsonExport } from '@/hooks/useJsonExport'
 import { useLaunch } from '@/hooks/useLaunch'
 import { AppFrame } from '@/screens/shell/components/AppFrame'
 
-export function DiaryCrash({ retry }: ErrorBoundaryProps) {
+export function DiaryCrash({ error, retry }: ErrorBoundaryProps) {
   const { t } = useTranslation()
   const exportBackup = useJsonExport()
+  // React never asks again for a route whose file a browser failed to fetch.
+  const tryAgain =
+    error.name === 'AsyncRequireError' ? () => reloadAppAsync() : retry
   return (
     <Screen>
       <ScreenScroll>
@@ -18,7 +22,7 @@ export function DiaryCrash({ retry }: ErrorBoundaryProps) {
           title={t('shell.crash.title')}
           message={t('shell.crash.message')}
         >
-          <Button label={t('common.tryAgain')} onPress={retry} />
+          <Button label={t('common.tryAgain')} onPress={tryAgain} />
           <Button
             variant="outlined"
             label={t('settings.export.label')}

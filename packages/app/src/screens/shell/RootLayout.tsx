@@ -1,15 +1,18 @@
 import '@/theme/stylesheets'
-import { SplashScreen, Stack } from 'expo-router'
+import { SplashScreen } from 'expo-router'
 import { useEffect } from 'react'
 import { Platform } from 'react-native'
 import { enableScreens } from 'react-native-screens'
+import { AfterFirstFrame } from '@/components/layout/AfterFirstFrame'
 import { FocusKeeper } from '@/components/ui/access/focus'
 import { useLaunch } from '@/hooks/useLaunch'
 import { OtherTabScreen } from '@/screens/recovery/OtherTabScreen'
 import { RecoveryScreen } from '@/screens/recovery/RecoveryScreen'
 import { AppFrame } from '@/screens/shell/components/AppFrame'
 import { PhotosAtLaunch } from '@/screens/shell/components/PhotosAtLaunch'
+import { RouteFetcher } from '@/screens/shell/components/RouteFetcher'
 import { SnapshotKeeper } from '@/screens/shell/components/SnapshotKeeper'
+import { Switch } from '@/screens/shell/components/Switch'
 import { useAppFonts } from '@/theme/useAppFonts'
 
 void SplashScreen.preventAutoHideAsync()
@@ -30,22 +33,25 @@ export function RootLayout() {
   return (
     <AppFrame settings={settings}>
       <FocusKeeper />
-      {!trouble && <SnapshotKeeper />}
-      {!trouble && <PhotosAtLaunch />}
+      <AfterFirstFrame>
+        <RouteFetcher />
+        {!trouble && <SnapshotKeeper />}
+        {!trouble && <PhotosAtLaunch />}
+      </AfterFirstFrame>
       {trouble?.reason === 'openElsewhere' ? (
         <OtherTabScreen />
       ) : trouble ? (
         <RecoveryScreen {...trouble} />
       ) : (
-        <Stack screenOptions={{ headerShown: false, animation: 'none' }}>
-          <Stack.Protected guard={isAdult} redirectTo="welcome">
-            <Stack.Screen name="(diary)" />
-            <Stack.Screen name="+not-found" />
-          </Stack.Protected>
-          <Stack.Protected guard={!isAdult} redirectTo="(diary)">
-            <Stack.Screen name="welcome" />
-          </Stack.Protected>
-        </Stack>
+        <Switch>
+          <Switch.Protected guard={isAdult} redirectTo="welcome">
+            <Switch.Screen name="(diary)" />
+            <Switch.Screen name="+not-found" />
+          </Switch.Protected>
+          <Switch.Protected guard={!isAdult} redirectTo="(diary)">
+            <Switch.Screen name="welcome" />
+          </Switch.Protected>
+        </Switch>
       )}
     </AppFrame>
   )

@@ -1,5 +1,5 @@
 import type { FinishedGrow } from '@fanleaf/shared/run/finished'
-import { useDeferredValue, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/ui/Button'
@@ -8,7 +8,7 @@ import { FinishedCard } from '@/screens/home/components/FinishedCard'
 
 const STEP = 12
 
-/** Draws after the running grows, and only the latest until asked for more. */
+/** Shows only the latest until asked for more. */
 export function FinishedGrows({
   finished,
 }: {
@@ -17,8 +17,7 @@ export function FinishedGrows({
   const { t } = useTranslation()
   const [count, setCount] = useState(1)
   const title = t('run.finished.title')
-  const isHomeDrawn = useDeferredValue(true, false)
-  if (!isHomeDrawn) return null
+
   return (
     <View role="group" aria-label={title} className="gap-3">
       <SectionTitle title={title} />

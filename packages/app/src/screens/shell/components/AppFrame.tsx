@@ -2,15 +2,16 @@ import {
   DEFAULT_SETTINGS,
   type Settings,
 } from '@fanleaf/shared/settings/schema'
-import { type ReactNode, useDeferredValue } from 'react'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import type { ReactNode } from 'react'
+import { AfterFirstFrame } from '@/components/layout/AfterFirstFrame'
 import { KeyboardProvider } from '@/components/ui/keyboard/Keyboard'
 import { OverlayHost } from '@/components/ui/overlay/Overlay'
+import { Toasts } from '@/components/ui/toast'
 import { ConfirmProvider } from '@/contexts/ConfirmContext'
 import { TodayProvider } from '@/contexts/TodayContext'
 import { LocaleProvider } from '@/i18n/LocaleContext'
 import { AppLock } from '@/screens/lock/AppLock'
-import { Toasts } from '@/screens/shell/components/Toasts'
+import { GestureRoot } from '@/screens/shell/components/GestureRoot'
 import { MotionProvider } from '@/theme/MotionContext'
 import { ThemeProvider } from '@/theme/ThemeContext'
 
@@ -21,10 +22,8 @@ interface Props {
 
 /** What every screen stands on: theme, language, today, the lock, dialogs and toasts. */
 export function AppFrame({ settings = DEFAULT_SETTINGS, children }: Props) {
-  // Toasts bring Reanimated, which the first screen needn't wait for.
-  const isDrawn = useDeferredValue(true, false)
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <KeyboardProvider>
         <ThemeProvider theme={settings.theme}>
           <MotionProvider>
@@ -34,13 +33,15 @@ export function AppFrame({ settings = DEFAULT_SETTINGS, children }: Props) {
                   <OverlayHost>
                     <ConfirmProvider>{children}</ConfirmProvider>
                   </OverlayHost>
-                  {isDrawn && <Toasts />}
+                  <AfterFirstFrame>
+                    <Toasts />
+                  </AfterFirstFrame>
                 </AppLock>
               </LocaleProvider>
             </TodayProvider>
           </MotionProvider>
         </ThemeProvider>
       </KeyboardProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   )
 }

@@ -1,9 +1,16 @@
 import { useWindowDimensions } from 'react-native'
-import { FadeIn, FadeOut } from 'react-native-reanimated'
+import {
+  FadeIn,
+  FadeOut,
+  ReducedMotionConfig,
+  ReduceMotion,
+  useReducedMotion as useReducedMotionAtLaunch,
+} from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Toaster } from 'sonner-native'
 import { Announcer } from '@/components/ui/access/Announcer'
 import { Icon } from '@/components/ui/Icon'
+import { useMotionSetting } from '@/theme/MotionContext'
 import { useColors, useScheme } from '@/theme/ThemeContext'
 import { FLOATING_SHADOW, FONTS } from '@/theme/tokens'
 
@@ -19,8 +26,11 @@ export function Toasts() {
   const screenWidth = useWindowDimensions().width
   const width = Math.min(screenWidth - 2 * HEADER_BUTTON_SPACE, MAX_WIDTH)
   const left = (screenWidth - width) / 2
+  const wasReduced = useReducedMotionAtLaunch()
+  const isNewlyReduced = useMotionSetting() && !wasReduced
   return (
     <>
+      {isNewlyReduced && <ReducedMotionConfig mode={ReduceMotion.Always} />}
       <Toaster
         position="top-center"
         offset={useSafeAreaInsets().top + 7}
