@@ -12,7 +12,7 @@ import { eachSlice } from './file/slices'
 import { summarise } from './file/summarise'
 import { writtenText } from './file/timeline'
 import { type SettledUnit, unitOf } from './file/values'
-import { vpdPerChange } from './file/vpd'
+import { vpdPerChange, vpdPerRow } from './file/vpd'
 import type {
   Answers,
   PreviewSensor,
@@ -84,13 +84,13 @@ async function read(
     const step = between(pause, 0.5 + index * each, 0.5 + (index + 1) * each)
     const samples = await samplesOf(
       series,
-      { order, unit: unit.unit ?? 'C', leafOffsetC, lastSecond },
+      { order, unit: unit.unit ?? 'C', lastSecond },
       collector,
       between(step, 0, 0.5)
     )
     const result = await summarise(
       samples,
-      series.logsChanges ? vpdPerChange(samples, leafOffsetC) : undefined,
+      (series.logsChanges ? vpdPerChange : vpdPerRow)(samples, leafOffsetC),
       between(step, 0.5, 1)
     )
     if (!result) continue

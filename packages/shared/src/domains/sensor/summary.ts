@@ -11,7 +11,7 @@ export type Spreads = { [Metric in SensorMetric]?: Spread }
 /** Four decimals lose nothing that a sensor measures, and keep records short. */
 export const trimmed = (value: number) => Math.round(value * 1e4) / 1e4 + 0
 
-function joined(spreads: readonly (Spread | undefined)[]) {
+export function joined(spreads: readonly (Spread | undefined)[]) {
   let count = 0
   let sum = 0
   let min = Infinity

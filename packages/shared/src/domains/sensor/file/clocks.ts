@@ -1,6 +1,6 @@
 import { MAX_TIME_LENGTH } from './dates'
 
-export interface WrittenClock {
+interface WrittenClock {
   readonly seconds: number
   /** Seconds ahead of UTC, where the time names its zone. */
   readonly zone: number | undefined
@@ -59,43 +59,51 @@ const AROUND_SECONDS = /^(\D*\d+:\d+:)[0.]*[1-9][\d.]*(.*)$/
 const MAX_REMEMBERED = 100_000
 
 /**
- * A quick `clockIn`. Days share their times, so each is parsed once. Seconds
- * rarely repeat, so a time that has some is remembered without them.
+ * A quick `clockIn` for the times of one zone. Days share their times, so each
+ * is parsed once. Seconds rarely repeat, so a time that has some is remembered
+ * without them.
  */
-export class Clocks {
-  private readonly whole = new Map<string, WrittenClock>()
+export function clockReader(zone: number | undefined) {
+  const whole = new Map<string, number>()
   /** By what follows the seconds, then by what precedes them. */
-  private readonly byEnding = new Map<string, Map<string, WrittenClock>>()
-  private parsed = 0
-  /** Of the time last parsed: its length from the seconds on, and its ending. */
-  private tail = 0
-  private ending = ''
-  private minutes = new Map<string, WrittenClock>()
+  const byEnding = new Map<string, Map<string, number>>()
+  let parsed = 0
+  // Of the time last parsed; its seconds' places count from its end.
+  let minutes: Map<string, number> | undefined
+  let ending = ''
+  let from = 0
+  let to: number | undefined
 
-  /** The time of day that a cell holds from `start` on. */
-  read(cell: string, start: number): WrittenClock | undefined {
-    if (this.tail === 0)
-      return this.whole.get(cell.slice(start)) ?? this.learn(cell.slice(start))
-    const { tail, ending } = this
-    const minute = this.minutes.get(cell.slice(start, -tail))
-    const second = +cell.slice(-tail, cell.length - ending.length)
-    return minute && second >= 0 && second < 60 && cell.endsWith(ending)
-      ? { seconds: minute.seconds + (second | 0), zone: minute.zone }
-      : this.learn(cell.slice(start))
+  function learn(text: string) {
+    const clock = clockIn(text)
+    if (!clock || clock.zone !== zone) return -1
+    const { seconds } = clock
+    if (parsed++ >= MAX_REMEMBERED) return seconds
+    const match = AROUND_SECONDS.exec(text)
+    if (match?.[1]) {
+      ending = match[2] ?? ''
+      from = match[1].length - text.length
+      to = -ending.length || undefined
+      minutes = byEnding.get(ending) ?? new Map<string, number>()
+      byEnding.set(ending, minutes.set(match[1], seconds - (seconds % 60)))
+    } else {
+      minutes = undefined
+      whole.set(text, seconds)
+    }
+    return seconds
   }
 
-  private learn(text: string) {
-    const clock = clockIn(text)
-    if (!clock || this.parsed++ >= MAX_REMEMBERED) return clock
-    const match = AROUND_SECONDS.exec(text)
-    const before = match?.[1] ?? text
-    this.tail = text.length - before.length
-    this.ending = match?.[2] ?? ''
-    this.minutes = this.byEnding.get(this.ending) ?? new Map()
-    this.byEnding.set(this.ending, this.minutes)
-    const seconds = clock.seconds - (clock.seconds % 60)
-    if (match) this.minutes.set(before, { seconds, zone: clock.zone })
-    else this.whole.set(text, clock)
-    return clock
+  /** The second of the day that a cell holds from `start` on, or -1. */
+  return (cell: string, start: number) => {
+    if (!minutes)
+      return whole.get(cell.slice(start)) ?? learn(cell.slice(start))
+    const minute = minutes.get(cell.slice(start, from))
+    const second = +cell.slice(from, to)
+    return minute !== undefined &&
+      second >= 0 &&
+      second < 60 &&
+      cell.endsWith(ending)
+      ? minute + (second | 0)
+      : learn(cell.slice(start))
   }
 }

@@ -25,21 +25,32 @@ const MINUTES = Array.from(
   { length: DAY_SECONDS / 60 },
   (_, minute) => `T${twoDigits(minute / 60)}:${twoDigits(minute % 60)}:`
 )
-const SECONDS = Array.from({ length: 60 }, (_, second) => twoDigits(second))
-const secondsByOffset = new Map<string, string[]>()
+const PADDED = Array.from({ length: 60 }, (_, value) => twoDigits(value))
+
+/** How moments end, from their seconds on and, at whole minutes, after their date. */
+function endingsAt(instant: number) {
+  const offset = momentOf(instant).slice(19)
+  const bySecond = PADDED.map((second) => second + offset)
+  return { bySecond, byMinute: MINUTES.map((minute) => minute + bySecond[0]) }
+}
+const endingsByOffset = new Map<number, ReturnType<typeof endingsAt>>()
 
 /** A quick `momentOf` for the period that starts then. */
 export function momentsFrom(start: number): typeof momentOf {
-  const opening = momentOf(start)
-  const date = opening.slice(0, 10)
-  const midnight = start - MINUTES.indexOf(opening.slice(10, 17)) * 60
-  const offset = opening.slice(19)
-  const endings =
-    secondsByOffset.get(offset) ?? SECONDS.map((second) => second + offset)
-  secondsByOffset.set(offset, endings)
+  const opening = new Date(start * 1000)
+  const behind = opening.getTimezoneOffset() * 60
+  const date = `${opening.getFullYear()}-${PADDED[opening.getMonth() + 1]}-${PADDED[opening.getDate()]}`
+  const midnight = start - ((start - behind) % DAY_SECONDS)
+  const endings = endingsByOffset.get(behind) ?? endingsAt(start)
+  endingsByOffset.set(behind, endings)
+  const { bySecond, byMinute } = endings
   return (instant) => {
     const second = instant % 60
     const minute = (instant - second - midnight) / 60
-    return (date + MINUTES[minute] + endings[second]) as Moment
+    return (
+      second
+        ? date + MINUTES[minute] + bySecond[second]
+        : date + byMinute[minute]
+    ) as Moment
   }
 }

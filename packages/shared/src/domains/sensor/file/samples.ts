@@ -1,23 +1,18 @@
-import { vpdOf } from '../../reading/formulas'
 import type { DayOrder, TempUnit } from '../preview'
 import type { Collector } from './collector'
+import { emptyPeriod, type Period } from './order'
 import { type Pause, ROWS_PER_PAUSE } from './pacer'
-import type { Series } from './series'
+import { type Measure, mapped, measureOf, type Series, valueAt } from './series'
 import { writtenText } from './timeline'
 import { tempScale } from './values'
 
-interface Period {
-  /** The places of its rows. */
-  readonly rows: number[]
-  isInOrder: boolean
-}
-
-/** A series' rows in Unix seconds, °C, % and kPa. A missing value is NaN. */
+/** A series' rows in Unix seconds, °C, % and kPa. */
 export interface Samples {
   readonly instants: Uint32Array
-  readonly temps: Float64Array
-  readonly rhs: Float64Array
-  readonly vpds: Float64Array
+  readonly temp: Measure
+  readonly rh: Measure
+  /** Empty until the rows are in order. */
+  readonly vpd: Measure
   /** The rows that count, by the start of their period. */
   readonly periods: ReadonlyMap<number, Period>
 }
@@ -25,7 +20,6 @@ export interface Samples {
 interface Settled {
   readonly order: DayOrder
   readonly unit: TempUnit
-  readonly leafOffsetC: number
   readonly lastSecond: number
 }
 
@@ -33,26 +27,45 @@ interface Settled {
 const COLDEST_C = -50
 const HOTTEST_C = 70
 
+const isNoTemp = (celsius: number) => celsius < COLDEST_C || celsius > HOTTEST_C
+const isNoRh = (percent: number) => percent < 0 || percent > 100
+
 /** Converts a series' rows, leaving out what can't be true. */
 export async function samplesOf(
   series: Series,
-  { order, unit, leafOffsetC, lastSecond }: Settled,
+  { order, unit, lastSecond }: Settled,
   { timeline, skips }: Collector,
   pause: Pause
 ): Promise<Samples> {
-  const { count, lines, stamps, temps: degrees, rhs: shares } = series
+  const { lines, stamps } = series
+  const count = lines.length
   const { factor, offset } = tempScale(unit)
   // A spreadsheet keeps 55 % as 0.55, and no air stays at or below 1 %.
-  const toPercent = shares.some((share) => share > 1) ? 1 : 100
+  const toPercent = series.rh.values.some((share) => share > 1) ? 1 : 100
+  const temp = mapped(series.temp, (degrees) => (degrees - offset) / factor)
+  const rh = mapped(series.rh, (share) => share * toPercent)
   const instants = new Uint32Array(count)
-  const temps = new Float64Array(count)
-  const rhs = new Float64Array(count)
-  const vpds = new Float64Array(count).fill(Number.NaN)
   const periods = new Map<number, Period>()
 
-  const drop = (values: Float64Array, row: number) => {
-    skips.add('impossibleValue', lines[row] as number, `${values[row]}`)
-    return Number.NaN
+  const isSound =
+    !temp.values.some(isNoTemp) &&
+    !rh.values.some(isNoRh) &&
+    !rh.values.includes(0)
+  const drop = (written: Measure, row: number) => {
+    skips.add(
+      'impossibleValue',
+      lines[row] as number,
+      `${valueAt(written, row)}`
+    )
+    written.ids[row] = 0
+  }
+  const keepsValue = (row: number) => {
+    const percent = valueAt(rh, row)
+    // Some loggers write zeros while their probe is out of reach.
+    const isDropout = percent === 0 && valueAt(series.temp, row) === 0
+    if (isDropout || isNoTemp(valueAt(temp, row))) drop(series.temp, row)
+    if (isDropout || isNoRh(percent)) drop(series.rh, row)
+    return temp.ids[row] || rh.ids[row]
   }
   const skipTime = (row: number) => {
     const [line, stamp] = [lines[row] as number, stamps[row] as number]
@@ -63,36 +76,34 @@ export async function samplesOf(
   }
 
   function take(start: number, end: number) {
-    let stretch = { from: 0, to: 0, toInstant: 0, period: 0 }
-    let period: Period = { rows: [], isInOrder: true }
+    let from = 0
+    let to = 0
+    let toInstant = 0
+    let period = emptyPeriod()
+    let { rows } = period
     let previous = 0
     for (let row = start; row < end; row++) {
-      let temp = ((degrees[row] as number) - offset) / factor
-      let rh = (shares[row] as number) * toPercent
-      // Some loggers write zeros while their probe is out of reach.
-      const isDropout = rh === 0 && degrees[row] === 0
-      if (isDropout || temp < COLDEST_C || temp > HOTTEST_C)
-        temp = drop(degrees, row)
-      if (isDropout || rh < 0 || rh > 100) rh = drop(shares, row)
-      const hasTemp = temp >= COLDEST_C
-      const hasRh = rh >= 0
-      if (hasTemp && hasRh) vpds[row] = vpdOf(temp, rh, leafOffsetC)
-      else if (!hasTemp && !hasRh) continue
-      temps[row] = temp
-      rhs[row] = rh
-
+      if (!isSound && !keepsValue(row)) continue
       const stamp = stamps[row] as number
-      if (!(stamp >= stretch.from && stamp < stretch.to)) {
-        stretch = timeline.stretchAt(stamp, order)
-        period = periods.get(stretch.period) ?? { rows: [], isInOrder: true }
+      if (!(stamp >= from && stamp < to)) {
+        const stretch = timeline.stretchAt(stamp, order)
+        from = stretch.from
+        to = stretch.to
+        toInstant = stretch.toInstant
+        period = periods.get(stretch.period) ?? emptyPeriod()
         if (stretch.period) periods.set(stretch.period, period)
-        previous = instants[period.rows.at(-1) ?? row] as number
+        rows = period.rows
+        previous = instants[rows.at(-1) ?? row] as number
       }
-      const instant = stamp + stretch.toInstant
-      if (instant < previous) period.isInOrder = false
-      instants[row] = previous = instant
-      if (instant <= lastSecond) period.rows.push(row)
-      else skipTime(row)
+      const instant = stamp + toInstant
+      if (instant <= lastSecond) {
+        if (instant < previous) {
+          period.stepsBack++
+          period.lastStepBack = rows.length
+        }
+        instants[row] = previous = instant
+        rows.push(row)
+      } else skipTime(row)
     }
   }
 
@@ -100,5 +111,6 @@ export async function samplesOf(
     take(start, Math.min(count, start + ROWS_PER_PAUSE))
     await pause((start + ROWS_PER_PAUSE) / count)
   }
-  return { instants, temps, rhs, vpds, periods }
+  const vpd = measureOf(new Array(count).fill(0))
+  return { instants, temp, rh, vpd, periods }
 }

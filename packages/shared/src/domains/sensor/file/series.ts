@@ -1,18 +1,38 @@
 import type { TempUnit } from '../preview'
 
-function widened(column: Float64Array) {
-  const wider = new Float64Array(column.length * 2 + 256)
-  wider.set(column)
-  return wider
+/**
+ * One measure of a series. A sensor has few different values, so a row holds
+ * the id of its value, or 0 for none, and each value is worked on once.
+ */
+export interface Measure {
+  readonly ids: number[]
+  /** By id. */
+  readonly values: number[]
 }
 
-/** One sensor's `count` rows in the file's order. A missing value is NaN. */
+export const measureOf = (ids: number[]): Measure => ({
+  ids,
+  values: [Number.NaN],
+})
+
+export const newId = ({ values }: Measure, value: number) =>
+  values.push(value) - 1
+
+export const valueAt = ({ ids, values }: Measure, row: number) =>
+  values[ids[row] as number] as number
+
+/** The same rows in another unit. The two share their ids. */
+export const mapped = (
+  { ids, values }: Measure,
+  convert: (value: number) => number
+): Measure => ({ ids, values: values.map(convert) })
+
+/** One sensor's rows in the file's order. */
 export class Series {
-  count = 0
-  lines = new Float64Array(0)
-  stamps = new Float64Array(0)
-  temps = new Float64Array(0)
-  rhs = new Float64Array(0)
+  readonly lines: number[] = []
+  readonly stamps: number[] = []
+  readonly temp = measureOf([])
+  readonly rh = measureOf([])
 
   constructor(
     readonly label: string,
@@ -20,11 +40,4 @@ export class Series {
     readonly logsChanges: boolean,
     public unit: TempUnit | undefined
   ) {}
-
-  makeRoom() {
-    this.lines = widened(this.lines)
-    this.stamps = widened(this.stamps)
-    this.temps = widened(this.temps)
-    this.rhs = widened(this.rhs)
-  }
 }

@@ -1,25 +1,27 @@
 import type { PreviewSensor } from '../preview'
 import { type HourSummary, type Spreads, spreadsOver } from '../summary'
 import { DAY_SECONDS } from './dates'
-import { hourMaker, spreadsOf } from './hours'
+import { summariser } from './hours'
+import { oldestFirst, type Period } from './order'
 import { type Pause, ROWS_PER_PAUSE } from './pacer'
 import { momentOf } from './periods'
 import type { Samples } from './samples'
-import type { vpdPerChange } from './vpd'
+import type { FillVpd } from './vpd'
 
 type Summaries = Pick<PreviewSensor, 'total' | 'recent' | 'hours'>
 
 /** A sensor's summaries and the rows of its first and last day, if any is left. */
 export async function summarise(
   samples: Samples,
-  pairChange: ReturnType<typeof vpdPerChange> | undefined,
+  fillVpd: FillVpd,
   pause: Pause
 ) {
   const { instants, periods } = samples
   const instantOf = (row: number) => instants[row] as number
-  const rowsIn = (period: number) => periods.get(period)?.rows ?? []
+  const rowsIn = (period: number) =>
+    oldestFirst(periods.get(period) as Period, instants)
   const starts = Uint32Array.from(periods.keys()).sort()
-  const hoursOf = hourMaker(samples)
+  const { hoursOf, spreadsOf } = summariser(samples)
   const hours: HourSummary[] = []
   const totals: Spreads[] = []
   let opening: number[] = []
@@ -34,14 +36,10 @@ export async function summarise(
     const period = starts[index] as number
     const rows = rowsIn(period)
     if (rows.length === 0) continue
-    if (!periods.get(period)?.isInOrder)
-      rows.sort((a, b) => (instants[a] as number) - (instants[b] as number))
-    if (pairChange) rows.forEach(pairChange)
+    fillVpd(rows)
     const ofPeriod = hoursOf(rows, period)
-    hours.push(...ofPeriod)
-    // Either gives the same, and a row costs half of what an hour does.
-    const isSparse = rows.length < 2 * ofPeriod.length
-    totals.push(isSparse ? spreadsOf(samples, rows) : spreadsOver(ofPeriod))
+    hours.push(...ofPeriod.hours)
+    totals.push(ofPeriod.total)
     if (count === 0) opening = rows
     count += rows.length
     end = instantOf(rows.at(-1) as number)
@@ -62,7 +60,7 @@ export async function summarise(
     recent: {
       rows: lastDay.length,
       ...spanFrom(lastDay),
-      ...spreadsOf(samples, lastDay),
+      ...spreadsOf(lastDay),
     },
     hours,
   }

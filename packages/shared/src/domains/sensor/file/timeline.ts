@@ -1,6 +1,6 @@
 import type { Day } from '../../calendar/day'
 import type { DayOrder, Question } from '../preview'
-import { Clocks, clockLast, type WrittenClock } from './clocks'
+import { clockIn, clockLast, clockReader } from './clocks'
 import {
   countedTime,
   DAY_SECONDS,
@@ -39,9 +39,10 @@ const dayText = (day: number) =>
  */
 export class Timeline {
   private readonly days: FileDay[] = []
-  private readonly clocks = new Clocks()
   private dateText = '\n'
   private zone: number | undefined
+  private secondIn = clockReader(undefined)
+  private readonly readers = new Map<number | undefined, typeof this.secondIn>()
   private base = 0
   private isCountingUp = false
 
@@ -49,10 +50,10 @@ export class Timeline {
 
   /** Negative for a cell that holds no time. */
   stampOf(cell: string, line: number): number {
-    const { dateText, clocks } = this
+    const { dateText } = this
     if (cell.startsWith(dateText)) {
-      const clock = clocks.read(cell, dateText.length)
-      if (clock && clock.zone === this.zone) return this.base + clock.seconds
+      const second = this.secondIn(cell, dateText.length)
+      if (second >= 0) return this.base + second
     }
     const counted = countedTime(cell)
     // A clock that was never set counts seconds, which for a while look like days.
@@ -60,19 +61,26 @@ export class Timeline {
       (this.isCountingUp || !counted) && cell.length < 7 && /^\d+$/.test(cell)
     if (counted && !this.isCountingUp)
       return (
-        this.baseOf(counted.date, counted.clock, line) + counted.clock.seconds
+        this.baseOf(counted.date, counted.clock.zone, line) +
+        counted.clock.seconds
       )
     const date = dateIn(cell)
     if (!date) {
       const turned = clockLast(cell)
       return dateIn(turned) ? this.stampOf(turned, line) : -1
     }
-    const clock = clocks.read(cell, date.text.length)
-    if (!clock) return -1
+    let second = this.secondIn(cell, date.text.length)
+    if (second < 0) {
+      const clock = clockIn(cell.slice(date.text.length))
+      if (!clock) return -1
+      this.readers.set(this.zone, this.secondIn)
+      this.zone = clock.zone
+      this.secondIn = this.readers.get(clock.zone) ?? clockReader(clock.zone)
+      second = clock.seconds
+    }
     this.dateText = date.text
-    this.zone = clock.zone
-    this.base = this.baseOf(date, clock, line)
-    return this.base + clock.seconds
+    this.base = this.baseOf(date, this.zone, line)
+    return this.base + second
   }
 
   /** The order of day and month, or the question if the file leaves it open. */
@@ -115,7 +123,8 @@ export class Timeline {
         ? new Date(1970, 0, 1 + day[order], 0, 0, second).getTime() / 1000
         : this.writtenAt(stamp, order) - day.zone
     const { start, end } = periodAt(instant)
-    const toInstant = instant - stamp
+    // Rounding makes it an integer to the engine, which adds those faster.
+    const toInstant = Math.round(instant - stamp)
     return {
       from: Math.max(midnight, start - toInstant),
       to: Math.min(midnight + DAY_SECONDS, end - toInstant),
@@ -124,10 +133,10 @@ export class Timeline {
     }
   }
 
-  private baseOf(date: WrittenDate, clock: WrittenClock, line: number) {
+  private baseOf(date: WrittenDate, named: number | undefined, line: number) {
     const { text, dayFirst, monthFirst } = date
     const { days } = this
-    const zone = clock.zone ?? this.fileZone
+    const zone = named ?? this.fileZone
     const last = days.at(-1)
     const isSame =
       last?.dayFirst === dayFirst &&

@@ -1,7 +1,7 @@
 import { QUANTITIES, scaleOf } from '../../units/quantities'
 import { STORED_UNITS } from '../../units/schema'
 import type { PreviewSensor, Question, TempUnit } from '../preview'
-import type { Series } from './series'
+import { type Measure, type Series, valueAt } from './series'
 import { unitIn } from './words'
 
 interface CellValue {
@@ -44,12 +44,14 @@ const HOTTEST_C = QUANTITIES.temp.max
 const MAX_PROBES = 2000
 
 /** Nothing grows mostly below 32 °F, or mostly above 50 °C. */
-function unitShownBy(temps: Float64Array, first: number) {
+function unitShownBy(measure: Measure, first: number) {
   // An odd step also meets the temperatures where measures take turns.
-  const step = Math.floor((temps.length - first) / MAX_PROBES) | 1
+  const step = Math.floor((measure.ids.length - first) / MAX_PROBES) | 1
   const probes: number[] = []
-  for (let i = first; i < temps.length; i += step)
-    if (Number.isFinite(temps[i])) probes.push(temps[i] as number)
+  for (let row = first; row < measure.ids.length; row += step) {
+    const temp = valueAt(measure, row)
+    if (Number.isFinite(temp)) probes.push(temp)
+  }
   const low = probes.filter((temp) => temp < FREEZING_F).length / probes.length
   const high = probes.filter((temp) => temp > HOTTEST_C).length / probes.length
   if (low > 0.5 && high < 0.05) return 'C'
@@ -63,14 +65,18 @@ export function unitOf(
   series: Series,
   answer: TempUnit | undefined
 ): SettledUnit | Question {
-  const { unit, lines } = series
-  const temps = series.temps.subarray(0, series.count)
-  const first = temps.findIndex(Number.isFinite)
-  if (first < 0) return {}
-  const shown = unitShownBy(temps, first)
+  const { unit, lines, temp } = series
+  const id = temp.values.findIndex(Number.isFinite)
+  if (id < 0) return {}
+  const first = temp.ids.indexOf(id)
+  const shown = unitShownBy(temp, first)
   const contradicted = unit === 'C' && shown === 'F'
   if (unit && !contradicted) return { unit, unitFrom: 'file' }
   if (answer) return { unit: answer, unitFrom: 'answer' }
   if (shown && !unit) return { unit: shown, unitFrom: 'values' }
-  return { code: 'tempUnit', line: lines[first] ?? 0, text: `${temps[first]}` }
+  return {
+    code: 'tempUnit',
+    line: lines[first] ?? 0,
+    text: `${temp.values[id]}`,
+  }
 }
