@@ -101,6 +101,17 @@ test('the page may talk to its own origin only', async ({
   expect(blocked).toBe('connect-src')
 })
 
+test('the first script leaves out other screens and Reanimated', () => {
+  const page = readFileSync('dist/web/index.html', 'utf8')
+  const [first] = page.match(/\/_expo\S+\/index-\w+\.js/)
+  const code = readFileSync(`dist/web${first}`, 'utf8')
+  expect(code.includes('HomeScreen')).toBe(true)
+  for (const trace of ['GrowFormScreen', 'useSharedValue']) {
+    expect(builtCode().includes(trace), trace).toBe(true)
+    expect(code.includes(trace), trace).toBe(false)
+  }
+})
+
 test('the build holds no stand-in and no sample data', () => {
   const code = builtCode()
   expect(code.includes('Create your first grow')).toBe(true)
