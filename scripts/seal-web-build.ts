@@ -1,8 +1,9 @@
 // Confines the exported web app to its own origin, and lets it open offline.
 // The dev server needs eval for hot reloading, so the policy is added here.
-import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs'
+import { copyFileSync, writeFileSync } from 'node:fs'
 import { generateSW } from 'workbox-build'
 import { PALETTES } from '../packages/app/src/theme/tokens'
+import { hastenLaunch } from './hasten-launch'
 
 const FOLDER = 'dist/web'
 
@@ -18,19 +19,8 @@ const POLICY = [
   "form-action 'none'",
 ].join('; ')
 
-const exported = readFileSync(`${FOLDER}/index.html`, 'utf8')
-
-// A policy in the page stops the browser from looking ahead for files, so what
-// a launch waits for is named right behind it.
-const SCRIPT = /<script .+?<\/script>/g
-const fonts = readdirSync(FOLDER, { recursive: true, encoding: 'utf8' })
-  .filter((file) => file.endsWith('.ttf'))
-  .map((file) => file.replaceAll('\\', '/'))
-  .map((file) => `<link rel="preload" as="font" href="/${file}" crossorigin />`)
-
 const HEAD = `<head>
     <meta http-equiv="Content-Security-Policy" content="${POLICY}" />
-    ${[...(exported.match(SCRIPT) ?? []), ...fonts].join('\n    ')}
     <link rel="manifest" href="/manifest.json" />
     <script src="/offline.js" defer></script>`
 
@@ -42,8 +32,7 @@ const MANIFEST = {
   icons: [{ src: '/icon.png', sizes: '1024x1024', type: 'image/png' }],
 }
 
-const page = exported
-  .replace(SCRIPT, '')
+const page = hastenLaunch(FOLDER)
   .replace('<head>', HEAD)
   // Keeps Save above a phone browser's keyboard.
   .replace('shrink-to-fit=no', 'interactive-widget=resizes-content')
