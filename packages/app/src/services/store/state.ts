@@ -1,9 +1,9 @@
 import { EMPTY_DIARY, type Outline } from '@fanleaf/shared/diary/schema'
 import type { Core, SeriesName } from '@fanleaf/shared/diary/series'
+import { sparseDecoder } from '@fanleaf/shared/diary/sparse-decoder'
 import { Digest } from '@fanleaf/shared/entry/digest'
 import { memoize } from 'effect/Function'
 import * as Option from 'effect/Option'
-import * as Schema from 'effect/Schema'
 import type { Row, Top } from '@/services/store/format'
 
 export interface Page {
@@ -36,7 +36,7 @@ export function rowOf(pages: readonly Page[], owner: string) {
 }
 
 const digestIn = memoize((row: Row) =>
-  Schema.decodeUnknownOption(Digest)(row.digest)
+  Option.liftThrowable(sparseDecoder(Digest))(row.digest)
 )
 
 // A digest that won't decode counts as none: the plant's next save derives it anew.

@@ -43,7 +43,7 @@ function listVoucher({ checks }: Arrays, item: AST): Voucher {
   return (json) => isList(json) && json.every(vouchesFor)
 }
 
-const valueVoucher = memoize((ast: AST): Voucher => {
+function valueVoucher(ast: AST): Voucher {
   let accepts: Voucher | undefined
   const accepted = new Set<unknown>()
   return (json) => {
@@ -54,16 +54,16 @@ const valueVoucher = memoize((ast: AST): Voucher => {
     accepted.add(json)
     return true
   }
-})
+}
 
-function voucherFor(ast: AST): Voucher {
+const voucherFor = memoize((ast: AST): Voucher => {
   if (isObjects(ast) && !ast.checks) return structVoucher(ast)
   if (isArrays(ast) && ast.elements.length === 0) {
     const [item, ...tail] = ast.rest
     if (item && tail.length === 0) return listVoucher(ast, item)
   }
   return valueVoucher(ast)
-}
+})
 
 /**
  * Decodes as the schema does, in half the time where records fill few of many
@@ -71,8 +71,9 @@ function voucherFor(ast: AST): Voucher {
  * a value once. Whatever it can't vouch for goes to the schema's own decoder.
  * For a schema that transforms nothing.
  */
-export const sparseDecoder = memoize((schema: Schema.Codec<unknown>) => {
-  const vouchesFor = voucherFor(schema.ast)
-  return (json: unknown) =>
-    vouchesFor(json) ? json : Schema.decodeUnknownSync(schema)(json)
-})
+export const sparseDecoder =
+  <A>(schema: Schema.Codec<A, unknown>) =>
+  (json: unknown) =>
+    voucherFor(schema.ast)(json)
+      ? (json as A)
+      : Schema.decodeUnknownSync(schema)(json)

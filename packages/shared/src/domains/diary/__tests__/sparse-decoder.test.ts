@@ -3,6 +3,7 @@ import { liftThrowable } from 'effect/Option'
 import * as Schema from 'effect/Schema'
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
+import { Digest, digestOf } from '../../entry/digest'
 import { Diary } from '../schema'
 import { sparseDecoder } from '../sparse-decoder'
 
@@ -24,8 +25,17 @@ function placesIn(json, rebuild = (value) => value) {
 const swollen = (value) =>
   Array.isArray(value) ? [...value, ...value] : { ...value, extra: 1 }
 
-describe.each(Object.entries(Diary.fields))('%s', (name, schema) => {
-  const places = placesIn(everyField[name])
+const SOUND = [
+  ...Object.entries(Diary.fields).map(([name, schema]) => [
+    name,
+    schema,
+    everyField[name],
+  ]),
+  ['digests', Digest, digestOf(everyField.entries)],
+]
+
+describe.each(SOUND)('%s', (_, schema, sound) => {
+  const places = placesIn(sound)
   const tampered = fc
     .constantFrom(...places)
     .chain(({ value, rebuild }) =>
