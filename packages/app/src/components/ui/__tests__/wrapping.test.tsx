@@ -12,7 +12,8 @@ test('fields that share a row ask for more room as the text grows', async () => 
   const scale = jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(1.5)
   await openApp({ url: '/targets' })
   expect(new Set(stylesWithBasis().map((style) => style.flexBasis))).toEqual(
-    new Set([128 * 1.5])
+    // A field, and the outline inside it.
+    new Set([128 * 1.5, 96 * 1.5])
   )
   scale.mockRestore()
 })
