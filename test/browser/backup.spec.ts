@@ -4,6 +4,7 @@ import { launch } from '@test/stand-ins/stored-diary'
 import { runPromise } from 'effect/Effect'
 import { appOn, expect, test } from './support/app'
 import { drawJpeg } from './support/pictures'
+import { loseStore } from './support/storage'
 import {
   everythingStored,
   storedKeys,
@@ -78,13 +79,7 @@ test('a browser that lost its database gets the diary back from the snapshot', a
   await openWithPhotos(app, page, '/')
   await expect.poll(() => storedKeys(page)).toContain('snapshots/a.head.json')
   const before = await stateOf(page)
-  await page.goto('/metadata.json')
-  await page.evaluate(
-    () =>
-      new Promise((resolve) => {
-        indexedDB.deleteDatabase('fanleaf').onsuccess = resolve
-      })
-  )
+  await loseStore(page)
 
   await page.goto('/')
   await app.press('Restore the snapshot')

@@ -20,3 +20,14 @@ export async function storeDiary(page, diary) {
     JSON.stringify([...(await valuesOf(diary))])
   )
 }
+
+/** Leaves the app and deletes its store. Snapshots and photos stay. */
+export async function loseStore(page) {
+  await page.goto('/metadata.json')
+  await page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        indexedDB.deleteDatabase('fanleaf').onsuccess = resolve
+      })
+  )
+}

@@ -1,5 +1,6 @@
 import { ROOT_KEY, seriesFolder } from '@/services/store/format'
 import { expect } from '../app'
+import { loseStore } from '../storage'
 import { storedKeys } from '../stored-files'
 import { DIARY } from './diary'
 
@@ -71,13 +72,7 @@ export async function unopened({ open, see, press, dismiss, page }) {
   await press('common.tryAgain')
   await see('toast of a failure', 'recovery.unchanged')
 
-  await page.goto('/metadata.json')
-  await page.evaluate(
-    () =>
-      new Promise((resolve) => {
-        indexedDB.deleteDatabase('fanleaf').onsuccess = resolve
-      })
-  )
+  await loseStore(page)
   await page.goto('/')
   await see('emptied store', 'recovery.emptied.title')
 
