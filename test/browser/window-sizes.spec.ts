@@ -95,6 +95,8 @@ for (const width of [320, 360, 820])
       await expect.poll(() => coveredBy(page, 'Rückgängig gemacht')).toEqual([])
 
       await app.press(/^Haze 1/)
+      // The grow has a menu too, and stays in front while the plant's tabs load.
+      await expect(app.find('tab', 'Tagebuch')).toBeVisible()
       await app.press('Weitere Optionen')
       await app.press('Pflanze bearbeiten')
       await app.press('Speichern')
