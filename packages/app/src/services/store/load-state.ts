@@ -1,9 +1,9 @@
 import { ReadError } from '@fanleaf/shared/diary/errors'
 import { COLLECTION_NAMES, FORMAT_VERSION } from '@fanleaf/shared/diary/schema'
 import type { Core, SeriesName } from '@fanleaf/shared/diary/series'
+import { sparseDecoder } from '@fanleaf/shared/diary/sparse-decoder'
 import { decodePart } from '@fanleaf/shared/diary/stored-form'
 import * as Effect from 'effect/Effect'
-import * as Schema from 'effect/Schema'
 import { tryDecode } from '@/services/store/attempts'
 import {
   CORE_FOLDER,
@@ -21,24 +21,29 @@ import {
 } from '@/services/store/read-values'
 import { EMPTY_STATE, type State } from '@/services/store/state'
 
-const decoder = Schema.decodeUnknownSync
-
 /** Reads the root, the top index, and then all that it names: three reads. */
 export const loadState = Effect.fnUntraced(function* (storage: KeyValueStore) {
   const rootText = yield* storage.get(ROOT_KEY)
   if (rootText === undefined) return EMPTY_STATE
 
-  const { format } = yield* decodeText(rootText, decoder(Versioned))
+  const { format } = yield* decodeText(rootText, sparseDecoder(Versioned))
   if (format > FORMAT_VERSION)
     return yield* new ReadError({ reason: 'newerFormat', cause: format })
-  const root = yield* decodeText(rootText, decoder(Root))
-  const top = yield* readValue(storage, CORE_FOLDER + root.top, decoder(Top))
+  const root = yield* decodeText(rootText, sparseDecoder(Root))
+  const top = yield* readValue(
+    storage,
+    CORE_FOLDER + root.top,
+    sparseDecoder(Top)
+  )
 
   const refs = Object.values({ ...top.collections, ...top.pages }).flat()
   const texts = yield* storage.getMany(refs.map((ref) => CORE_FOLDER + ref))
   const jsonAt = (ref: string) => parseStored(texts[refs.indexOf(ref)])
   const pagesOf = (name: SeriesName) =>
-    top.pages[name].map((ref) => ({ ref, rows: decoder(Rows)(jsonAt(ref)) }))
+    top.pages[name].map((ref) => ({
+      ref,
+      rows: sparseDecoder(Rows)(jsonAt(ref)),
+    }))
 
   return yield* tryDecode((): State => {
     const collections = COLLECTION_NAMES.map((name) => [

@@ -1,16 +1,14 @@
-import { memoize } from 'effect/Function'
-import { isObject } from 'effect/Predicate'
+import { constFalse, constTrue, memoize } from 'effect/Function'
+import { isBoolean, isNumber, isObject, isString } from 'effect/Predicate'
 import * as Schema from 'effect/Schema'
 import {
-  type Arrays,
   type AST,
-  isArrays,
-  isObjects,
+  type Check,
+  type Filter,
+  isLiteral,
   isOptional,
   type Objects,
 } from 'effect/SchemaAST'
-
-const REMEMBERED_VALUES = 1000
 
 /** Tells whether parsed JSON is already what decoding it would give. */
 type Voucher = (json: unknown) => boolean
@@ -36,40 +34,56 @@ function structVoucher({ propertySignatures }: Objects): Voucher {
   }
 }
 
-function listVoucher({ checks }: Arrays, item: AST): Voucher {
-  const list = Schema.Array(Schema.Unknown)
-  const isList = checks ? Schema.is(list.check(...checks)) : Array.isArray
-  const vouchesFor = voucherFor(item)
-  return (json) => isList(json) && json.every(vouchesFor)
-}
-
-function valueVoucher(ast: AST): Voucher {
-  let accepts: Voucher | undefined
-  const accepted = new Set<unknown>()
-  return (json) => {
-    if (accepted.has(json)) return true
-    accepts ??= Schema.is(Schema.make(ast))
-    if (typeof json === 'object' || !accepts(json)) return false
-    if (accepted.size === REMEMBERED_VALUES) accepted.clear()
-    accepted.add(json)
-    return true
+function shapeVoucher(ast: AST): Voucher {
+  switch (ast._tag) {
+    case 'String':
+      return isString
+    case 'Number':
+      return isNumber
+    case 'Boolean':
+      return isBoolean
+    case 'Unknown':
+      return constTrue
+    case 'Literal':
+      return (json) => json === ast.literal
+    case 'Objects':
+      return structVoucher(ast)
+    case 'Arrays': {
+      const [item, ...tail] = ast.rest
+      if (!item || tail.length + ast.elements.length > 0) return constFalse
+      const vouchesFor = voucherFor(item)
+      return (json) => Array.isArray(json) && json.every(vouchesFor)
+    }
+    case 'Union': {
+      if (!ast.types.every(isLiteral)) return constFalse
+      const literals = new Set<unknown>(ast.types.map((one) => one.literal))
+      return (json) => literals.has(json)
+    }
+    default:
+      return constFalse
   }
 }
 
-const voucherFor = memoize((ast: AST): Voucher => {
-  if (isObjects(ast) && !ast.checks) return structVoucher(ast)
-  if (isArrays(ast) && ast.elements.length === 0) {
-    const [item, ...tail] = ast.rest
-    if (item && tail.length === 0) return listVoucher(ast, item)
-  }
-  return valueVoucher(ast)
-})
+const filtersIn = (check: Check<unknown>): Filter<unknown>[] =>
+  check._tag === 'Filter' ? [check] : check.checks.flatMap(filtersIn)
+
+const OPTIONS = {}
+
+const voucherFor = memoize(
+  (ast: AST): Voucher =>
+    (ast.checks ?? [])
+      .flatMap(filtersIn)
+      .reduce<Voucher>(
+        (earlier, filter) => (json) =>
+          earlier(json) && filter.run(json, ast, OPTIONS) === undefined,
+        shapeVoucher(ast)
+      )
+)
 
 /**
- * Decodes as the schema does, in half the time where records fill few of many
- * fields or repeat their values: it visits only the fields present, and checks
- * a value once. Whatever it can't vouch for goes to the schema's own decoder.
- * For a schema that transforms nothing.
+ * Decodes as the schema does, but faster: it visits only the fields present,
+ * and copies nothing. Whatever it can't vouch for goes to the schema's own
+ * decoder. For a schema that transforms nothing.
  */
 export const sparseDecoder =
   <A>(schema: Schema.Codec<A, unknown>) =>
