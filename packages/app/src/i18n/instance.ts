@@ -10,7 +10,11 @@ declare module 'i18next' {
   }
 }
 
-const STRINGS = { en, de } satisfies Record<string, Translation<typeof en>>
+// In a browser a module runs when first used, so only one language does.
+const STRINGS = { en: () => en, de: () => de } satisfies Record<
+  string,
+  () => Translation<typeof en>
+>
 
 export type Language = keyof typeof STRINGS
 
@@ -21,7 +25,7 @@ export function i18nFor(language: Language) {
   const instance = createInstance()
   void instance.init({
     lng: language,
-    resources: { [language]: { translation: { ...STRINGS[language] } } },
+    resources: { [language]: { translation: { ...STRINGS[language]() } } },
     initAsync: false,
     // React escapes what it shows.
     interpolation: { escapeValue: false },

@@ -1,16 +1,8 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons'
-import { SpaceGrotesk_400Regular } from '@expo-google-fonts/space-grotesk/400Regular'
-import { SpaceGrotesk_600SemiBold } from '@expo-google-fonts/space-grotesk/600SemiBold'
-import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold'
 import { useFonts } from 'expo-font'
+import { FONT_FILES } from '@/theme/font-files'
 
 /** True once loading is over. A font that fails never keeps the diary shut. */
 export function useAppFonts() {
-  const [loaded, error] = useFonts({
-    SpaceGrotesk_400Regular,
-    SpaceGrotesk_600SemiBold,
-    SpaceGrotesk_700Bold,
-    ...MaterialIcons.font,
-  })
+  const [loaded, error] = useFonts(FONT_FILES)
   return loaded || error !== null
 }

@@ -1,4 +1,5 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons'
+import { Text } from 'react-native'
 import { useColors } from '@/theme/ThemeContext'
 import type { ColorName } from '@/theme/tokens'
 
@@ -13,11 +14,17 @@ interface Props {
 /** Decoration: the control or text beside it carries the meaning. */
 export function Icon({ name, size = 20, color = 'accent' }: Props) {
   return (
-    <MaterialIcons
+    <Text
       aria-hidden
-      name={name}
-      size={size}
-      color={useColors()[color]}
-    />
+      allowFontScaling={false}
+      className="web:select-none"
+      style={{
+        fontFamily: MaterialIcons.getFontFamily(),
+        fontSize: size,
+        color: useColors()[color],
+      }}
+    >
+      {String.fromCodePoint(Number(MaterialIcons.glyphMap[name]))}
+    </Text>
   )
 }

@@ -1,5 +1,5 @@
-import { Tabs } from 'expo-router/js-tabs'
 import { PlantFromRoute } from '@/components/layout/FromRoute'
+import { Tabs } from '@/components/layout/tabs/Tabs'
 import { PLANT_TABS } from '@/components/plant/PlantTabBar'
 import { PlantContext } from '@/contexts/PlantContext'
 
@@ -9,15 +9,7 @@ export function PlantLayout() {
     <PlantFromRoute>
       {(report) => (
         <PlantContext value={report}>
-          <Tabs
-            backBehavior="none"
-            tabBar={() => null}
-            screenOptions={{ headerShown: false }}
-          >
-            {PLANT_TABS.map((name) => (
-              <Tabs.Screen key={name} name={name} />
-            ))}
-          </Tabs>
+          <Tabs names={PLANT_TABS} backBehavior="none" />
         </PlantContext>
       )}
     </PlantFromRoute>

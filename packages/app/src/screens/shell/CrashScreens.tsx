@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/Notice'
 import { useJsonExport } from '@/hooks/useJsonExport'
 import { useLaunch } from '@/hooks/useLaunch'
 import { AppFrame } from '@/screens/shell/components/AppFrame'
+import { useAppFonts } from '@/theme/useAppFonts'
 
 export function DiaryCrash({ error, retry }: ErrorBoundaryProps) {
   const { t } = useTranslation()
@@ -36,8 +37,9 @@ export function DiaryCrash({ error, retry }: ErrorBoundaryProps) {
 
 /** Stands in for the root layout, so it brings its own frame and lock. */
 export function RootCrash(props: ErrorBoundaryProps) {
+  const hasFonts = useAppFonts()
   const { isOpened, settings } = useLaunch()
-  if (!isOpened) return null
+  if (!hasFonts || !isOpened) return null
   return (
     <AppFrame settings={settings}>
       <DiaryCrash {...props} />

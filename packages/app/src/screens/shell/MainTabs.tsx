@@ -1,17 +1,10 @@
-import { Tabs } from 'expo-router/js-tabs'
+import { Tabs } from '@/components/layout/tabs/Tabs'
 import { MAIN_TABS, MainTabBar } from '@/screens/shell/components/MainTabBar'
+
+const NAMES = MAIN_TABS.map(({ name }) => name)
 
 export function MainTabs() {
   return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      tabBar={({ state }) => (
-        <MainTabBar current={state.routes[state.index]?.name} />
-      )}
-    >
-      {MAIN_TABS.map(({ name }) => (
-        <Tabs.Screen key={name} name={name} />
-      ))}
-    </Tabs>
+    <Tabs names={NAMES} bar={(current) => <MainTabBar current={current} />} />
   )
 }

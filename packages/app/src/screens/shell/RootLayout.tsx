@@ -1,8 +1,6 @@
 import '@/theme/stylesheets'
 import { SplashScreen } from 'expo-router'
 import { useEffect } from 'react'
-import { Platform } from 'react-native'
-import { enableScreens } from 'react-native-screens'
 import { AfterFirstFrame } from '@/components/layout/AfterFirstFrame'
 import { FocusKeeper } from '@/components/ui/access/focus'
 import { useLaunch } from '@/hooks/useLaunch'
@@ -16,8 +14,6 @@ import { Switch } from '@/screens/shell/components/Switch'
 import { useAppFonts } from '@/theme/useAppFonts'
 
 void SplashScreen.preventAutoHideAsync()
-// Off by default in a browser, where tabs out of sight would still take focus.
-if (Platform.OS === 'web') enableScreens()
 
 export function RootLayout() {
   const hasFonts = useAppFonts()
