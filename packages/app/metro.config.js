@@ -1,4 +1,5 @@
 const path = require('node:path')
+const withShakenEffect = require('./metro/with-shaken-effect')
 
 const config = require('./metro.shared')(__dirname)
 
@@ -9,4 +10,4 @@ config.resolver.blockList = [
   new RegExp(`^${root}[\\\\/](dev|test|bench|dist)[\\\\/]`),
 ].flat()
 
-module.exports = config
+module.exports = withShakenEffect(config)

@@ -27,6 +27,11 @@ test.describe('with its service worker', () => {
     page.on('requestfailed', (request) => failed.push(request.url()))
     await page.goto('/grow/tent')
     await expect(app.find('heading', 'Spring tent')).toBeVisible()
+    await expect
+      .poll(() =>
+        page.evaluate(() => [...document.fonts].map(({ status }) => status))
+      )
+      .toEqual(Array(4).fill('loaded'))
     expect(failed).toEqual([])
   })
 })
@@ -38,7 +43,7 @@ test('a launch fetches every screen, and none of the heavy code', async ({
 }) => {
   const scripts = []
   page.on('response', (response) => {
-    if (response.url().endsWith('.js')) scripts.push(response.text())
+    if (response.url().includes('/static/js/')) scripts.push(response.text())
   })
   await app.open({ diary: aDiary({ grows: [aGrow()] }) })
   await expect(app.find('button', 'Spring tent')).toBeVisible()
@@ -110,6 +115,12 @@ test('the first script leaves out other screens and Reanimated', () => {
     expect(builtCode().includes(trace), trace).toBe(true)
     expect(code.includes(trace), trace).toBe(false)
   }
+})
+
+test('the build holds only the parts of Effect in use', () => {
+  const code = builtCode()
+  expect(code.includes('~effect/Layer')).toBe(true)
+  expect(code.includes('~effect/Cron')).toBe(false)
 })
 
 test('the build holds no stand-in and no sample data', () => {
