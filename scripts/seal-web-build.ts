@@ -1,15 +1,20 @@
 // Confines the exported web app to its own origin, and lets it open offline.
 // The dev server needs eval for hot reloading, so the policy is added here.
-import { copyFileSync, writeFileSync } from 'node:fs'
+import { createHash } from 'node:crypto'
+import { copyFileSync, readFileSync, writeFileSync } from 'node:fs'
 import { generateSW } from 'workbox-build'
 import { PALETTES } from '../packages/app/src/theme/tokens'
 import { hastenLaunch } from './hasten-launch'
 
 const FOLDER = 'dist/web'
 
+// In the page itself, so that it runs before any file has arrived.
+const START = readFileSync('scripts/web/start.js', 'utf8').replaceAll('\r', '')
+const START_HASH = createHash('sha256').update(START).digest('base64')
+
 const POLICY = [
   "default-src 'self'",
-  "script-src 'self' 'wasm-unsafe-eval'",
+  `script-src 'self' 'wasm-unsafe-eval' 'sha256-${START_HASH}'`,
   // React Native Web writes its styles into the page.
   "style-src 'self' 'unsafe-inline'",
   "img-src 'self' blob: data:",
@@ -22,14 +27,18 @@ const POLICY = [
 const HEAD = `<head>
     <meta http-equiv="Content-Security-Policy" content="${POLICY}" />
     <link rel="manifest" href="/manifest.json" />
-    <script src="/offline.js" defer></script>`
+    <script>${START}</script>`
 
 const MANIFEST = {
   name: 'Fanleaf',
   start_url: '/',
   display: 'standalone',
   background_color: PALETTES.light.page,
-  icons: [{ src: '/icon.png', sizes: '1024x1024', type: 'image/png' }],
+  // At each launch Chromium decodes the smallest one that it could install.
+  icons: [
+    { src: '/favicon.png', sizes: '192x192', type: 'image/png' },
+    { src: '/icon.png', sizes: '1024x1024', type: 'image/png' },
+  ],
 }
 
 const page = hastenLaunch(FOLDER)
@@ -39,11 +48,9 @@ const page = hastenLaunch(FOLDER)
 
 writeFileSync(`${FOLDER}/index.html`, page)
 writeFileSync(`${FOLDER}/manifest.json`, JSON.stringify(MANIFEST))
-writeFileSync(
-  `${FOLDER}/offline.js`,
-  "addEventListener('load', () => navigator.serviceWorker?.register('/sw.js'))\n"
-)
-copyFileSync('packages/app/assets/icons/icon.png', `${FOLDER}/icon.png`)
+copyFileSync('scripts/web/warm-intl.js', `${FOLDER}/warm-intl.js`)
+for (const { src } of MANIFEST.icons)
+  copyFileSync(`packages/app/assets/icons${src}`, FOLDER + src)
 
 generateSW({
   globDirectory: FOLDER,

@@ -1,0 +1,2 @@
+new Worker('/warm-intl.js')
+addEventListener('load', () => navigator.serviceWorker?.register('/sw.js'))
