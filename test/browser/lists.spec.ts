@@ -51,3 +51,32 @@ test('Tab walks a long list in order, both ways and after a new row', async ({
   for (const amount of [125, ...amounts]) await step('Tab', amount)
   for (const amount of amounts.toReversed()) await step('Shift+Tab', amount + 1)
 })
+
+test.describe('a list in a tab that is left keeps its place, and draws no more rows', () => {
+  const entries = Array.from({ length: 300 }, () => anEntry())
+  const diary = aDiary({ grows: [aGrow()], plants: [aPlant()], entries })
+  const divsIn = (page) => page.locator('div').count()
+  const offsetsIn = (page) =>
+    page
+      .locator('div:visible')
+      .evaluateAll((divs) => divs.map((div) => div.scrollTop).filter(Boolean))
+
+  for (const [url, tab, other, row] of [
+    ['/strains', 'Strains', 'Settings', /^THC/],
+    ['/plant/haze/diary', 'Diary', 'Overview', /^Watering · /],
+  ])
+    test(tab, async ({ app, page }) => {
+      await app.open({ diary, url })
+      await app.text(row).first().hover()
+      await page.mouse.wheel(0, 900)
+      await expect.poll(() => offsetsIn(page)).toEqual([900])
+      const before = await divsIn(page)
+
+      await app.tab(other)
+      await expect(app.text(row)).toHaveCount(0)
+      await settle(page)
+      await app.tab(tab)
+      await expect.poll(() => offsetsIn(page)).toEqual([900])
+      expect(await divsIn(page)).toBeLessThan(before + 500)
+    })
+})

@@ -4,7 +4,9 @@ import {
   TabRouter,
   unstable_useReconcileTabHistory as useTabHistory,
 } from 'expo-router'
+import { Fragment } from 'react'
 import { View } from 'react-native'
+import { inScene } from '@/components/layout/Scene'
 import type { TabsProps } from '@/components/layout/tabs/tabs-props'
 
 type Props = NavigatorContentProps<
@@ -17,10 +19,8 @@ function Scenes({ state, descriptors, bar }: Props) {
   useTabHistory()
   return (
     <View className="flex-1">
-      {state.routes.map(({ key }, index) => (
-        <View key={key} className={index === state.index ? 'flex-1' : 'hidden'}>
-          {descriptors[key]?.render()}
-        </View>
+      {state.routes.map(({ key }) => (
+        <Fragment key={key}>{descriptors[key]?.render()}</Fragment>
       ))}
       {bar?.(state.routes[state.index]?.name)}
     </View>
@@ -29,10 +29,10 @@ function Scenes({ state, descriptors, bar }: Props) {
 
 const Navigator = createStandardRouterNavigator(Scenes, TabRouter)
 
-/** Without the headers and animations of Expo's tabs, which slow a launch. */
+/** Expo's tabs would take those out of sight out of a browser's layout. */
 export function Tabs({ names, ...props }: TabsProps) {
   return (
-    <Navigator {...props}>
+    <Navigator {...props} screenLayout={inScene}>
       {names.map((name) => (
         <Navigator.Screen key={name} name={name} />
       ))}
