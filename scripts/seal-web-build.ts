@@ -8,7 +8,7 @@ import { hastenLaunch } from './hasten-launch'
 
 const FOLDER = 'dist/web'
 
-// In the page itself, so that it runs before any file has arrived.
+// A browser hashes the script with the line endings that it parses.
 const START = readFileSync('scripts/web/start.js', 'utf8').replaceAll('\r', '')
 const START_HASH = createHash('sha256').update(START).digest('base64')
 

@@ -3,4 +3,5 @@
 new Intl.Collator().compare('a', 'b')
 new Intl.NumberFormat().format(1.5)
 new Intl.DateTimeFormat(undefined, { dateStyle: 'full' }).format()
+new Intl.PluralRules().select(1)
 close()

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next'
 import { Fact, Group } from '@/components/ui/Rows'
+import { useTranslation } from '@/i18n/useTranslation'
 
 const NOTICES = [
   { key: 'private', icon: 'lock' },

@@ -1,9 +1,9 @@
 import { RuleError } from '@fanleaf/shared/common/problem'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
-import { useTranslation } from 'react-i18next'
 import { type UseCase, useRun } from '@/contexts/ServicesContext'
 import { queryKeys } from '@/hooks/query-keys'
 import { useProblemText } from '@/i18n/useProblemText'
+import { useTranslation } from '@/i18n/useTranslation'
 import { notifyFailed } from '@/utils/notify'
 
 interface Options<Result> {

@@ -1,15 +1,14 @@
 import type { CsvStyle } from '@fanleaf/shared/backup/csv'
 import type { Grow } from '@fanleaf/shared/grow/schema'
 import type { Plant } from '@fanleaf/shared/plant/schema'
-import { useTranslation } from 'react-i18next'
-
 import { useExport } from '@/hooks/useExport'
+import { useTranslation } from '@/i18n/useTranslation'
 import { exportCsv } from '@/services/backup/export-csv'
 
 export function useCsvMenuItem(subject: Grow | Plant) {
-  const { t, i18n } = useTranslation()
+  const { t, language } = useTranslation()
   const style: CsvStyle = {
-    ...(i18n.language === 'de'
+    ...(language === 'de'
       ? { separator: ';', decimalMark: ',' }
       : { separator: ',', decimalMark: '.' }),
     header: (column) => t(`backup.csv.column.${column}`),

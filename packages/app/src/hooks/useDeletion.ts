@@ -1,9 +1,9 @@
 import { useContext } from 'react'
-import { useTranslation } from 'react-i18next'
 import { useConfirm } from '@/contexts/ConfirmContext'
 import { FormReleaseContext } from '@/contexts/FormReleaseContext'
 import type { UseCase } from '@/contexts/ServicesContext'
 import { useCommand } from '@/hooks/useCommand'
+import { useTranslation } from '@/i18n/useTranslation'
 
 /** Deletes after asking, with a message that says what goes. */
 export function useDeletion<Input, Result>(

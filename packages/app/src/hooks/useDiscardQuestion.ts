@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next'
 import { useConfirm } from '@/contexts/ConfirmContext'
+import { useTranslation } from '@/i18n/useTranslation'
 
 export function useDiscardQuestion() {
   const { t } = useTranslation()

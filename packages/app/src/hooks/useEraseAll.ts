@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next'
 import { useConfirm } from '@/contexts/ConfirmContext'
 import { useCommand } from '@/hooks/useCommand'
 import { useRelaunch } from '@/hooks/useLaunch'
+import { useTranslation } from '@/i18n/useTranslation'
 import { deleteAllData } from '@/services/settings/delete-all-data'
 import { notifyFailed } from '@/utils/notify'
 

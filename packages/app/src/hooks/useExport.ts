@@ -1,10 +1,10 @@
 import { BackupError } from '@fanleaf/shared/backup/errors'
 import { hasProperty } from 'effect/Predicate'
 import { router } from 'expo-router'
-import { useTranslation } from 'react-i18next'
 import type { UseCase } from '@/contexts/ServicesContext'
 import { useCommand } from '@/hooks/useCommand'
 import { useSingleStart } from '@/hooks/useSingleStart'
+import { useTranslation } from '@/i18n/useTranslation'
 import { ExportError } from '@/services/files/file-exchange'
 import { notifyDone, notifyFailed } from '@/utils/notify'
 

@@ -1,10 +1,10 @@
 import type { FormResult, Problems } from '@fanleaf/shared/common/form-reader'
 import { useEffect, useRef, useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import type { UseCase } from '@/contexts/ServicesContext'
 import { useCommand } from '@/hooks/useCommand'
 import { useSettled } from '@/hooks/useSettled'
 import { useProblemText } from '@/i18n/useProblemText'
+import { useTranslation } from '@/i18n/useTranslation'
 
 export interface FormOptions<Draft, Value, Result> {
   initial: () => Draft

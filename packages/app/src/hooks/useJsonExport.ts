@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next'
 import { useExport } from '@/hooks/useExport'
+import { useTranslation } from '@/i18n/useTranslation'
 import { exportJson } from '@/services/backup/export-json'
 
 export function useJsonExport() {

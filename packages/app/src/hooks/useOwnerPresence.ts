@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { AppState, Platform } from 'react-native'
 import { useRun } from '@/contexts/ServicesContext'
+import { useTranslation } from '@/i18n/useTranslation'
 import { askOwner } from '@/services/lock/ask-owner'
 import { isOnErrand } from '@/services/lock/errand'
 

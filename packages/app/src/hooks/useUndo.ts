@@ -1,7 +1,7 @@
 import { useRef } from 'react'
-import { useTranslation } from 'react-i18next'
 import { type UseCase, useRun } from '@/contexts/ServicesContext'
 import { useCommand } from '@/hooks/useCommand'
+import { useTranslation } from '@/i18n/useTranslation'
 import { type Action, notifyDone, notifyFailed } from '@/utils/notify'
 
 /** Says that something is done and offers Undo, which outlives the caller. */

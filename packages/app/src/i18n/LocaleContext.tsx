@@ -1,13 +1,13 @@
 import type { Settings } from '@fanleaf/shared/settings/schema'
 import { useCalendars, useLocales } from 'expo-localization'
 import { createContext, type ReactNode, useEffect, useMemo } from 'react'
-import { I18nextProvider } from 'react-i18next'
 import { Platform } from 'react-native'
 import { useToday } from '@/contexts/TodayContext'
 import { useProvided } from '@/contexts/useProvided'
 import { dateFormats } from '@/i18n/date-formats'
 import { i18nFor, isLanguage } from '@/i18n/instance'
 import { numberFormats } from '@/i18n/number-formats'
+import { TranslationContext } from '@/i18n/useTranslation'
 
 export type Format = ReturnType<typeof dateFormats> &
   ReturnType<typeof numberFormats>
@@ -51,8 +51,8 @@ export function LocaleProvider({ settings, children }: Props) {
   }, [language])
 
   return (
-    <I18nextProvider i18n={i18n}>
+    <TranslationContext value={i18n}>
       <FormatContext value={format}>{children}</FormatContext>
-    </I18nextProvider>
+    </TranslationContext>
   )
 }

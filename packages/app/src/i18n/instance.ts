@@ -27,6 +27,9 @@ export function i18nFor(language: Language) {
     lng: language,
     resources: { [language]: { translation: { ...STRINGS[language]() } } },
     initAsync: false,
+    // Each spares every lookup a search.
+    fallbackLng: false,
+    nsSeparator: false,
     // React escapes what it shows.
     interpolation: { escapeValue: false },
   })

@@ -6,9 +6,9 @@ import {
 import type { Outlook } from '@fanleaf/shared/plant/outlook'
 import type { Plant } from '@fanleaf/shared/plant/schema'
 import type { TFunction } from 'i18next'
-import { useTranslation } from 'react-i18next'
 import { useToday } from '@/contexts/TodayContext'
 import { type Format, useFormat } from '@/i18n/LocaleContext'
+import { useTranslation } from '@/i18n/useTranslation'
 import { dotted } from '@/utils/join'
 
 /** "in 30 days", "today" or "Overdue 2 days". */

@@ -4,8 +4,8 @@ import {
   type Quantity,
   toShown,
 } from '@fanleaf/shared/units/quantities'
-import { useTranslation } from 'react-i18next'
 import { useFormat } from '@/i18n/LocaleContext'
+import { useTranslation } from '@/i18n/useTranslation'
 
 /** Words a refusal, with bounds in the unit shown. */
 export function useProblemText() {

@@ -1,7 +1,7 @@
 import type { Metric } from '@fanleaf/shared/reading/metrics'
 import type { Verdict } from '@fanleaf/shared/reading/verdict'
-import { useTranslation } from 'react-i18next'
 import { useFormat } from '@/i18n/LocaleContext'
+import { useTranslation } from '@/i18n/useTranslation'
 import { spoken } from '@/utils/join'
 
 /** A reading in full: "VPD 1.58 kPa, Too high". */

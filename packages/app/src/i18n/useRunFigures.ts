@@ -20,11 +20,11 @@ import {
   STRETCHES,
 } from '@fanleaf/shared/run/timing'
 import { toShown } from '@fanleaf/shared/units/quantities'
-import { useTranslation } from 'react-i18next'
 import { useToday } from '@/contexts/TodayContext'
 import { useOutline } from '@/hooks/useOutline'
 import { useFormat } from '@/i18n/LocaleContext'
 import { NO_VALUE, withSymbol } from '@/i18n/number-formats'
+import { useTranslation } from '@/i18n/useTranslation'
 import { dotted } from '@/utils/join'
 
 /** One figure in words. What wasn't recorded has no text. */

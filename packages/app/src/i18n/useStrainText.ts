@@ -2,10 +2,10 @@ import type {
   Cannabinoid,
   PotencyRange,
 } from '@fanleaf/shared/strain/potency-range'
-import { useTranslation } from 'react-i18next'
 import { useFormat } from '@/i18n/LocaleContext'
 import { country } from '@/i18n/locales/en/country'
 import { NO_VALUE } from '@/i18n/number-formats'
+import { useTranslation } from '@/i18n/useTranslation'
 
 const isCountry = (name: string): name is keyof typeof country =>
   Object.hasOwn(country, name)

@@ -1,7 +1,7 @@
 import type { PlantReport } from '@fanleaf/shared/diary/plant-report'
 import { thirstOf } from '@fanleaf/shared/entry/watering-due'
-import { useTranslation } from 'react-i18next'
 import { useToday } from '@/contexts/TodayContext'
+import { useTranslation } from '@/i18n/useTranslation'
 
 /** "Watered 2 days ago", for a running plant that has had water. */
 export function useWateredText() {

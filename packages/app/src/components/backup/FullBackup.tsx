@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { ProgressSheet } from '@/components/backup/ProgressSheet'
 import { useConfirm } from '@/contexts/ConfirmContext'
 import { useCommand } from '@/hooks/useCommand'
 import { useExportNotices } from '@/hooks/useExport'
 import { useLongCommand } from '@/hooks/useLongCommand'
+import { useTranslation } from '@/i18n/useTranslation'
 import {
   exportFullBackup,
   noteFullBackup,

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
 import { ProgressBar } from '@/components/ui/ProgressBar'
@@ -6,6 +5,7 @@ import { Sheet } from '@/components/ui/Sheet'
 import { Text } from '@/components/ui/Text'
 import type { Progress } from '@/hooks/useLongCommand'
 import { useSettled } from '@/hooks/useSettled'
+import { useTranslation } from '@/i18n/useTranslation'
 
 /** A double tap's second half lands on this sheet, and must not cancel. */
 const DOUBLE_TAP_MS = 500

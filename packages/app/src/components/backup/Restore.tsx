@@ -1,11 +1,11 @@
 import { BackupError } from '@fanleaf/shared/backup/errors'
 import { type ReactNode, useEffect, useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { ProgressSheet } from '@/components/backup/ProgressSheet'
 import { RestoreSheet } from '@/components/backup/RestoreSheet'
 import { useConfirm } from '@/contexts/ConfirmContext'
 import { useRun } from '@/contexts/ServicesContext'
 import { useLongCommand } from '@/hooks/useLongCommand'
+import { useTranslation } from '@/i18n/useTranslation'
 import {
   type Inspection,
   inspectBackup,

@@ -1,8 +1,8 @@
 import { photoNamesOf } from '@fanleaf/shared/backup/format'
 import type { RestorePlan } from '@fanleaf/shared/backup/plan'
 import { type Lists, STAMPED_LISTS } from '@fanleaf/shared/backup/records'
-import { useTranslation } from 'react-i18next'
 import { Fact, Group } from '@/components/ui/Rows'
+import { useTranslation } from '@/i18n/useTranslation'
 import { dotted, spoken } from '@/utils/join'
 
 const KINDS = [

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next'
 import { Restore } from '@/components/backup/Restore'
 import { Row } from '@/components/ui/Rows'
+import { useTranslation } from '@/i18n/useTranslation'
 
 export function RestoreRow({ disabled }: { disabled?: boolean }) {
   const { t } = useTranslation()

@@ -4,7 +4,6 @@ import {
   hasCurve,
 } from '@fanleaf/shared/chart/series'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ChartNote } from '@/components/chart/ChartNote'
 import { Cursor } from '@/components/chart/Cursor'
@@ -21,6 +20,7 @@ import {
 } from '@/components/chart/useGeometry'
 import { useSelection } from '@/components/chart/useSelection'
 import { Text } from '@/components/ui/Text'
+import { useTranslation } from '@/i18n/useTranslation'
 import { cx, dotted, spoken } from '@/utils/join'
 
 interface Props<Point extends ChartPoint>

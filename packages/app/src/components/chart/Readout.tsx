@@ -1,12 +1,12 @@
 import { LIGHT_OF, type Verdict } from '@fanleaf/shared/reading/verdict'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
 import { Pill } from '@/components/ui/Pill'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
+import { useTranslation } from '@/i18n/useTranslation'
 import { spoken } from '@/utils/join'
 
 export interface PointWords {

@@ -2,12 +2,12 @@ import { lastWateringsOf, latestPourOf } from '@fanleaf/shared/entry/repeat'
 import { ENTRY_TYPES } from '@fanleaf/shared/entry/types'
 import type { Grow } from '@fanleaf/shared/grow/schema'
 import { isRunning } from '@fanleaf/shared/plant/history'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import type { IconName } from '@/components/ui/Icon'
 import { useIsNarrow } from '@/components/ui/useIsNarrow'
 import { useOutline } from '@/hooks/useOutline'
+import { useTranslation } from '@/i18n/useTranslation'
 import { openNewEntry, openRepeat } from '@/utils/entry-routes'
 
 /** The entries that a running grow needs most, one tap from their form. */

@@ -1,6 +1,5 @@
 import { usePreventRemove } from 'expo-router'
 import { type ReactNode, useRef } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Header, type HeaderProps } from '@/components/layout/Headers'
 import { COLUMN, Footer, Screen } from '@/components/layout/Screen'
@@ -17,6 +16,7 @@ import { Sheet, type SheetProps } from '@/components/ui/Sheet'
 import { FormReleaseContext } from '@/contexts/FormReleaseContext'
 import { useDiscardQuestion } from '@/hooks/useDiscardQuestion'
 import type { Submission } from '@/hooks/useForm'
+import { useTranslation } from '@/i18n/useTranslation'
 import { cx } from '@/utils/join'
 
 interface Props {

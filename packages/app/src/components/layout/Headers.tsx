@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { COLUMN } from '@/components/layout/Screen'
 import { IconButton } from '@/components/ui/IconButton'
 import { PinnedTitle } from '@/components/ui/PinnedTitle'
 import { Text } from '@/components/ui/Text'
+import { useTranslation } from '@/i18n/useTranslation'
 import { goBack } from '@/utils/go-back'
 import { cx } from '@/utils/join'
 

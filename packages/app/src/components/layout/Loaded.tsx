@@ -1,13 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { COLUMN, ScreenScroll } from '@/components/layout/Screen'
 import { Appear } from '@/components/ui/Appear'
 import { Button } from '@/components/ui/Button'
 import { Notice } from '@/components/ui/Notice'
 import { useSettled } from '@/hooks/useSettled'
+import { useTranslation } from '@/i18n/useTranslation'
 import { cx } from '@/utils/join'
 
 /** How long a passing state stays blank before it shows. */

@@ -1,10 +1,10 @@
 import { router } from 'expo-router'
-import { useTranslation } from 'react-i18next'
 import { GRACE_MS } from '@/components/layout/Loaded'
 import { Screen, ScreenScroll } from '@/components/layout/Screen'
 import { Button } from '@/components/ui/Button'
 import { Notice } from '@/components/ui/Notice'
 import { useSettled } from '@/hooks/useSettled'
+import { useTranslation } from '@/i18n/useTranslation'
 
 export function NotFound() {
   const { t } = useTranslation()

@@ -1,11 +1,11 @@
 import type { PhotoFolder } from '@fanleaf/shared/backup/format'
 import { Image, type ImageProps } from 'expo-image'
 import { type ReactNode, useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { usePhotoUri } from '@/hooks/usePhotos'
+import { useTranslation } from '@/i18n/useTranslation'
 
 interface Props
   extends Pick<

@@ -1,5 +1,4 @@
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
 import { type SharedValue, useSharedValue } from 'react-native-reanimated'
 import { PhotoBackdrop } from '@/components/photo/PhotoPreview'
@@ -10,6 +9,7 @@ import { ZoomButtons } from '@/components/photo/ZoomButtons'
 import { WHOLE, type Zoom } from '@/components/photo/zoom'
 import { Chip } from '@/components/ui/Chip'
 import { Text } from '@/components/ui/Text'
+import { useTranslation } from '@/i18n/useTranslation'
 import { dotted, spoken } from '@/utils/join'
 
 interface Half extends PhotoChoice {

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import type { SharedValue } from 'react-native-reanimated'
 import { type Zoom, zoomed } from '@/components/photo/zoom'
 import { IconButton } from '@/components/ui/IconButton'
+import { useTranslation } from '@/i18n/useTranslation'
 
 const STEP = 2
 const CENTRE = { x: 0, y: 0 }

@@ -2,8 +2,8 @@ import { dayOf } from '@fanleaf/shared/calendar/moment'
 import type { PhotoEntry } from '@fanleaf/shared/photo/entry'
 import { growDayOn, phaseOn } from '@fanleaf/shared/plant/history'
 import type { Plant } from '@fanleaf/shared/plant/schema'
-import { useTranslation } from 'react-i18next'
 import { useFormat } from '@/i18n/LocaleContext'
+import { useTranslation } from '@/i18n/useTranslation'
 import { spoken } from '@/utils/join'
 
 export function usePhotoWords(plant: Plant, photo: PhotoEntry) {

@@ -1,9 +1,9 @@
 import type { EntryType } from '@fanleaf/shared/entry/schema'
 import { isRunning } from '@fanleaf/shared/plant/history'
-import { useTranslation } from 'react-i18next'
 import { Dock } from '@/components/layout/Screen'
 import { Fab } from '@/components/ui/Fab'
 import { useOpenPlant } from '@/contexts/PlantContext'
+import { useTranslation } from '@/i18n/useTranslation'
 import { openNewEntry } from '@/utils/entry-routes'
 
 export function NewEntryFab({ type }: { type?: EntryType }) {

@@ -1,11 +1,11 @@
 import { isRunning } from '@fanleaf/shared/plant/history'
 import { router } from 'expo-router'
-import { useTranslation } from 'react-i18next'
 import { useRunLinks } from '@/components/run/useRunLinks'
 import { MenuButton, type MenuItem } from '@/components/ui/Menu'
 import { useOpenPlant } from '@/contexts/PlantContext'
 import { useCsvMenuItem } from '@/hooks/useCsvMenuItem'
 import { usePlantDeletion } from '@/hooks/usePlantDeletion'
+import { useTranslation } from '@/i18n/useTranslation'
 
 export function PlantMenu() {
   const { t } = useTranslation()

@@ -1,6 +1,6 @@
 import type { PlantReport } from '@fanleaf/shared/diary/plant-report'
-import { useTranslation } from 'react-i18next'
 import { ProgressBar } from '@/components/ui/ProgressBar'
+import { useTranslation } from '@/i18n/useTranslation'
 
 export function PlantProgress({ report }: { report: PlantReport }) {
   const { t } = useTranslation()

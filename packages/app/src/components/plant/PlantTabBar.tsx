@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
-import { useTranslation } from 'react-i18next'
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs'
 import { useOpenPlant } from '@/contexts/PlantContext'
+import { useTranslation } from '@/i18n/useTranslation'
 
 export const PLANT_TABS = ['index', 'diary', 'charts', 'photos'] as const
 export type PlantTab = (typeof PLANT_TABS)[number]

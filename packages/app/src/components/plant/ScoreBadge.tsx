@@ -1,9 +1,9 @@
 import type { PlantReport } from '@fanleaf/shared/diary/plant-report'
 import { isRunning } from '@fanleaf/shared/plant/history'
-import { useTranslation } from 'react-i18next'
 import { Pill } from '@/components/ui/Pill'
 import { NO_VALUE } from '@/i18n/number-formats'
 import { scoreText } from '@/i18n/usePlantWords'
+import { useTranslation } from '@/i18n/useTranslation'
 
 interface Props {
   report: PlantReport

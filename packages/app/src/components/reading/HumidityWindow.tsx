@@ -4,9 +4,9 @@ import {
   type AirTargets,
   humidityWindowOf,
 } from '@fanleaf/shared/reading/humidity-window'
-import { useTranslation } from 'react-i18next'
 import { Aside } from '@/components/ui/Notice'
 import { useFormat } from '@/i18n/LocaleContext'
+import { useTranslation } from '@/i18n/useTranslation'
 
 interface Props {
   air: Air

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next'
 import { Text } from '@/components/ui/Text'
 import { useFormat } from '@/i18n/LocaleContext'
+import { useTranslation } from '@/i18n/useTranslation'
 
 /** Marks a VPD that was computed for a leaf warmer or cooler than the air. */
 export function LeafOffsetNote({ offsetC }: { offsetC: number | undefined }) {

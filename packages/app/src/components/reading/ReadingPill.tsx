@@ -1,9 +1,9 @@
 import type { Metric } from '@fanleaf/shared/reading/metrics'
 import { LIGHT_OF, type Verdict } from '@fanleaf/shared/reading/verdict'
-import { useTranslation } from 'react-i18next'
 import { Pill } from '@/components/ui/Pill'
 import { useFormat } from '@/i18n/LocaleContext'
 import { useReadingText } from '@/i18n/useReadingText'
+import { useTranslation } from '@/i18n/useTranslation'
 
 /** A value with its traffic light: "pH 6.2". */
 export function ReadingPill(reading: {

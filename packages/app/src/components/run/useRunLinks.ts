@@ -1,7 +1,7 @@
 import type { Plant } from '@fanleaf/shared/plant/schema'
 import { router } from 'expo-router'
-import { useTranslation } from 'react-i18next'
 import type { MenuItem } from '@/components/ui/Menu'
+import { useTranslation } from '@/i18n/useTranslation'
 
 /** The ways to look back on a plant's run. */
 export function useRunLinks({ id }: Plant): MenuItem[] {

@@ -1,7 +1,7 @@
 import type { Strain } from '@fanleaf/shared/strain/schema'
-import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/ui/IconButton'
 import type { Favorites } from '@/hooks/useFavorites'
+import { useTranslation } from '@/i18n/useTranslation'
 
 interface Props {
   strain: Strain

@@ -6,12 +6,12 @@ import {
 import { Genetics } from '@fanleaf/shared/strain/schema'
 import type { Filters } from '@fanleaf/shared/strain/search'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ChoiceSheet } from '@/components/strain/ChoiceSheet'
 import { PotencySheet } from '@/components/strain/PotencySheet'
 import { Chip } from '@/components/ui/Chip'
 import { useStrainText } from '@/i18n/useStrainText'
+import { useTranslation } from '@/i18n/useTranslation'
 
 interface Props {
   filters: Filters

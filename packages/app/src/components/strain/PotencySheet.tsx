@@ -5,7 +5,6 @@ import {
   readPotencyRange,
 } from '@fanleaf/shared/strain/potency-range'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { Chip } from '@/components/ui/Chip'
@@ -15,6 +14,7 @@ import { Sheet } from '@/components/ui/Sheet'
 import { Text } from '@/components/ui/Text'
 import { useProblemText } from '@/i18n/useProblemText'
 import { useStrainText } from '@/i18n/useStrainText'
+import { useTranslation } from '@/i18n/useTranslation'
 
 const PRESETS: Record<Cannabinoid, readonly PotencyRange[]> = {
   thcPct: [{}, { max: 10 }, { min: 15 }, { min: 20 }, { min: 25 }],

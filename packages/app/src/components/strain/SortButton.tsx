@@ -1,10 +1,10 @@
 import { type Criteria, SORTS } from '@fanleaf/shared/strain/search'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { ChoiceSheet } from '@/components/strain/ChoiceSheet'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
+import { useTranslation } from '@/i18n/useTranslation'
 
 interface Props {
   sort: Criteria['sort']

@@ -1,6 +1,5 @@
 import { ALL_STRAINS, type Criteria } from '@fanleaf/shared/strain/search'
 import { useReducer } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Loaded } from '@/components/layout/Loaded'
 import { COLUMN } from '@/components/layout/Screen'
@@ -8,6 +7,7 @@ import { type StrainActions, StrainList } from '@/components/strain/StrainList'
 import { SearchField } from '@/components/ui/SearchField'
 import { useCatalogue } from '@/hooks/useCatalogue'
 import { useSettled } from '@/hooks/useSettled'
+import { useTranslation } from '@/i18n/useTranslation'
 import { cx } from '@/utils/join'
 
 /** The search field above its filters and results. */

@@ -1,7 +1,6 @@
 import { CANNABINOIDS } from '@fanleaf/shared/strain/potency-range'
 import type { Strain } from '@fanleaf/shared/strain/schema'
 import { memo } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { COLUMN } from '@/components/layout/Screen'
 import { FavoriteButton } from '@/components/strain/FavoriteButton'
@@ -11,6 +10,7 @@ import { Text } from '@/components/ui/Text'
 import type { Favorites } from '@/hooks/useFavorites'
 import { useFormat } from '@/i18n/LocaleContext'
 import { useStrainText } from '@/i18n/useStrainText'
+import { useTranslation } from '@/i18n/useTranslation'
 import { cx, dotted, spoken } from '@/utils/join'
 
 interface Props {

@@ -2,7 +2,6 @@ import { Plant } from '@fanleaf/shared/plant/schema'
 import type { StrainDraft } from '@fanleaf/shared/strain/draft'
 import { CANNABINOIDS } from '@fanleaf/shared/strain/potency-range'
 import { Genetics, StrainEffect } from '@fanleaf/shared/strain/schema'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Chip } from '@/components/ui/Chip'
 import { ChoiceField } from '@/components/ui/ChoiceChips'
@@ -11,6 +10,7 @@ import { Field, FieldRow, HALF } from '@/components/ui/Field'
 import { NumberField } from '@/components/ui/NumberField'
 import { TextField } from '@/components/ui/TextField'
 import type { Form } from '@/hooks/useForm'
+import { useTranslation } from '@/i18n/useTranslation'
 
 interface Props {
   form: Form<StrainDraft>

@@ -4,7 +4,6 @@ import { type Criteria, NO_FILTERS } from '@fanleaf/shared/strain/search'
 import type { Listing } from '@fanleaf/shared/strain/terms'
 import type { FlashListRef } from '@shopify/flash-list'
 import { memo, useLayoutEffect, useRef } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { COLUMN, DockSpace } from '@/components/layout/Screen'
 import { FilterChips } from '@/components/strain/FilterChips'
@@ -17,6 +16,7 @@ import { Notice } from '@/components/ui/Notice'
 import { Text } from '@/components/ui/Text'
 import { useFavorites } from '@/hooks/useFavorites'
 import { useStrainSearch } from '@/hooks/useStrainSearch'
+import { useTranslation } from '@/i18n/useTranslation'
 
 export interface StrainActions {
   onPick: (strain: Strain) => void

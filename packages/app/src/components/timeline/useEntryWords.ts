@@ -1,8 +1,8 @@
 import { dosesOf, type Entry } from '@fanleaf/shared/entry/schema'
 import { METRICS, Metric } from '@fanleaf/shared/reading/metrics'
-import { useTranslation } from 'react-i18next'
 import { useFormat } from '@/i18n/LocaleContext'
 import { useReadingText } from '@/i18n/useReadingText'
+import { useTranslation } from '@/i18n/useTranslation'
 import { dotted } from '@/utils/join'
 
 /** An entry's summary: a title, and lines for what the title leaves out. */

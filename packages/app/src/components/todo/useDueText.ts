@@ -1,7 +1,7 @@
 import { type Day, shiftDay } from '@fanleaf/shared/calendar/day'
-import { useTranslation } from 'react-i18next'
 import { useToday } from '@/contexts/TodayContext'
 import { useFormat } from '@/i18n/LocaleContext'
+import { useTranslation } from '@/i18n/useTranslation'
 
 /** "Today", "Tomorrow" or "Sat 11 Apr". */
 export function useDueText() {

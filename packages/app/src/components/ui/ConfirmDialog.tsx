@@ -1,5 +1,4 @@
 import { useRef } from 'react'
-import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { Appear } from '@/components/ui/Appear'
 import { Button } from '@/components/ui/Button'
@@ -8,6 +7,7 @@ import { IconCircle } from '@/components/ui/IconCircle'
 import { Overlay } from '@/components/ui/overlay/Overlay'
 import { Scrim } from '@/components/ui/overlay/Scrim'
 import { Text } from '@/components/ui/Text'
+import { useTranslation } from '@/i18n/useTranslation'
 
 export interface Question {
   icon: IconName

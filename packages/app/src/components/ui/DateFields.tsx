@@ -5,11 +5,11 @@ import {
   momentAt,
   wallClockOf,
 } from '@fanleaf/shared/calendar/moment'
-import { useTranslation } from 'react-i18next'
 import { PickerField } from '@/components/ui/picker/PickerField'
 import type { PickerProps } from '@/components/ui/picker/picker-props'
 import { useToday } from '@/contexts/TodayContext'
 import { useFormat } from '@/i18n/LocaleContext'
+import { useTranslation } from '@/i18n/useTranslation'
 
 interface Props<Value>
   extends Omit<PickerProps, 'mode' | 'text' | 'value' | 'onChange'> {

@@ -1,8 +1,8 @@
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/ui/IconButton'
 import { Group, Row, type RowProps } from '@/components/ui/Rows'
 import { Sheet } from '@/components/ui/Sheet'
+import { useTranslation } from '@/i18n/useTranslation'
 
 export interface MenuItem
   extends Pick<RowProps, 'icon' | 'label' | 'detail' | 'isDestructive'> {

@@ -4,11 +4,11 @@ import {
   type Quantity,
   toShown,
 } from '@fanleaf/shared/units/quantities'
-import { useTranslation } from 'react-i18next'
 import { Text } from '@/components/ui/Text'
 import { TextField, type TextFieldProps } from '@/components/ui/TextField'
 import { Touchable } from '@/components/ui/Touchable'
 import { useFormat } from '@/i18n/LocaleContext'
+import { useTranslation } from '@/i18n/useTranslation'
 
 interface Props extends Omit<TextFieldProps, 'value' | 'trailing'> {
   quantity: Quantity

@@ -1,5 +1,4 @@
 import type { ReactNode, Ref } from 'react'
-import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Appear } from '@/components/ui/Appear'
@@ -9,6 +8,7 @@ import { KeyboardInset } from '@/components/ui/keyboard/Keyboard'
 import { Overlay } from '@/components/ui/overlay/Overlay'
 import { Scrim } from '@/components/ui/overlay/Scrim'
 import { PinnedTitle } from '@/components/ui/PinnedTitle'
+import { useTranslation } from '@/i18n/useTranslation'
 
 export interface SheetProps {
   title: string

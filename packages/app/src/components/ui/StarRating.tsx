@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { Touchable } from '@/components/ui/Touchable'
+import { useTranslation } from '@/i18n/useTranslation'
 
 interface Props {
   label: string

@@ -1,8 +1,8 @@
 import type { Grow } from '@fanleaf/shared/grow/schema'
-import { useTranslation } from 'react-i18next'
 import { GrowFromRoute } from '@/components/layout/FromRoute'
 import { IconButton } from '@/components/ui/IconButton'
 import { useGrowDeletion } from '@/hooks/useGrowDeletion'
+import { useTranslation } from '@/i18n/useTranslation'
 import { GrowFormScreen } from '@/screens/grow-form/GrowFormScreen'
 
 export function EditGrowScreen() {

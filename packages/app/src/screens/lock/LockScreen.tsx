@@ -1,8 +1,8 @@
 import { useEffect } from 'react'
-import { useTranslation } from 'react-i18next'
 import { BackHandler, Keyboard, ScrollView } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { Notice } from '@/components/ui/Notice'
+import { useTranslation } from '@/i18n/useTranslation'
 
 export function LockScreen({ onUnlock }: { onUnlock: () => void }) {
   const { t } = useTranslation()

@@ -1,13 +1,13 @@
 import { CHART_RANGES, type ChartRange } from '@fanleaf/shared/chart/period'
 import { isRunning } from '@fanleaf/shared/plant/history'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Loaded } from '@/components/layout/Loaded'
 import { ScreenScroll } from '@/components/layout/Screen'
 import { PlantTabScreen } from '@/components/plant/PlantTabScreen'
 import { ChoiceChips } from '@/components/ui/ChoiceChips'
 import { useOpenPlant } from '@/contexts/PlantContext'
 import { usePlantRecords } from '@/hooks/usePlantRecords'
+import { useTranslation } from '@/i18n/useTranslation'
 import { MetricCharts } from '@/screens/plant-charts/components/MetricCharts'
 
 export function ChartsScreen() {

@@ -1,8 +1,8 @@
 import type { Stats } from '@fanleaf/shared/chart/points'
 import type { Metric } from '@fanleaf/shared/reading/metrics'
-import { useTranslation } from 'react-i18next'
 import { useFormat } from '@/i18n/LocaleContext'
 import { withSymbol } from '@/i18n/number-formats'
+import { useTranslation } from '@/i18n/useTranslation'
 import type { Figures } from '@/screens/plant-charts/components/StatsRow'
 import { spoken } from '@/utils/join'
 

@@ -8,9 +8,9 @@ import { xOfDay } from '@fanleaf/shared/chart/position'
 import type { Series } from '@fanleaf/shared/chart/series'
 import { METRICS, type Metric } from '@fanleaf/shared/reading/metrics'
 import { useMemo } from 'react'
-import { useTranslation } from 'react-i18next'
 import { useOpenPlant } from '@/contexts/PlantContext'
 import { useFormat } from '@/i18n/LocaleContext'
+import { useTranslation } from '@/i18n/useTranslation'
 import { dotted } from '@/utils/join'
 
 /** What a metric's chart draws for the open plant, with its words. */

@@ -1,8 +1,8 @@
 import type { PlantReport } from '@fanleaf/shared/diary/plant-report'
-import { useTranslation } from 'react-i18next'
 import { PlantFromRoute } from '@/components/layout/FromRoute'
 import { IconButton } from '@/components/ui/IconButton'
 import { usePlantDeletion } from '@/hooks/usePlantDeletion'
+import { useTranslation } from '@/i18n/useTranslation'
 import { PlantForm } from '@/screens/plant-form/components/PlantForm'
 
 export function EditPlantScreen() {

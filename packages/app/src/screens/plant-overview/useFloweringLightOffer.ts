@@ -1,8 +1,8 @@
 import type { Grow } from '@fanleaf/shared/grow/schema'
 import type { Plant } from '@fanleaf/shared/plant/schema'
-import { useTranslation } from 'react-i18next'
 import { useConfirm } from '@/contexts/ConfirmContext'
 import { useCommand } from '@/hooks/useCommand'
+import { useTranslation } from '@/i18n/useTranslation'
 import { saveGrow } from '@/services/grows/save-grow'
 import { notifyDone } from '@/utils/notify'
 

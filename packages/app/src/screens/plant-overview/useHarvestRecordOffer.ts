@@ -1,7 +1,7 @@
 import type { Plant } from '@fanleaf/shared/plant/schema'
 import { router } from 'expo-router'
-import { useTranslation } from 'react-i18next'
 import { useConfirm } from '@/contexts/ConfirmContext'
+import { useTranslation } from '@/i18n/useTranslation'
 
 /** Offers a record to a plant that was just harvested and has none. */
 export function useHarvestRecordOffer() {

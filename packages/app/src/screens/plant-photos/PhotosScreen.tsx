@@ -1,5 +1,4 @@
 import { isRunning } from '@fanleaf/shared/plant/history'
-import { useTranslation } from 'react-i18next'
 import { Loaded } from '@/components/layout/Loaded'
 import { ScreenScroll } from '@/components/layout/Screen'
 import { NewEntryFab } from '@/components/plant/NewEntryFab'
@@ -7,6 +6,7 @@ import { PlantTabScreen } from '@/components/plant/PlantTabScreen'
 import { Notice } from '@/components/ui/Notice'
 import { useOpenPlant } from '@/contexts/PlantContext'
 import { usePhotos } from '@/hooks/usePhotos'
+import { useTranslation } from '@/i18n/useTranslation'
 import { PhotoGrid } from '@/screens/plant-photos/components/PhotoGrid'
 
 export function PhotosScreen() {

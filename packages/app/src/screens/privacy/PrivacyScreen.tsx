@@ -1,11 +1,11 @@
 import Constants from 'expo-constants'
-import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
 import { LegalNotices } from '@/components/LegalNotices'
 import { Header } from '@/components/layout/Headers'
 import { Screen, ScreenScroll } from '@/components/layout/Screen'
 import { Fact, Group } from '@/components/ui/Rows'
 import { Text } from '@/components/ui/Text'
+import { useTranslation } from '@/i18n/useTranslation'
 
 const PLACE = Platform.OS === 'web' ? 'browser' : 'phone'
 

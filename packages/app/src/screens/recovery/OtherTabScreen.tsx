@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next'
 import { Screen, ScreenScroll } from '@/components/layout/Screen'
 import { Button } from '@/components/ui/Button'
 import { Notice } from '@/components/ui/Notice'
 import { useCommand } from '@/hooks/useCommand'
 import { useRelaunch } from '@/hooks/useLaunch'
+import { useTranslation } from '@/i18n/useTranslation'
 import { takeOver } from '@/services/store/tabs'
 
 export function OtherTabScreen() {

@@ -1,10 +1,10 @@
 import type { Grow } from '@fanleaf/shared/grow/schema'
-import { useTranslation } from 'react-i18next'
 import { GrowFromRoute } from '@/components/layout/FromRoute'
 import { FigureCards } from '@/components/run/Figures'
 import { Group } from '@/components/ui/Rows'
 import { useOutline } from '@/hooks/useOutline'
 import { useRunFigures } from '@/i18n/useRunFigures'
+import { useTranslation } from '@/i18n/useTranslation'
 import { RunRow } from '@/screens/run-summary/components/RunRow'
 import { SummaryFrame } from '@/screens/run-summary/components/SummaryFrame'
 

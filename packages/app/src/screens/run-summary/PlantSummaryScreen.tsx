@@ -1,12 +1,12 @@
 import type { PlantReport } from '@fanleaf/shared/diary/plant-report'
 import { router } from 'expo-router'
-import { useTranslation } from 'react-i18next'
 import { PlantFromRoute } from '@/components/layout/FromRoute'
 import { FigureCards, FigureRows } from '@/components/run/Figures'
 import { IconButton } from '@/components/ui/IconButton'
 import { Aside } from '@/components/ui/Notice'
 import { Group } from '@/components/ui/Rows'
 import { useRunFigures } from '@/i18n/useRunFigures'
+import { useTranslation } from '@/i18n/useTranslation'
 import { SummaryFrame } from '@/screens/run-summary/components/SummaryFrame'
 import { dotted } from '@/utils/join'
 

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { useRun } from '@/contexts/ServicesContext'
+import { useTranslation } from '@/i18n/useTranslation'
 import { useIsGone } from '@/screens/sensor-import/useIsGone'
 import { FileExchange, type PickedFile } from '@/services/files/file-exchange'
 import { notifyFailed } from '@/utils/notify'

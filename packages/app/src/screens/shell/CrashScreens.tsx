@@ -1,11 +1,11 @@
 import { reloadAppAsync } from 'expo'
 import type { ErrorBoundaryProps } from 'expo-router'
-import { useTranslation } from 'react-i18next'
 import { Screen, ScreenScroll } from '@/components/layout/Screen'
 import { Button } from '@/components/ui/Button'
 import { Notice } from '@/components/ui/Notice'
 import { useJsonExport } from '@/hooks/useJsonExport'
 import { useLaunch } from '@/hooks/useLaunch'
+import { useTranslation } from '@/i18n/useTranslation'
 import { AppFrame } from '@/screens/shell/components/AppFrame'
 import { useAppFonts } from '@/theme/useAppFonts'
 

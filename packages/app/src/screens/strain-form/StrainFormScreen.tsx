@@ -1,10 +1,10 @@
 import { readStrainDraft, strainDraftOf } from '@fanleaf/shared/strain/draft'
 import type { OwnStrain } from '@fanleaf/shared/strain/schema'
 import { router, useLocalSearchParams } from 'expo-router'
-import { useTranslation } from 'react-i18next'
 import { FormScreen } from '@/components/layout/Forms'
 import { StrainFields } from '@/components/strain/StrainFields'
 import { useScreenForm } from '@/hooks/useScreenForm'
+import { useTranslation } from '@/i18n/useTranslation'
 import { saveOwnStrain } from '@/services/strains/save-own-strain'
 import { notifyDone } from '@/utils/notify'
 

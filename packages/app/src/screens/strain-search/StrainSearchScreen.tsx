@@ -1,11 +1,11 @@
 import type { Strain } from '@fanleaf/shared/strain/schema'
 import { router } from 'expo-router'
-import { useTranslation } from 'react-i18next'
 import { Keyboard, View } from 'react-native'
 import { TabTitle } from '@/components/layout/Headers'
 import { COLUMN, Screen } from '@/components/layout/Screen'
 import { StrainBrowser } from '@/components/strain/StrainBrowser'
 import { IconButton } from '@/components/ui/IconButton'
+import { useTranslation } from '@/i18n/useTranslation'
 import { cx } from '@/utils/join'
 
 function open({ id }: Strain) {

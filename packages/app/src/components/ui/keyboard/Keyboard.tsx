@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -10,6 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { FieldsProps } from '@/components/ui/access/fields-props'
 import { IconButton } from '@/components/ui/IconButton'
+import { useTranslation } from '@/i18n/useTranslation'
 
 export { KeyboardProvider } from 'react-native-keyboard-controller'
 

@@ -3,7 +3,6 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker'
 import { endOfToday } from 'date-fns/endOfToday'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Keyboard, Platform, View } from 'react-native'
 import { Field, fieldBox } from '@/components/ui/Field'
 import { Icon } from '@/components/ui/Icon'
@@ -11,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton'
 import type { PickerProps } from '@/components/ui/picker/picker-props'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
+import { useTranslation } from '@/i18n/useTranslation'
 import { useColors, useScheme } from '@/theme/ThemeContext'
 
 /** The system's picker: a calendar under the field on iOS, dialogs on Android. */

@@ -1,11 +1,11 @@
 import { recipientsOf } from '@fanleaf/shared/entry/read-draft'
 import { recentValuesOf } from '@fanleaf/shared/entry/recents'
 import { isRequired } from '@fanleaf/shared/entry/types'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { FieldRow, HALF } from '@/components/ui/Field'
 import { NumberField } from '@/components/ui/NumberField'
 import { useFormat } from '@/i18n/LocaleContext'
+import { useTranslation } from '@/i18n/useTranslation'
 import type { FieldsProps } from '@/screens/entry-form/components/fields-props'
 import { Suggestion } from '@/screens/entry-form/components/Suggestion'
 

@@ -2,12 +2,12 @@ import { dayOf } from '@fanleaf/shared/calendar/moment'
 import type { PlantReport } from '@fanleaf/shared/diary/plant-report'
 import type { Entry } from '@fanleaf/shared/entry/schema'
 import { growDayOn } from '@fanleaf/shared/plant/history'
-import { useTranslation } from 'react-i18next'
 import { Header } from '@/components/layout/Headers'
 import { Screen, ScreenScroll } from '@/components/layout/Screen'
 import { EntryCard } from '@/components/timeline/EntryCard'
 import { Aside } from '@/components/ui/Notice'
 import { useFormat } from '@/i18n/LocaleContext'
+import { useTranslation } from '@/i18n/useTranslation'
 import { dotted } from '@/utils/join'
 
 /** An entry of a plant whose run is over: shown, not edited. */

@@ -1,12 +1,12 @@
 import { type DoseDraft, EMPTY_DOSE } from '@fanleaf/shared/entry/draft'
 import { MAX_PRODUCTS } from '@fanleaf/shared/entry/schema'
-import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/Button'
 import { FieldRow, HALF } from '@/components/ui/Field'
 import { IconButton } from '@/components/ui/IconButton'
 import { NumberField } from '@/components/ui/NumberField'
 import { TextField } from '@/components/ui/TextField'
 import type { Form } from '@/hooks/useForm'
+import { useTranslation } from '@/i18n/useTranslation'
 
 interface Props {
   /** An entry's form or a recipe's. */

@@ -4,12 +4,12 @@ import { MAX_PRODUCTS } from '@fanleaf/shared/entry/schema'
 import type { RecipeDraft } from '@fanleaf/shared/recipe/draft'
 import { completeDosesOf, isMixOf } from '@fanleaf/shared/recipe/mixing'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { Disclosure } from '@/components/ui/Disclosure'
 import { useOutline } from '@/hooks/useOutline'
 import { useFormat } from '@/i18n/LocaleContext'
+import { useTranslation } from '@/i18n/useTranslation'
 import {
   AddDoseButton,
   DoseFields,

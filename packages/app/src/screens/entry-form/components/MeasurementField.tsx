@@ -7,11 +7,11 @@ import {
   isRequired,
 } from '@fanleaf/shared/entry/types'
 import { METRICS, Metric } from '@fanleaf/shared/reading/metrics'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { HALF } from '@/components/ui/Field'
 import { NumberField } from '@/components/ui/NumberField'
 import { useFormat } from '@/i18n/LocaleContext'
+import { useTranslation } from '@/i18n/useTranslation'
 import type { FieldsProps } from '@/screens/entry-form/components/fields-props'
 import { LiveLights } from '@/screens/entry-form/components/LiveLights'
 import { Suggestion } from '@/screens/entry-form/components/Suggestion'

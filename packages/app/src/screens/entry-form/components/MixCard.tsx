@@ -9,7 +9,6 @@ import type { Dose } from '@fanleaf/shared/entry/schema'
 import { concentrateFor } from '@fanleaf/shared/recipe/mixing'
 import { readNumber } from '@fanleaf/shared/units/number-input'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Card } from '@/components/ui/Card'
 import { NumberField } from '@/components/ui/NumberField'
@@ -17,6 +16,7 @@ import { Text } from '@/components/ui/Text'
 import { useFormat } from '@/i18n/LocaleContext'
 import { NO_VALUE } from '@/i18n/number-formats'
 import { useProblemText } from '@/i18n/useProblemText'
+import { useTranslation } from '@/i18n/useTranslation'
 
 interface Props {
   doses: readonly Dose[]

@@ -1,8 +1,8 @@
 import { MAX_PHOTOS_AT_ONCE } from '@fanleaf/shared/photo/draft'
-import { useTranslation } from 'react-i18next'
 import { Linking, View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { ErrorText } from '@/components/ui/ErrorText'
+import { useTranslation } from '@/i18n/useTranslation'
 import type { Refusal } from '@/screens/entry-form/usePhotoPicking'
 
 /** Says why no photo came, and offers the way on. */

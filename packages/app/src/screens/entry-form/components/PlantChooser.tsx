@@ -1,11 +1,11 @@
 import type { EntryDraft } from '@fanleaf/shared/entry/draft'
 import { recipientsOf } from '@fanleaf/shared/entry/read-draft'
 import type { Plant } from '@fanleaf/shared/plant/schema'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Chip } from '@/components/ui/Chip'
 import { Field } from '@/components/ui/Field'
 import type { Form } from '@/hooks/useForm'
+import { useTranslation } from '@/i18n/useTranslation'
 import { spoken } from '@/utils/join'
 
 export function PlantChooser({

@@ -1,6 +1,5 @@
 import { type RecipeDraft, readRecipeDraft } from '@fanleaf/shared/recipe/draft'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { FormSheet } from '@/components/layout/Forms'
 import { Button } from '@/components/ui/Button'
@@ -9,6 +8,7 @@ import { useCommand } from '@/hooks/useCommand'
 import { useForm } from '@/hooks/useForm'
 import { useOutline } from '@/hooks/useOutline'
 import { useUndo } from '@/hooks/useUndo'
+import { useTranslation } from '@/i18n/useTranslation'
 import {
   AddDoseButton,
   DoseFields,

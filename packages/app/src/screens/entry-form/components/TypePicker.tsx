@@ -1,11 +1,11 @@
 import { EntryType } from '@fanleaf/shared/entry/schema'
 import { ENTRY_TYPES } from '@fanleaf/shared/entry/types'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
 import { useIsNarrow } from '@/components/ui/useIsNarrow'
+import { useTranslation } from '@/i18n/useTranslation'
 import { cx } from '@/utils/join'
 
 export function TypePicker({

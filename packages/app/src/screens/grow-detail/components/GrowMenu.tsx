@@ -1,9 +1,9 @@
 import type { Grow } from '@fanleaf/shared/grow/schema'
 import { router } from 'expo-router'
-import { useTranslation } from 'react-i18next'
 import { MenuButton } from '@/components/ui/Menu'
 import { useCsvMenuItem } from '@/hooks/useCsvMenuItem'
 import { useGrowDeletion } from '@/hooks/useGrowDeletion'
+import { useTranslation } from '@/i18n/useTranslation'
 
 export function GrowMenu({ grow }: { grow: Grow }) {
   const { t } = useTranslation()

@@ -1,6 +1,5 @@
 import { openTodosOf } from '@fanleaf/shared/todo/agenda'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { TodoRow } from '@/components/todo/TodoRow'
 import { TodoSheet } from '@/components/todo/TodoSheet'
@@ -8,6 +7,7 @@ import { Button } from '@/components/ui/Button'
 import { Group } from '@/components/ui/Rows'
 import { useToday } from '@/contexts/TodayContext'
 import { useOutline } from '@/hooks/useOutline'
+import { useTranslation } from '@/i18n/useTranslation'
 
 export function GrowTodos({ growId }: { growId: string }) {
   const { t } = useTranslation()

@@ -1,9 +1,9 @@
 import { dayOf } from '@fanleaf/shared/calendar/moment'
 import { router } from 'expo-router'
-import { useTranslation } from 'react-i18next'
 import { Group, Row } from '@/components/ui/Rows'
 import { useSensorImports } from '@/hooks/useSensorImports'
 import { useFormat } from '@/i18n/LocaleContext'
+import { useTranslation } from '@/i18n/useTranslation'
 
 /** Leads to the sensor import, and says how far the grow's log reaches. */
 export function ImportRow({ growId }: { growId: string }) {

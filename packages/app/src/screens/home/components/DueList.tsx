@@ -1,10 +1,10 @@
 import { dueWateringsOf } from '@fanleaf/shared/entry/watering-due'
 import { agendaOf } from '@fanleaf/shared/todo/agenda'
-import { useTranslation } from 'react-i18next'
 import { TodoRow } from '@/components/todo/TodoRow'
 import { Card } from '@/components/ui/Card'
 import { useToday } from '@/contexts/TodayContext'
 import { useOutline } from '@/hooks/useOutline'
+import { useTranslation } from '@/i18n/useTranslation'
 import { WaterDueCard } from '@/screens/home/components/WaterDueCard'
 
 /** Plants due for water, then the week's to-dos. Nothing on a day without either. */

@@ -1,9 +1,9 @@
 import type { FinishedGrow } from '@fanleaf/shared/run/finished'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { SectionTitle } from '@/components/ui/Rows'
+import { useTranslation } from '@/i18n/useTranslation'
 import { FinishedCard } from '@/screens/home/components/FinishedCard'
 
 const STEP = 12

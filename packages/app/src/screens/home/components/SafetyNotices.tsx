@@ -1,5 +1,4 @@
 import { router } from 'expo-router'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { FullBackup } from '@/components/backup/FullBackup'
 import { Button } from '@/components/ui/Button'
@@ -8,6 +7,7 @@ import { useBackupDueSince } from '@/hooks/useBackupDueSince'
 import { useCommand } from '@/hooks/useCommand'
 import { useFoundPhotos } from '@/hooks/useFoundPhotos'
 import { useFormat } from '@/i18n/LocaleContext'
+import { useTranslation } from '@/i18n/useTranslation'
 import { dismissReminder } from '@/services/backup/dismiss-reminder'
 
 export function BackupReminder() {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import type { SharedValue } from 'react-native-reanimated'
 import { Footer } from '@/components/layout/Screen'
@@ -7,6 +6,7 @@ import type { Zoom } from '@/components/photo/zoom'
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
 import { useFormat } from '@/i18n/LocaleContext'
+import { useTranslation } from '@/i18n/useTranslation'
 
 interface Props {
   note: string | undefined

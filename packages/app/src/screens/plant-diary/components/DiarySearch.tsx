@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { SearchField } from '@/components/ui/SearchField'
 import { useSettled } from '@/hooks/useSettled'
+import { useTranslation } from '@/i18n/useTranslation'
 
 /** Keeps the text to itself, so that a keystroke doesn't wait for the list. */
 export function DiarySearch({

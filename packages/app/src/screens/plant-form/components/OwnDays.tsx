@@ -1,9 +1,9 @@
 import type { Plant } from '@fanleaf/shared/plant/schema'
 import { resultsOf } from '@fanleaf/shared/run/strain-results'
 import { memo } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Aside } from '@/components/ui/Notice'
 import { useOutline } from '@/hooks/useOutline'
+import { useTranslation } from '@/i18n/useTranslation'
 
 /** Says how long the linked strain took for this grower. */
 export const OwnDays = memo(function OwnDays({

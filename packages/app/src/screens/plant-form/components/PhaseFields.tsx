@@ -1,10 +1,10 @@
 import { type PlantDraft, phaseDatesOf } from '@fanleaf/shared/plant/draft'
 import { GrowingPhase, type Phase } from '@fanleaf/shared/plant/schema'
-import { useTranslation } from 'react-i18next'
 import { ChoiceField } from '@/components/ui/ChoiceChips'
 import { DayField } from '@/components/ui/DateFields'
 import { useToday } from '@/contexts/TodayContext'
 import type { Form } from '@/hooks/useForm'
+import { useTranslation } from '@/i18n/useTranslation'
 
 interface Props {
   form: Form<PlantDraft>

@@ -1,12 +1,12 @@
 import type { Strain } from '@fanleaf/shared/strain/schema'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Field, fieldBox } from '@/components/ui/Field'
 import { Icon } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
+import { useTranslation } from '@/i18n/useTranslation'
 import { StrainPicker } from '@/screens/plant-form/components/StrainPicker'
 import { spoken } from '@/utils/join'
 

@@ -1,5 +1,4 @@
 import type { PlantReport } from '@fanleaf/shared/diary/plant-report'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
@@ -7,6 +6,7 @@ import { Text } from '@/components/ui/Text'
 import { useConfirm } from '@/contexts/ConfirmContext'
 import { useCommand } from '@/hooks/useCommand'
 import { usePlantWords } from '@/i18n/usePlantWords'
+import { useTranslation } from '@/i18n/useTranslation'
 import { savePlant } from '@/services/plants/save-plant'
 import { notifyDone } from '@/utils/notify'
 

@@ -1,13 +1,13 @@
 import { RECORD_DATES } from '@fanleaf/shared/harvest/record'
 import type { Plant } from '@fanleaf/shared/plant/schema'
 import { router } from 'expo-router'
-import { useTranslation } from 'react-i18next'
 import { FigureRows } from '@/components/run/Figures'
 import { IconButton } from '@/components/ui/IconButton'
 import { Fact, Group, Row } from '@/components/ui/Rows'
 import { Text } from '@/components/ui/Text'
 import { useFormat } from '@/i18n/LocaleContext'
 import { useRunFigures } from '@/i18n/useRunFigures'
+import { useTranslation } from '@/i18n/useTranslation'
 
 export function HarvestCard({ plant }: { plant: Plant }) {
   const { t } = useTranslation()

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { LeafMark } from '@/components/LeafMark'
 import { BackButton } from '@/components/layout/Headers'
@@ -6,6 +5,7 @@ import { Photo } from '@/components/photo/Photo'
 import { PlantMenu } from '@/components/plant/PlantMenu'
 import { Touchable } from '@/components/ui/Touchable'
 import { useOpenPlant } from '@/contexts/PlantContext'
+import { useTranslation } from '@/i18n/useTranslation'
 import { openPhoto } from '@/utils/photo-routes'
 
 export function Hero() {

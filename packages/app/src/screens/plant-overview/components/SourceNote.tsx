@@ -1,9 +1,9 @@
 import type { CurrentReading } from '@fanleaf/shared/diary/plant-report'
 import { SENSOR_METRICS } from '@fanleaf/shared/sensor/summary'
-import { useTranslation } from 'react-i18next'
 import { Text } from '@/components/ui/Text'
 import { useOpenPlant } from '@/contexts/PlantContext'
 import { useSensorImports } from '@/hooks/useSensorImports'
+import { useTranslation } from '@/i18n/useTranslation'
 
 /** In a grow with a sensor, says whether a value is its mean or was typed. */
 export function SourceNote({ reading }: { reading: CurrentReading }) {

@@ -1,10 +1,10 @@
 import type { Gauge } from '@fanleaf/shared/diary/plant-report'
 import { trendOf } from '@fanleaf/shared/reading/trend'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { useFormat } from '@/i18n/LocaleContext'
+import { useTranslation } from '@/i18n/useTranslation'
 import { spoken } from '@/utils/join'
 
 const ICONS = {

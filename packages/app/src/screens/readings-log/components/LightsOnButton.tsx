@@ -1,12 +1,12 @@
 import { momentAt } from '@fanleaf/shared/calendar/moment'
 import type { Grow } from '@fanleaf/shared/grow/schema'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { FormSheet } from '@/components/layout/Forms'
 import { Button } from '@/components/ui/Button'
 import { PickerField } from '@/components/ui/picker/PickerField'
 import { useForm } from '@/hooks/useForm'
 import { useFormat } from '@/i18n/LocaleContext'
+import { useTranslation } from '@/i18n/useTranslation'
 import { saveGrow } from '@/services/grows/save-grow'
 import { notifyDone } from '@/utils/notify'
 

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/Button'
 import { Fact, Group } from '@/components/ui/Rows'
 import { useConfirm } from '@/contexts/ConfirmContext'
 import { useMomentText } from '@/i18n/useMomentText'
+import { useTranslation } from '@/i18n/useTranslation'
 import type { Trouble } from '@/services/recovery/find-trouble'
 import { dotted } from '@/utils/join'
 

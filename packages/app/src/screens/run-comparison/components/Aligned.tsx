@@ -7,12 +7,12 @@ import {
 } from '@fanleaf/shared/run/comparison'
 import type { Run } from '@fanleaf/shared/run/run'
 import { type ReactNode, useMemo } from 'react'
-import { useTranslation } from 'react-i18next'
 import { ChoiceField } from '@/components/ui/ChoiceChips'
 import { Aside } from '@/components/ui/Notice'
 import { useToday } from '@/contexts/TodayContext'
 import { useOutline } from '@/hooks/useOutline'
 import { useFormat } from '@/i18n/LocaleContext'
+import { useTranslation } from '@/i18n/useTranslation'
 import { dotted } from '@/utils/join'
 
 export interface AlignedPair {

@@ -1,11 +1,11 @@
 import type { Series } from '@fanleaf/shared/chart/series'
 import { Metric } from '@fanleaf/shared/reading/metrics'
 import { useMemo } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Chart } from '@/components/chart/Chart'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
 import { useFormat } from '@/i18n/LocaleContext'
+import { useTranslation } from '@/i18n/useTranslation'
 import type { AlignedPair } from '@/screens/run-comparison/components/Aligned'
 import { spoken } from '@/utils/join'
 

@@ -1,13 +1,13 @@
 import type { PhotoEntry } from '@fanleaf/shared/photo/entry'
 import { photoNearest } from '@fanleaf/shared/run/comparison'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { SideBySide } from '@/components/photo/SideBySide'
 import { LIVE_REGION } from '@/components/ui/access/live-region'
 import { IconButton } from '@/components/ui/IconButton'
 import { Notice } from '@/components/ui/Notice'
 import { Text } from '@/components/ui/Text'
+import { useTranslation } from '@/i18n/useTranslation'
 import type { AlignedPair } from '@/screens/run-comparison/components/Aligned'
 
 /** Starts on the last day that both plants reached. */

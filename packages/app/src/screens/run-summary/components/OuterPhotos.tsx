@@ -1,5 +1,4 @@
 import type { RunSummary } from '@fanleaf/shared/run/summary'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Photo } from '@/components/photo/Photo'
 import { usePhotoWords } from '@/components/photo/usePhotoWords'
@@ -7,6 +6,7 @@ import { Group } from '@/components/ui/Rows'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
 import { NO_VALUE } from '@/i18n/number-formats'
+import { useTranslation } from '@/i18n/useTranslation'
 import { dotted, spoken } from '@/utils/join'
 import { openPhoto } from '@/utils/photo-routes'
 

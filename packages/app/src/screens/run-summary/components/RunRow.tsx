@@ -2,10 +2,10 @@ import { countedRecordOf } from '@fanleaf/shared/harvest/record'
 import type { Plant } from '@fanleaf/shared/plant/schema'
 import { harvestTimingOf } from '@fanleaf/shared/run/timing'
 import { router } from 'expo-router'
-import { useTranslation } from 'react-i18next'
 import { Row } from '@/components/ui/Rows'
 import { useFormat } from '@/i18n/LocaleContext'
 import { outcomeText } from '@/i18n/usePlantWords'
+import { useTranslation } from '@/i18n/useTranslation'
 import { dotted } from '@/utils/join'
 
 /** How a plant's run went, leading to its summary. */

@@ -1,13 +1,13 @@
 import { percentOf } from '@fanleaf/shared/chart/points'
 import type { Metric } from '@fanleaf/shared/reading/metrics'
 import type { Shares } from '@fanleaf/shared/run/shares'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ProgressBar } from '@/components/ui/ProgressBar'
 import { Group } from '@/components/ui/Rows'
 import { Text } from '@/components/ui/Text'
 import { NO_VALUE } from '@/i18n/number-formats'
 import { useRunFigures } from '@/i18n/useRunFigures'
+import { useTranslation } from '@/i18n/useTranslation'
 import { spoken } from '@/utils/join'
 
 interface Props {

@@ -1,6 +1,6 @@
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Group, Row } from '@/components/ui/Rows'
+import { useTranslation } from '@/i18n/useTranslation'
 import {
   type ColumnsProps,
   ColumnsSheet,

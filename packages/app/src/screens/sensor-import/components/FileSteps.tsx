@@ -2,12 +2,12 @@ import type { FileSource } from '@fanleaf/shared/common/file-source'
 import type { Grow } from '@fanleaf/shared/grow/schema'
 import type { SensorDraft } from '@fanleaf/shared/sensor/draft'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Loaded } from '@/components/layout/Loaded'
 import { Notice } from '@/components/ui/Notice'
 import { ProgressBar } from '@/components/ui/ProgressBar'
 import { useSensorLogs } from '@/hooks/useSensorLogs'
 import { withSymbol } from '@/i18n/number-formats'
+import { useTranslation } from '@/i18n/useTranslation'
 import { PreviewStep } from '@/screens/sensor-import/components/PreviewStep'
 import {
   FileQuestion,

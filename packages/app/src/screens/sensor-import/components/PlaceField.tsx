@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next'
 import { ChoiceField } from '@/components/ui/ChoiceChips'
+import { useTranslation } from '@/i18n/useTranslation'
 
 interface Props {
   isElsewhere: boolean

@@ -1,5 +1,4 @@
 import type { PreviewSensor } from '@fanleaf/shared/sensor/preview'
-import { useTranslation } from 'react-i18next'
 import { LeafOffsetNote } from '@/components/reading/LeafOffsetNote'
 import { Card } from '@/components/ui/Card'
 import { LabelledValue } from '@/components/ui/LabelledValue'
@@ -7,6 +6,7 @@ import { Text } from '@/components/ui/Text'
 import { useFormat } from '@/i18n/LocaleContext'
 import { useMeansText } from '@/i18n/useMeansText'
 import { useMomentText } from '@/i18n/useMomentText'
+import { useTranslation } from '@/i18n/useTranslation'
 import { PreviewChart } from '@/screens/sensor-import/components/PreviewChart'
 
 interface Props {

@@ -3,9 +3,9 @@ import { placed } from '@fanleaf/shared/chart/position'
 import type { Series } from '@fanleaf/shared/chart/series'
 import type { PreviewSensor } from '@fanleaf/shared/sensor/preview'
 import { useMemo } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Chart } from '@/components/chart/Chart'
 import { useFormat } from '@/i18n/LocaleContext'
+import { useTranslation } from '@/i18n/useTranslation'
 import { spoken } from '@/utils/join'
 
 /** The file's temperature, or its humidity where it has none. */

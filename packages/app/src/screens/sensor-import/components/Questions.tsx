@@ -5,11 +5,11 @@ import {
 } from '@fanleaf/shared/sensor/preview'
 import { Units } from '@fanleaf/shared/units/schema'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Group, Row } from '@/components/ui/Rows'
 import { Text } from '@/components/ui/Text'
 import { useFormat } from '@/i18n/LocaleContext'
 import { useMeansText } from '@/i18n/useMeansText'
+import { useTranslation } from '@/i18n/useTranslation'
 import type { Answering } from '@/screens/sensor-import/useFileReading'
 import { dotted } from '@/utils/join'
 

@@ -1,8 +1,8 @@
 import type { Sensor, SensorDraft } from '@fanleaf/shared/sensor/draft'
-import { useTranslation } from 'react-i18next'
 import { ChoiceField } from '@/components/ui/ChoiceChips'
 import { TextField } from '@/components/ui/TextField'
 import type { Form } from '@/hooks/useForm'
+import { useTranslation } from '@/i18n/useTranslation'
 import { PlaceField } from '@/screens/sensor-import/components/PlaceField'
 
 /** No sensor has an empty name. */

@@ -1,8 +1,8 @@
 import type { Skipped } from '@fanleaf/shared/sensor/preview'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Group } from '@/components/ui/Rows'
 import { Text } from '@/components/ui/Text'
+import { useTranslation } from '@/i18n/useTranslation'
 
 export function SkippedRows({ skipped }: { skipped: readonly Skipped[] }) {
   const { t } = useTranslation()

@@ -1,8 +1,8 @@
 import type { Grow } from '@fanleaf/shared/grow/schema'
-import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/Button'
 import { Aside, Notice } from '@/components/ui/Notice'
 import { useSensorImports } from '@/hooks/useSensorImports'
+import { useTranslation } from '@/i18n/useTranslation'
 import { SensorGroup } from '@/screens/sensor-import/components/SensorGroup'
 import { Step } from '@/screens/sensor-import/components/Step'
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Header } from '@/components/layout/Headers'
 import { Footer, Screen, ScreenScroll } from '@/components/layout/Screen'
 import { Button } from '@/components/ui/Button'
+import { useTranslation } from '@/i18n/useTranslation'
 
 interface Props {
   subtitle: string

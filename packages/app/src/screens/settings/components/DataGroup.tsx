@@ -1,5 +1,4 @@
 import { contentsOf } from '@fanleaf/shared/diary/contents'
-import { useTranslation } from 'react-i18next'
 import { FullBackup } from '@/components/backup/FullBackup'
 import { RestoreRow } from '@/components/backup/RestoreRow'
 import { Group, Row } from '@/components/ui/Rows'
@@ -8,6 +7,7 @@ import { useJsonExport } from '@/hooks/useJsonExport'
 import { useOutline } from '@/hooks/useOutline'
 import { useContentsText } from '@/i18n/useContentsText'
 import { useMomentText } from '@/i18n/useMomentText'
+import { useTranslation } from '@/i18n/useTranslation'
 import { UndoRestoreRow } from '@/screens/settings/components/UndoRestoreRow'
 
 export function DataGroup() {

@@ -1,9 +1,9 @@
 import { Settings } from '@fanleaf/shared/settings/schema'
 import type { Units } from '@fanleaf/shared/units/schema'
-import { useTranslation } from 'react-i18next'
 import { ChoiceField } from '@/components/ui/ChoiceChips'
 import { useCommand } from '@/hooks/useCommand'
 import { useOutline } from '@/hooks/useOutline'
+import { useTranslation } from '@/i18n/useTranslation'
 import { changeSettings } from '@/services/settings/change-settings'
 
 type Name = 'theme' | 'language' | keyof Units

@@ -1,11 +1,11 @@
 import { router } from 'expo-router'
-import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { Group, Row } from '@/components/ui/Rows'
 import { useAskOwner } from '@/contexts/OwnerContext'
 import { useCommand } from '@/hooks/useCommand'
 import { useOutline } from '@/hooks/useOutline'
+import { useTranslation } from '@/i18n/useTranslation'
 import { changeSettings } from '@/services/settings/change-settings'
 import { notifyFailed } from '@/utils/notify'
 

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next'
 import { Row } from '@/components/ui/Rows'
 import { useConfirm } from '@/contexts/ConfirmContext'
 import { useCommand } from '@/hooks/useCommand'
 import { usePendingUndo } from '@/hooks/usePendingUndo'
 import { useMomentText } from '@/i18n/useMomentText'
+import { useTranslation } from '@/i18n/useTranslation'
 import { undoReplace } from '@/services/backup/undo-replace'
 import { notifyDone } from '@/utils/notify'
 

@@ -1,11 +1,11 @@
 import { router } from 'expo-router'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Dock } from '@/components/layout/Screen'
 import { Fab } from '@/components/ui/Fab'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
+import { useTranslation } from '@/i18n/useTranslation'
 import { FLOATING_SHADOW } from '@/theme/tokens'
 import { cx } from '@/utils/join'
 

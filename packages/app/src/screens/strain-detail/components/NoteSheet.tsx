@@ -1,9 +1,9 @@
 import { readNoteDraft } from '@fanleaf/shared/strain/draft'
 import type { Strain } from '@fanleaf/shared/strain/schema'
-import { useTranslation } from 'react-i18next'
 import { FormSheet } from '@/components/layout/Forms'
 import { TextField } from '@/components/ui/TextField'
 import { useForm } from '@/hooks/useForm'
+import { useTranslation } from '@/i18n/useTranslation'
 import { changeStrainNote } from '@/services/strains/change-strain-note'
 import { notifyDone } from '@/utils/notify'
 

@@ -1,10 +1,10 @@
 import type { Strain, StrainNote } from '@fanleaf/shared/strain/schema'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Field } from '@/components/ui/Field'
 import { Group, Row } from '@/components/ui/Rows'
 import { StarRating } from '@/components/ui/StarRating'
 import { useCommand } from '@/hooks/useCommand'
+import { useTranslation } from '@/i18n/useTranslation'
 import { NoteSheet } from '@/screens/strain-detail/components/NoteSheet'
 import { changeStrainNote } from '@/services/strains/change-strain-note'
 

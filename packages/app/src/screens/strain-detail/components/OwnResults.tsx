@@ -1,10 +1,10 @@
 import { resultsOf } from '@fanleaf/shared/run/strain-results'
-import { useTranslation } from 'react-i18next'
 import { FigureRows } from '@/components/run/Figures'
 import { Group } from '@/components/ui/Rows'
 import { useOutline } from '@/hooks/useOutline'
 import { useFormat } from '@/i18n/LocaleContext'
 import { useRunFigures } from '@/i18n/useRunFigures'
+import { useTranslation } from '@/i18n/useTranslation'
 
 /** What the grower's harvested plants of a strain came to. */
 export function OwnResults({ strainId }: { strainId: string }) {

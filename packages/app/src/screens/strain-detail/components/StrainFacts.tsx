@@ -1,11 +1,11 @@
 import { plantTypeOf } from '@fanleaf/shared/strain/draft'
 import type { Strain } from '@fanleaf/shared/strain/schema'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
 import { NO_VALUE } from '@/i18n/number-formats'
 import { useStrainText } from '@/i18n/useStrainText'
+import { useTranslation } from '@/i18n/useTranslation'
 import { dotted } from '@/utils/join'
 
 export function StrainFacts({ strain }: { strain: Strain }) {

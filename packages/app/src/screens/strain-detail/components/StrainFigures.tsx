@@ -1,6 +1,5 @@
 import { CANNABINOIDS } from '@fanleaf/shared/strain/potency-range'
 import type { Strain } from '@fanleaf/shared/strain/schema'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Card } from '@/components/ui/Card'
 import { Pill } from '@/components/ui/Pill'
@@ -8,6 +7,7 @@ import { Text } from '@/components/ui/Text'
 import { useFormat } from '@/i18n/LocaleContext'
 import { NO_VALUE } from '@/i18n/number-formats'
 import { useStrainText } from '@/i18n/useStrainText'
+import { useTranslation } from '@/i18n/useTranslation'
 
 interface Props {
   strain: Strain

@@ -1,10 +1,10 @@
 import { compareDays } from '@fanleaf/shared/calendar/day'
-import { useTranslation } from 'react-i18next'
 import { PlantCard } from '@/components/plant/PlantCard'
 import { Disclosure } from '@/components/ui/Disclosure'
 import { SectionTitle } from '@/components/ui/Rows'
 import { useOutline } from '@/hooks/useOutline'
 import { usePlantReport } from '@/hooks/usePlantReports'
+import { useTranslation } from '@/i18n/useTranslation'
 
 const SHOWN_AT_FIRST = 5
 

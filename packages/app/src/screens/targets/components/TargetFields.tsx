@@ -1,9 +1,9 @@
 import { ENDS, endKey, type TargetsDraft } from '@fanleaf/shared/target/draft'
 import type { TargetRange } from '@fanleaf/shared/target/schema'
-import { useTranslation } from 'react-i18next'
 import { FieldRow, HALF } from '@/components/ui/Field'
 import { NumberField } from '@/components/ui/NumberField'
 import type { Form } from '@/hooks/useForm'
+import { useTranslation } from '@/i18n/useTranslation'
 
 export function TargetFields({
   form,
