@@ -1,8 +1,11 @@
 import { Moment } from '@fanleaf/shared/calendar/moment'
 import { FORMAT_VERSION } from '@fanleaf/shared/diary/schema'
+import { sparseDecoder } from '@fanleaf/shared/diary/sparse-decoder'
 import { Settings } from '@fanleaf/shared/settings/schema'
+import { getSomes } from 'effect/Array'
 import * as Effect from 'effect/Effect'
 import { memoize } from 'effect/Function'
+import { liftThrowable } from 'effect/Option'
 import * as Schema from 'effect/Schema'
 import * as Semaphore from 'effect/Semaphore'
 import { FileStore } from '@/services/files/file-store'
@@ -56,7 +59,9 @@ export const readAnyHeads = Effect.map(
 
 /** The snapshots that this version can read, newest first. */
 export const readHeads = Effect.map(readAnyHeads, (heads): Head[] =>
-  heads.filter(Schema.is(Head)).sort((a, b) => b.serial - a.serial)
+  getSomes(heads.map(liftThrowable(sparseDecoder(Head)))).sort(
+    (a, b) => b.serial - a.serial
+  )
 )
 
 /** A part's texts by ref, as far as its file still has them in full. */

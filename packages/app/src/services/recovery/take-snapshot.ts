@@ -10,20 +10,18 @@ import { writeSnapshot } from '@/services/recovery/write-snapshot'
 import { KeyValue } from '@/services/store/key-value'
 import { loadState } from '@/services/store/load-state'
 
-const removeUnnamed = Effect.fnUntraced(function* (heads: readonly Head[]) {
-  const store = yield* FileStore
+function unnamedBy(heads: readonly Head[], files: Iterable<string>) {
   const named = new Set(
     heads.flatMap(({ slot, parts }) => [
       headFile(slot),
       ...Object.values(parts).map(({ file }) => file),
     ])
   )
-  const unnamed = (yield* store.list('snapshots'))
-    .map(({ name }) => name)
-    .filter((name) => SLOTS.some((slot) => name.startsWith(`${slot}.`)))
-    .filter((name) => !named.has(name))
-  yield* store.remove('snapshots', unnamed)
-})
+  return [...files].filter(
+    (name) =>
+      !named.has(name) && SLOTS.some((slot) => name.startsWith(`${slot}.`))
+  )
+}
 
 const holdsDeleted = ({ parts }: Head) =>
   Object.values(parts).some(({ deleted }) => deleted)
@@ -38,11 +36,14 @@ export const takeSnapshot = Effect.gen(function* () {
   yield* storage.acquire
   const { refs, ...state } = yield* loadState(storage)
   if (!refs) return
+  const store = yield* FileStore
+  const files = yield* store.list('snapshots')
+  const sizes = new Map(files.map(({ name, size }) => [name, size]))
   let heads = yield* readHeads
   for (const slot of heads[0]?.slot === 'a' ? [...SLOTS].reverse() : SLOTS) {
     const head = heads.find((one) => one.slot === slot)
     if (head?.revision !== refs.top || holdsDeleted(head))
-      heads = yield* writeSnapshot({ ...state, refs }, slot, heads)
+      heads = yield* writeSnapshot({ ...state, refs }, slot, heads, sizes)
   }
-  yield* removeUnnamed(heads)
+  yield* store.remove('snapshots', unnamedBy(heads, sizes.keys()))
 })

@@ -77,14 +77,13 @@ const sizeOf = ({ texts }: Part) =>
 export const writeSnapshot = Effect.fnUntraced(function* (
   state: Required<State>,
   slot: Slot,
-  heads: readonly Head[]
+  heads: readonly Head[],
+  sizes: ReadonlyMap<string, number>
 ) {
   const store = yield* FileStore
   const before = heads.find((head) => head.slot === slot)
   const serial = (heads[0]?.serial ?? 0) + 1
   const savedAt = yield* now
-  const files = yield* store.list('snapshots')
-  const sizes = new Map(files.map(({ name, size }) => [name, size]))
   const pace = effectPacer()
 
   const partFor = Effect.fnUntraced(function* (list: List, position: number) {

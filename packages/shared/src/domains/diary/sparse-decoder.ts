@@ -34,6 +34,16 @@ function structVoucher({ propertySignatures }: Objects): Voucher {
   }
 }
 
+function recordVoucher(ast: Objects): Voucher {
+  const [index, ...others] = ast.indexSignatures
+  if (!index || others.length + ast.propertySignatures.length > 0)
+    return constFalse
+  const [isKey, isValue] = [voucherFor(index.parameter), voucherFor(index.type)]
+  return (json) =>
+    isObject(json) &&
+    Object.keys(json).every((key) => isKey(key) && isValue(json[key]))
+}
+
 function shapeVoucher(ast: AST): Voucher {
   switch (ast._tag) {
     case 'String':
@@ -47,7 +57,9 @@ function shapeVoucher(ast: AST): Voucher {
     case 'Literal':
       return (json) => json === ast.literal
     case 'Objects':
-      return structVoucher(ast)
+      return ast.indexSignatures.length > 0
+        ? recordVoucher(ast)
+        : structVoucher(ast)
     case 'Arrays': {
       const [item, ...tail] = ast.rest
       if (!item || tail.length + ast.elements.length > 0) return constFalse

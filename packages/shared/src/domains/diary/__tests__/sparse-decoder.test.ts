@@ -3,6 +3,7 @@ import { liftThrowable } from 'effect/Option'
 import * as Schema from 'effect/Schema'
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
+import { Id } from '../../common/fields'
 import { Digest, digestOf } from '../../entry/digest'
 import { Diary } from '../schema'
 import { sparseDecoder } from '../sparse-decoder'
@@ -32,6 +33,11 @@ const SOUND = [
     everyField[name],
   ]),
   ['digests', Digest, digestOf(everyField.entries)],
+  [
+    'records by key',
+    Schema.Record(Id, Schema.Struct({ size: Schema.Int, any: Schema.Unknown })),
+    { one: { size: 1, any: [] }, two: { size: 2, any: 'text' } },
+  ],
 ]
 
 describe.each(SOUND)('%s', (_, schema, sound) => {
