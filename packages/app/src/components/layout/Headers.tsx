@@ -46,7 +46,7 @@ export function Header({
 export function TabTitle({ title, subtitle, action }: HeaderProps) {
   return (
     <View className="flex-row items-end gap-3 pt-6">
-      <View className="flex-1">
+      <View className="min-h-[44px] flex-1 justify-end">
         {subtitle ? (
           <Text variant="small" tone="muted">
             {subtitle}
