@@ -27,7 +27,7 @@ export function i18nFor(language: Language) {
     lng: language,
     resources: { [language]: { translation: { ...STRINGS[language]() } } },
     initAsync: false,
-    // Each spares every lookup a search.
+    // One language and one namespace, so a lookup need try no others.
     fallbackLng: false,
     nsSeparator: false,
     // React escapes what it shows.
