@@ -42,8 +42,9 @@ test('a launch fetches every screen, and none of the heavy code', async ({
   context,
 }) => {
   const scripts = []
-  page.on('response', (response) => {
-    if (response.url().includes('/static/js/')) scripts.push(response.text())
+  page.on('request', (request) => {
+    if (request.url().includes('/static/js/'))
+      scripts.push(request.response().then((response) => response.text()))
   })
   await app.open({ diary: aDiary({ grows: [aGrow()] }) })
   await expect(app.find('button', 'Spring tent')).toBeVisible()
@@ -51,7 +52,8 @@ test('a launch fetches every screen, and none of the heavy code', async ({
   await expect
     .poll(async () => (await code()).includes('GrowFormScreen'))
     .toBe(true)
-  await page.waitForLoadState('networkidle')
+  // The toasts are the last to be asked for.
+  await expect(page.getByRole('status').last()).toBeAttached()
   // Skia, the catalogue, the zip code and the CSV code.
   for (const trace of [
     'CanvasKit',
