@@ -54,6 +54,7 @@ test('a launch fetches every screen, and none of the heavy code', async ({
     .toBe(true)
   // The toasts are the last to be asked for.
   await expect(page.getByRole('status').last()).toBeAttached()
+  await page.waitForLoadState('networkidle')
   // Skia, the catalogue, the zip code and the CSV code.
   for (const trace of [
     'CanvasKit',
