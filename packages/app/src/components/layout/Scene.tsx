@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router'
-import type { ReactNode } from 'react'
+import { Fragment, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { cx } from '@/utils/join'
 
@@ -24,3 +24,15 @@ function Scene({ children }: { children: ReactNode }) {
 export const inScene = ({ children }: { children: ReactNode }) => (
   <Scene>{children}</Scene>
 )
+
+interface ScenesProps {
+  state: { routes: readonly { key: string }[] }
+  descriptors: Record<string, { render: () => ReactNode }>
+}
+
+/** All of a navigator's screens, one over the other, and nothing around them. */
+export function Scenes({ state, descriptors }: ScenesProps) {
+  return state.routes.map(({ key }) => (
+    <Fragment key={key}>{descriptors[key]?.render()}</Fragment>
+  ))
+}

@@ -1,10 +1,14 @@
 import { Stack } from 'expo-router'
+import type { ComponentProps } from 'react'
 import { Platform } from 'react-native'
-import { inScene } from '@/components/layout/Scene'
+import { inScene, Scenes } from '@/components/layout/Scene'
 import { useReducedMotion } from '@/theme/MotionContext'
 
-// In a browser only a transparent screen leaves those under it in the layout.
-const presentation = Platform.OS === 'web' ? 'transparentModal' : 'card'
+// In a browser Expo's own view animates nothing, and takes the screens under
+// the top one out of the layout.
+const layout: ComponentProps<typeof Stack>['layout'] = Platform.select({
+  web: (stack) => <Scenes {...stack} />,
+})
 
 export function DiaryLayout() {
   const animation = useReducedMotion() ? 'none' : 'default'
@@ -13,10 +17,10 @@ export function DiaryLayout() {
       screenOptions={{
         headerShown: false,
         animation,
-        presentation,
         // From iOS 26 a drag over a chart or photo could also swipe back.
         fullScreenGestureEnabled: false,
       }}
+      layout={layout}
       screenLayout={inScene}
     >
       <Stack.Screen name="(tabs)" />

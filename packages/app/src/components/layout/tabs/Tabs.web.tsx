@@ -4,9 +4,8 @@ import {
   TabRouter,
   unstable_useReconcileTabHistory as useTabHistory,
 } from 'expo-router'
-import { Fragment } from 'react'
 import { View } from 'react-native'
-import { inScene } from '@/components/layout/Scene'
+import { inScene, Scenes } from '@/components/layout/Scene'
 import type { TabsProps } from '@/components/layout/tabs/tabs-props'
 
 type Props = NavigatorContentProps<
@@ -15,19 +14,17 @@ type Props = NavigatorContentProps<
   Pick<TabsProps, 'bar'>
 >
 
-function Scenes({ state, descriptors, bar }: Props) {
+function TabScenes({ state, descriptors, bar }: Props) {
   useTabHistory()
   return (
     <View className="flex-1">
-      {state.routes.map(({ key }) => (
-        <Fragment key={key}>{descriptors[key]?.render()}</Fragment>
-      ))}
+      <Scenes state={state} descriptors={descriptors} />
       {bar?.(state.routes[state.index]?.name)}
     </View>
   )
 }
 
-const Navigator = createStandardRouterNavigator(Scenes, TabRouter)
+const Navigator = createStandardRouterNavigator(TabScenes, TabRouter)
 
 /** Expo's tabs would take those out of sight out of a browser's layout. */
 export function Tabs({ names, ...props }: TabsProps) {
