@@ -26,7 +26,6 @@ const POLICY = [
 
 const HEAD = `<head>
     <meta http-equiv="Content-Security-Policy" content="${POLICY}" />
-    <link rel="manifest" href="/manifest.json" />
     <script>${START}</script>`
 
 const MANIFEST = {

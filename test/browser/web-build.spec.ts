@@ -34,6 +34,32 @@ test.describe('with its service worker', () => {
       .toEqual(Array(4).fill('loaded'))
     expect(failed).toEqual([])
   })
+
+  test('the offline copy waits for no timer, since a visit may be short', async ({
+    page,
+  }) => {
+    await page.clock.install({ time: 0 })
+    await page.clock.pauseAt(60_000)
+    await page.goto('/')
+    await expect
+      .poll(() => page.evaluate(() => !!navigator.serviceWorker.controller))
+      .toBe(true)
+  })
+})
+
+test('the browser finds the manifest that installs the app', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.open()
+  const devtools = await context.newCDPSession(page)
+  await expect
+    .poll(() => devtools.send('Page.getAppManifest'))
+    .toMatchObject({
+      errors: [],
+      manifest: { name: 'Fanleaf', display: 'kStandalone' },
+    })
 })
 
 test('a launch fetches every screen, and none of the heavy code', async ({

@@ -4,8 +4,8 @@ import { Platform } from 'react-native'
 import { inScene, Scenes } from '@/components/layout/Scene'
 import { useReducedMotion } from '@/theme/MotionContext'
 
-// In a browser Expo's own view animates nothing, and takes the screens under
-// the top one out of the layout.
+// In a browser Expo's own view slows the launch with frames for headers, and
+// takes the screens under the top one out of the layout.
 const layout: ComponentProps<typeof Stack>['layout'] = Platform.select({
   web: (stack) => <Scenes {...stack} />,
 })
